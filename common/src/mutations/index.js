@@ -1,0 +1,3 @@
+export * from './applyMutation.js';
+export * from './getPermissionErrorCode.js';
+export * from './mutationSchema.js';

@@ -1,0 +1,4 @@
+export * from './accessCodes.js';
+export * from './memberColors.js';
+export * from './roles.js';
+export * from './spaceTypes.js';

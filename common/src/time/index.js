@@ -1,0 +1,2 @@
+export * from './calendarDates.js';
+export * from './timeZones.js';
