@@ -1,0 +1,6 @@
+import { onSchedule } from 'firebase-functions/scheduler';
+
+/** Wraps a scheduled job. `runJob(context)` must be idempotent: dev/ and the tests call it at any interval. */
+export function defineJob(options, runJob) {
+  return (context) => onSchedule({ timeoutSeconds: 540, ...options }, () => runJob(context));
+}

@@ -1,0 +1,2 @@
+export { createInvite } from './createInvite.js';
+export { redeemInvite } from './redeemInvite.js';

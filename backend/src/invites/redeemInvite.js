@@ -1,0 +1,48 @@
+import { accessCodeSchema } from '@porchlight/common/spaces';
+import * as v from 'valibot';
+import { addUpdatedAt, getRequiredDocument } from '../firestore/documents.js';
+import { createRejection } from '../functions/createRejection.js';
+import { defineCallable } from '../functions/defineCallable.js';
+import { limitFailedCodeAttempts } from '../rateLimits/limitFailedCodeAttempts.js';
+import { addMembership } from '../spaces/addMembership.js';
+
+const createUnknownCodeRejection = () => createRejection('not-found', 'invite-unknown', 'No invite matches code');
+
+function validateInvite(invite, { userId, existingMemberships, now }) {
+  if (!invite) throw createUnknownCodeRejection();
+  if (invite.usedBy) throw createRejection('failed-precondition', 'invite-used', 'invite.usedBy is already set');
+  if (invite.expiresAt <= now) {
+    throw createRejection('failed-precondition', 'invite-expired', `expiresAt=${invite.expiresAt} precedes now=${now}`);
+  }
+  if (existingMemberships.some((membership) => membership.userId === userId)) {
+    throw createRejection(
+      'already-exists',
+      'already-a-member',
+      `userId=${userId} is a member of spaceId=${invite.spaceId}`,
+    );
+  }
+}
+
+async function redeemCode(code, context) {
+  const { firestore, clock, caller } = context;
+  const spaceId = (await firestore.doc(`inviteCodes/${code}`).get()).get('spaceId');
+  if (!spaceId) throw createUnknownCodeRejection();
+
+  return firestore.runTransaction(async (transaction) => {
+    const inviteRef = firestore.doc(`spaces/${spaceId}/invites/${code}`);
+    const invite = (await transaction.get(inviteRef)).data();
+    const user = await getRequiredDocument(transaction, firestore.doc(`users/${caller.userId}`));
+    const { docs } = await transaction.get(firestore.collection(`spaces/${spaceId}/memberships`));
+    const existingMemberships = docs.map((snapshot) => snapshot.data());
+    validateInvite(invite, { userId: caller.userId, existingMemberships, now: clock.now() });
+
+    addMembership(context, transaction, { spaceId, user, role: invite.role, existingMemberships });
+    transaction.update(inviteRef, addUpdatedAt({ usedBy: caller.userId }));
+    return { spaceId, role: invite.role };
+  });
+}
+
+export const redeemInvite = defineCallable(
+  { argumentSchema: v.strictObject({ code: accessCodeSchema }) },
+  ({ code }, context) => limitFailedCodeAttempts(context, () => redeemCode(code, context)),
+);

@@ -1,0 +1,2 @@
+export { commitMutations } from './commitMutations.js';
+export { getServerTime } from './getServerTime.js';

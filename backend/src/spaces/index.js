@@ -1,0 +1,1 @@
+export { createSpace } from './createSpace.js';
