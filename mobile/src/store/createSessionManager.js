@@ -1,0 +1,80 @@
+import { createStore } from 'zustand/vanilla';
+import { getSignedInUserId, listenToSignedInUser, signOutUser } from '../api/authentication.js';
+import { createSession } from './createSession.js';
+
+/**
+ * Keeps one session open for the signed-in user. `sessionStore` holds `{ status, session }`, where status is
+ * 'loading', 'signedOut', 'signedIn' or 'failed' (the device's storage could not be read).
+ */
+export function createSessionManager({ services, appStore, sessionTasks }) {
+  const { firebase, crashReporter } = services;
+  const sessionStore = createStore(() => ({ status: 'loading', session: null }));
+  let lastTransition = Promise.resolve();
+  let stopFunctions = [];
+
+  function runTransition(changeState) {
+    const result = lastTransition.then(changeState);
+    lastTransition = Promise.allSettled([result]);
+    return result;
+  }
+
+  async function openSession(userId) {
+    try {
+      const onSessionExpired = () =>
+        runTransition(() => sessionStore.getState().session === session && signOutUser(firebase));
+      const session = await createSession({ userId, services, onSessionExpired });
+      await appStore.setState({ userId });
+      stopFunctions = sessionTasks.map((task) => task.start?.(session));
+      sessionStore.setState({ status: 'signedIn', session });
+    } catch (error) {
+      crashReporter.reportError(error);
+      sessionStore.setState({ status: 'failed', session: null });
+    }
+  }
+
+  async function closeSession({ keepsUnsentEdits }) {
+    const { session } = sessionStore.getState();
+    sessionStore.setState({ status: 'signedOut', session: null });
+    stopFunctions.splice(0).forEach((stopTask) => stopTask?.());
+    await appStore.setState({ userId: null });
+    if (!session) return;
+    const results = await Promise.allSettled(sessionTasks.map(async (task) => task.erase?.(session)));
+    results.filter(({ status }) => status === 'rejected').forEach(({ reason }) => crashReporter.reportError(reason));
+    await session.close({ keepsUnsentEdits });
+  }
+
+  async function matchSignedInUser() {
+    const userId = getSignedInUserId(firebase);
+    const { session } = sessionStore.getState();
+    if (userId === session?.userId) return;
+    if (session || !userId) await closeSession({ keepsUnsentEdits: true });
+    if (userId) await openSession(userId);
+  }
+
+  const syncWithAuthState = () => runTransition(matchSignedInUser).catch(crashReporter.reportError);
+
+  return {
+    sessionStore,
+
+    /** Firebase Auth makes a network request before it reports a stored user, so the cache opens from our own record. */
+    start() {
+      return runTransition(async () => {
+        await appStore.persist.rehydrate();
+        const { userId } = appStore.getState();
+        if (userId) await openSession(userId);
+        listenToSignedInUser(firebase, syncWithAuthState);
+      });
+    },
+
+    /** Resolves to the session, or null when signed out, once start-up or a sign-in in progress has ended. */
+    waitForSession: () => lastTransition.then(() => sessionStore.getState().session),
+
+    /** Runs `authenticate(firebase)`. The session opens only after all of its steps have ended. */
+    runAuthentication: (authenticate) => runTransition(() => authenticate(firebase).finally(matchSignedInUser)),
+
+    retrySession: syncWithAuthState,
+
+    /** Erases everything that this device holds for the user, unsent edits included. */
+    signOut: () => runTransition(() => closeSession({ keepsUnsentEdits: false }).finally(() => signOutUser(firebase))),
+  };
+}

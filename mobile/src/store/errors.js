@@ -1,0 +1,1 @@
+export { AppError } from '../api/AppError.js';

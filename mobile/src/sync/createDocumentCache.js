@@ -1,0 +1,163 @@
+import { isTombstone, parseDocument } from '@porchlight/common/collections';
+import { LIMITS } from '@porchlight/common/limits';
+import { dequal } from 'dequal';
+import { createCacheStorage } from './createCacheStorage.js';
+import { getSourceKey } from './sources.js';
+
+function createEntry(source) {
+  return { source, documentsById: new Map(), cursor: null, isLoaded: false, isSynced: false, storedShards: [] };
+}
+
+/**
+ * An acknowledged document (one with acknowledgedAt) is the result of this device's write, and carries the updatedAt
+ * from before that write. It holds the new values until a listener delivers a later version, so no row flickers back.
+ */
+function isBehindAcknowledgement(incomingDocument, cachedDocument) {
+  return cachedDocument?.acknowledgedAt !== undefined && incomingDocument.updatedAt <= cachedDocument.updatedAt;
+}
+
+/** The server's documents for each source, in memory and on the device. Calls onChange(source) after each change. */
+export function createDocumentCache({ storage, clock, onChange, onStorageError, onMalformedDocument }) {
+  const cacheStorage = createCacheStorage(storage);
+  const entriesByKey = new Map();
+
+  function getEntry(source) {
+    const sourceKey = getSourceKey(source);
+    if (!entriesByKey.has(sourceKey)) entriesByKey.set(sourceKey, createEntry(source));
+    return entriesByKey.get(sourceKey);
+  }
+
+  async function readEntry(entry) {
+    const sourceKey = getSourceKey(entry.source);
+    try {
+      const stored = entry.source.definition.isEphemeral ? null : await cacheStorage.readSource(sourceKey);
+      if (stored)
+        Object.assign(entry, { storedShards: stored.shards, cursor: stored.cursor, isSynced: stored.isSynced });
+    } catch {
+      onStorageError('cache-corrupt');
+    }
+    const purgedBefore = entry.cursor - LIMITS.tombstoneRetentionMs;
+    for (const document of entry.storedShards.flat()) {
+      if (!isTombstone(document) || document.deletedAt > purgedBefore) entry.documentsById.set(document.id, document);
+    }
+    entry.isLoaded = true;
+    onChange(entry.source);
+  }
+
+  function loadSource(source) {
+    const entry = getEntry(source);
+    entry.loading ??= readEntry(entry);
+    return entry.loading;
+  }
+
+  async function writeEntry(entry) {
+    const { source, storedShards, cursor, isSynced } = entry;
+    const sourceKey = getSourceKey(source);
+    const isCancelled = () => entriesByKey.get(sourceKey) !== entry || entry.storedShards !== storedShards;
+    entry.isWriteScheduled = false;
+    if (isCancelled()) return;
+    const documents = source.definition.selectStoredDocuments([...entry.documentsById.values()]);
+    try {
+      const shards = await cacheStorage.writeSource(sourceKey, {
+        documents,
+        storedShards,
+        cursor,
+        isSynced,
+        isCancelled,
+      });
+      if (!isCancelled()) entry.storedShards = shards;
+    } catch {
+      // The rows left behind would show outdated or deleted documents at the next start.
+      entry.storedShards = [];
+      await Promise.allSettled([cacheStorage.removeSource(sourceKey)]);
+      onStorageError('cache-not-stored');
+    }
+  }
+
+  /** Coalesces changes: at most one write of an entry runs, and one more waits. */
+  function storeEntry(entry) {
+    if (!entry.source.definition.isEphemeral && !entry.isWriteScheduled) {
+      entry.isWriteScheduled = true;
+      entry.writing = Promise.resolve(entry.writing).then(() => writeEntry(entry));
+    }
+    return entry.writing;
+  }
+
+  /** Returns true if the cached document changed. A malformed document counts as removed. */
+  function applyServerDocument({ source, documentsById }, id, serverDocument) {
+    const document = serverDocument && parseDocument(source.definition, serverDocument);
+    if (serverDocument && !document) onMalformedDocument(source);
+    if (!document) return documentsById.delete(id);
+    const cachedDocument = documentsById.get(id);
+    if (isBehindAcknowledgement(document, cachedDocument) || dequal(document, cachedDocument)) return false;
+    documentsById.set(id, document);
+    return true;
+  }
+
+  return {
+    getEntry,
+    loadSource,
+
+    /**
+     * Merges changesById (id to document or null) into a loaded source. With completeSince, the device time at which
+     * the listener opened, the changes are the whole result, and they replace all but later acknowledgements.
+     */
+    applyServerChanges(source, changesById, { cursor, completeSince, isSynced } = {}) {
+      const entry = getEntry(source);
+      let hasChanged = Boolean(isSynced) && !entry.isSynced;
+      if (completeSince !== undefined) {
+        for (const { id, acknowledgedAt } of entry.documentsById.values()) {
+          if (!changesById.has(id) && !(acknowledgedAt >= completeSince)) hasChanged = entry.documentsById.delete(id);
+        }
+      }
+      for (const [id, document] of changesById) hasChanged = applyServerDocument(entry, id, document) || hasChanged;
+      const hasCursorChanged = cursor !== undefined && cursor !== entry.cursor;
+      entry.cursor = cursor ?? entry.cursor;
+      entry.isSynced ||= Boolean(isSynced);
+      if (hasChanged) onChange(source);
+      if (hasChanged || hasCursorChanged) storeEntry(entry);
+    },
+
+    /** Merges the results of this device's writes, without calling onChange, and resolves once they are stored. */
+    async applyAcknowledgements(source, documents) {
+      const entry = getEntry(source);
+      await loadSource(source);
+      for (const { updatedAt = 0, ...fields } of documents) {
+        const document = parseDocument(source.definition, { ...fields, updatedAt, acknowledgedAt: clock.now() });
+        const isOutdated = entry.documentsById.get(fields.id)?.updatedAt > updatedAt;
+        if (document && !isOutdated) entry.documentsById.set(document.id, document);
+      }
+      await storeEntry(entry);
+    },
+
+    /** Frees the memory of a source. Its rows stay on the device. */
+    unloadSource: (source) => entriesByKey.delete(getSourceKey(source)),
+
+    /** Erases the documents and cursors of a space, except for the sources of keptDefinitions. */
+    eraseSpace(spaceId, keptDefinitions) {
+      cacheStorage.removeSpace(spaceId).catch(() => onStorageError('cache-not-stored'));
+      for (const entry of [...entriesByKey.values()].filter(({ source }) => source.spaceId === spaceId)) {
+        const { source } = entry;
+        if (keptDefinitions.includes(source.definition)) {
+          entry.storedShards = [];
+          storeEntry(entry);
+        } else {
+          entriesByKey.set(getSourceKey(source), {
+            ...createEntry(source),
+            isLoaded: true,
+            loading: Promise.resolve(),
+          });
+          onChange(source);
+        }
+      }
+    },
+
+    /** Removes every cache row from the device and keeps the documents in memory. */
+    eraseStoredRows() {
+      for (const entry of entriesByKey.values()) entry.storedShards = [];
+      return cacheStorage.removeAll();
+    },
+
+    listStoredSpaceIds: cacheStorage.listSpaceIds,
+  };
+}

@@ -1,0 +1,151 @@
+import { LIMITS, MINUTE_MS } from '@porchlight/common/limits';
+import { getSourceKey, ownMembershipDefinition } from './sources.js';
+
+/** Commits can become visible out of timestamp order, so a cursor trails the newest known time. */
+const CURSOR_OVERLAP_MS = MINUTE_MS;
+
+/** A listener outlives its last subscriber, so that returning to a screen costs no reads. */
+const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
+
+function getNextCursor(cursor, changesById, serverTime) {
+  let newestTime = serverTime;
+  for (const document of changesById.values()) {
+    if (document?.updatedAt > newestTime) newestTime = document.updatedAt;
+  }
+  return Math.max(cursor ?? 0, Math.floor(newestTime) - CURSOR_OVERLAP_MS);
+}
+
+/** Returns the listener's query and whether its first snapshot replaces the cache. */
+function planQuery({ mode, skipsHistory, filters = [], ...query }, { cursor, serverTime }) {
+  if (mode === 'whole') return { query: { ...query, filters }, replacesCache: true };
+  const hasUsableCursor = cursor !== null && cursor > serverTime - LIMITS.tombstoneRetentionMs;
+  if (!hasUsableCursor && !skipsHistory) return { query: { filters }, replacesCache: true };
+  const startTime = hasUsableCursor ? cursor : serverTime - CURSOR_OVERLAP_MS;
+  return { query: { filters: [...filters, ['updatedAt', '>', startTime]] }, replacesCache: !hasUsableCursor };
+}
+
+/** Keeps one Firestore listener for each source that has subscribers, and feeds its snapshots to the cache. */
+export function createSubscriptions({
+  userId,
+  transport,
+  cache,
+  connection,
+  clock,
+  onStateChange,
+  onListenerError,
+  onIdle,
+}) {
+  const subscriptionsByKey = new Map();
+
+  /** Returns undefined while the membership is unknown, and null if it may not read the source. */
+  function getReadPlan({ spaceId, definition }) {
+    const context = { userId, spaceId, now: clock.now() };
+    if (spaceId === null || definition === ownMembershipDefinition) return definition.getReadPlan(context);
+    const membership = cache.getEntry({ spaceId, definition: ownMembershipDefinition }).documentsById.get(userId);
+    if (!membership) return undefined;
+    return definition.readerRoles.includes(membership.role) ? definition.getReadPlan({ ...context, membership }) : null;
+  }
+
+  function setListenerState(subscription, listenerState) {
+    if (subscription.listenerState === listenerState) return;
+    subscription.listenerState = listenerState;
+    onStateChange(subscription.source);
+  }
+
+  function closeListener(subscription) {
+    subscription.stopListening?.();
+    subscription.stopListening = null;
+    setListenerState(subscription, 'closed');
+  }
+
+  function openListener(subscription) {
+    const { source } = subscription;
+    const serverTime = connection.getFetchedServerTime();
+    const { isLoaded, cursor } = cache.getEntry(source);
+    const isCurrent = subscriptionsByKey.get(getSourceKey(source)) === subscription;
+    if (subscription.stopListening || !isCurrent || !isLoaded || !connection.isOnline()) return;
+    const readPlan = getReadPlan(source);
+    if (!readPlan) {
+      if (readPlan === null) cache.applyServerChanges(source, new Map(), { completeSince: Infinity, isSynced: true });
+      setListenerState(subscription, 'closed');
+      return;
+    }
+
+    const { query, replacesCache } = planQuery(readPlan, { cursor, serverTime });
+    let completeSince = replacesCache ? clock.now() : undefined;
+    const path = source.definition.getCollectionPath({ spaceId: source.spaceId, userId });
+    subscription.stopListening = transport.listenToDocuments(
+      { path, ...query },
+      {
+        onServerSnapshot(changesById) {
+          const nextCursor =
+            readPlan.mode === 'delta'
+              ? getNextCursor(cache.getEntry(source).cursor, changesById, serverTime)
+              : undefined;
+          cache.applyServerChanges(source, changesById, { cursor: nextCursor, completeSince, isSynced: true });
+          completeSince = undefined;
+          if (subscription.stopListening) setListenerState(subscription, 'live');
+        },
+        onCacheSnapshot() {
+          if (subscription.listenerState === 'live') connection.verifyConnection();
+          setListenerState(subscription, 'waiting');
+        },
+        onError(error) {
+          subscription.stopListening = null;
+          setListenerState(subscription, 'failed');
+          onListenerError(source, error);
+        },
+      },
+    );
+    setListenerState(subscription, 'waiting');
+  }
+
+  function removeSubscription(subscription) {
+    clearTimeout(subscription.idleTimer);
+    closeListener(subscription);
+    subscriptionsByKey.delete(getSourceKey(subscription.source));
+  }
+
+  function releaseSubscription(subscription) {
+    subscription.subscriberCount -= 1;
+    if (subscription.subscriberCount > 0 || !subscriptionsByKey.has(getSourceKey(subscription.source))) return;
+    const expireSubscription = () => {
+      removeSubscription(subscription);
+      onIdle(subscription.source);
+    };
+    if (subscription.source.definition.isEphemeral) expireSubscription();
+    else subscription.idleTimer = setTimeout(expireSubscription, IDLE_TIMEOUT_MS);
+  }
+
+  return {
+    /** Loads the source from the device and keeps it current until the returned function is called. */
+    subscribeToSource(source) {
+      const sourceKey = getSourceKey(source);
+      let subscription = subscriptionsByKey.get(sourceKey);
+      if (!subscription) {
+        subscription = { source, subscriberCount: 0 };
+        subscriptionsByKey.set(sourceKey, subscription);
+        setListenerState(subscription, 'waiting');
+      }
+      subscription.subscriberCount += 1;
+      clearTimeout(subscription.idleTimer);
+      cache.loadSource(source).then(() => openListener(subscription));
+      return () => releaseSubscription(subscription);
+    },
+
+    /** Returns 'waiting' (for a server snapshot), 'live', 'failed' or 'closed'. */
+    getListenerState: (source) => subscriptionsByKey.get(getSourceKey(source))?.listenerState ?? 'closed',
+    isAnyListenerWaiting: () =>
+      [...subscriptionsByKey.values()].some(({ listenerState }) => listenerState === 'waiting'),
+    openListeners: () => subscriptionsByKey.forEach(openListener),
+
+    closeSpaceListeners(spaceId, keptDefinitions) {
+      for (const subscription of subscriptionsByKey.values()) {
+        const { source } = subscription;
+        if (source.spaceId === spaceId && !keptDefinitions.includes(source.definition)) closeListener(subscription);
+      }
+    },
+
+    close: () => subscriptionsByKey.forEach(removeSubscription),
+  };
+}

@@ -1,0 +1,193 @@
+import { userDefinition } from '@porchlight/common/collections';
+import { isCommand } from '@porchlight/common/mutations';
+import { createAccessMonitor } from './createAccessMonitor.js';
+import { createConnection } from './createConnection.js';
+import { createDocumentCache } from './createDocumentCache.js';
+import { createDraftRows } from './createDraftRows.js';
+import { createMutationQueue } from './createMutationQueue.js';
+import { createQueueSender } from './createQueueSender.js';
+import { createSubscriptions } from './createSubscriptions.js';
+import { createViewBuilder } from './createViewBuilder.js';
+import { settleResults } from './settleResults.js';
+import { getMutationSource, getSourceKey } from './sources.js';
+
+/**
+ * Connects one user's cache, queue and listeners. It reports through `handlers`:
+ * onViewChange(sourceKey, view | undefined), onStatusChange(status), onSpaceRemoved(spaceId), onSessionExpired() and
+ * onUnexpectedError(error).
+ */
+export function createSyncEngine({ userId, transport, storage, clock, createId, handlers }) {
+  const failedSourceKeys = new Set();
+  let storageErrorCode = null;
+
+  const cache = createDocumentCache({
+    storage,
+    clock,
+    onChange(source) {
+      accessMonitor.handleCacheChange(source);
+      publishView(source);
+    },
+    onStorageError: handleStorageError,
+    onMalformedDocument: ({ definition }) =>
+      handlers.onUnexpectedError(new Error(`Skipped a malformed document in collection=${definition.collection}`)),
+  });
+
+  const queue = createMutationQueue({
+    storage,
+    freeStorage: cache.eraseStoredRows,
+    onChange(rows) {
+      const sources = rows.map(({ mutation }) => getMutationSource(mutation));
+      new Map(sources.map((source) => [getSourceKey(source), source])).forEach(publishView);
+      publishStatus();
+    },
+  });
+
+  const connection = createConnection({
+    transport,
+    storage,
+    clock,
+    onStorageError: handleStorageError,
+    onChange({ hasReconnected }) {
+      if (hasReconnected) sender.resetRequests();
+      subscriptions.openListeners();
+      sender.drainQueue();
+      publishStatus();
+    },
+  });
+
+  const subscriptions = createSubscriptions({
+    userId,
+    transport,
+    cache,
+    connection,
+    clock,
+    onStateChange(source) {
+      if (failedSourceKeys.delete(getSourceKey(source))) publishView(source);
+      publishStatus();
+    },
+    onListenerError(source, error) {
+      failedSourceKeys.add(getSourceKey(source));
+      publishView(source);
+      // Within a space, the membership listener explains a permission-denied error.
+      if (error.code !== 'permission-denied') handlers.onUnexpectedError(error);
+      else if (source.definition === userDefinition) handlers.onSessionExpired();
+    },
+    onIdle(source) {
+      cache.unloadSource(source);
+      handlers.onViewChange(getSourceKey(source), undefined);
+    },
+  });
+
+  const accessMonitor = createAccessMonitor({
+    userId,
+    cache,
+    subscriptions,
+    onSpaceRemoved({ spaceId, spaceName }) {
+      const rejection = {
+        id: createId(),
+        errorCode: spaceName ? 'removed-from-space' : 'not-a-member',
+        params: { spaceName },
+      };
+      queue.rejectSpace(spaceId, rejection).catch(() => handleStorageError('cache-not-stored'));
+      handlers.onSpaceRemoved(spaceId);
+    },
+  });
+
+  const sender = createQueueSender({
+    queue,
+    transport,
+    connection,
+    canWriteDirectly(mutation) {
+      const source = getMutationSource(mutation);
+      const ownerId = cache.getEntry(source).documentsById.get(mutation.documentId)?.[source.definition.ownerField];
+      return !isCommand(source.definition, mutation.operation) && (ownerId ?? userId) === userId;
+    },
+    settleResults: (rows, results) => settleResults(rows, results, { queue, cache, accessMonitor }),
+    onSendError: (error) =>
+      error.errorCode === 'session-expired' ? handlers.onSessionExpired() : connection.verifyConnection(),
+  });
+
+  const viewBuilder = createViewBuilder({ userId, cache, queue, subscriptions });
+
+  function publishView(source) {
+    handlers.onViewChange(getSourceKey(source), viewBuilder.buildView(source));
+  }
+
+  function publishStatus() {
+    handlers.onStatusChange({
+      connectionStatus: connection.getStatus(),
+      lastOnlineAt: connection.getLastOnlineAt(),
+      isCatchingUp: subscriptions.isAnyListenerWaiting(),
+      pendingCount: queue.getPendingRows().length,
+      rejections: queue.getRejections(),
+      storageErrorCode,
+    });
+  }
+
+  function handleStorageError(errorCode) {
+    storageErrorCode = errorCode;
+    publishStatus();
+  }
+
+  return {
+    /** Resolves once the queue and the space list are loaded from the device. It waits for no network request. */
+    async start() {
+      await Promise.all([connection.loadState(), queue.loadRows()]);
+      await accessMonitor.loadSpaces();
+      publishStatus();
+      connection.verifyConnection();
+    },
+
+    /**
+     * Queues edits `{ spaceId, collection, documentId, operation, fields, expectedFields? }` and updates the views
+     * before it returns. The promise resolves to whether they are stored on the device, and never rejects.
+     */
+    enqueueMutations(edits) {
+      const rows = createDraftRows(edits, {
+        userId,
+        cache,
+        viewBuilder,
+        createId,
+        clockTime: connection.estimateServerTime(),
+      });
+      return queue.appendRows(rows).finally(sender.drainQueue);
+    },
+
+    subscribeToSource: subscriptions.subscribeToSource,
+    loadSource: cache.loadSource,
+    estimateServerTime: connection.estimateServerTime,
+
+    /** Reads one page from the server into the cache of a subscribed source, and resolves to its documents. */
+    async fetchPage(source, query) {
+      const path = source.definition.getCollectionPath({ spaceId: source.spaceId, userId });
+      await cache.loadSource(source);
+      const entry = cache.getEntry(source);
+      const documents = await transport.fetchDocuments({ path, ...query });
+      // The entry is replaced when the user loses access, and a listener can deliver a newer version meanwhile.
+      if (cache.getEntry(source) !== entry) return [];
+      const currentDocuments = documents.filter(
+        ({ id, updatedAt }) => !(entry.documentsById.get(id)?.updatedAt > updatedAt),
+      );
+      cache.applyServerChanges(source, new Map(currentDocuments.map((document) => [document.id, document])));
+      return documents;
+    },
+
+    /** For a return of the network or of the app: restarts the listeners and sends the queue without backoff. */
+    reconnect() {
+      sender.resetRequests();
+      return connection.reconnect();
+    },
+
+    markOffline: connection.markOffline,
+    dismissRejections: queue.dismissRejections,
+    reportStorageError: () => handleStorageError('cache-not-stored'),
+    dismissStorageError: () => handleStorageError(null),
+    eraseCache: cache.eraseStoredRows,
+
+    stop() {
+      connection.close();
+      sender.resetRequests();
+      subscriptions.close();
+    },
+  };
+}
