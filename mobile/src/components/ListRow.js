@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../theme/index.js';
+import Icon from './Icon.js';
+import IconSquare from './IconSquare.js';
+import PressableArea from './PressableArea.js';
+import Typography from './Typography.js';
+
+/** With onPress the row is one control, so `leading` and `trailing` must not contain another. */
+export default function ListRow({
+  title,
+  subtitle,
+  iconName,
+  iconTone,
+  titleTone,
+  leading,
+  trailing,
+  hasChevron = false,
+  style,
+  ...containerProps
+}) {
+  const Container = containerProps.onPress ? PressableArea : View;
+  return (
+    <Container style={[styles.row, style]} {...containerProps}>
+      {iconName && <IconSquare iconName={iconName} tone={iconTone} size={subtitle ? 44 : 34} />}
+      {leading}
+      <View style={styles.textColumn}>
+        <Typography variant="rowTitle" tone={titleTone} numberOfLines={3}>
+          {title}
+        </Typography>
+        {Boolean(subtitle) && (
+          <Typography variant="secondary" tone="muted">
+            {subtitle}
+          </Typography>
+        )}
+      </View>
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={18} tone="muted" />}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  textColumn: { flex: 1, gap: 1 },
+});

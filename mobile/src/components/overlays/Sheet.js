@@ -1,0 +1,107 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useContext, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SheetContext } from '../../context/contexts.js';
+import { usePalette } from '../../hooks/useAppearance.js';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard.js';
+import { useHardwareBack } from '../../hooks/useHardwareBack.js';
+import { RADII, SIZES, SPACING } from '../../theme/index.js';
+import IconButton from '../IconButton.js';
+import Typography from '../Typography.js';
+import Backdrop from './Backdrop.js';
+
+export const SHEET_ANIMATION = { duration: 200 };
+const MAX_HEIGHT_RATIO = 0.9;
+
+function SheetBackground({ style }) {
+  const palette = usePalette();
+  return <View style={[style, styles.background, { backgroundColor: palette.raised, borderColor: palette.border }]} />;
+}
+
+function SheetHandle() {
+  const palette = usePalette();
+  return (
+    <View style={styles.handleArea}>
+      <View style={[styles.handle, { backgroundColor: palette.outline }]} />
+    </View>
+  );
+}
+
+/** The frame of a component opened with openSheet. With hasUnsavedChanges, closing asks first. */
+export default function Sheet({ title, hasUnsavedChanges = false, children }) {
+  const { t } = useTranslation();
+  const { closeSheet, isClosing, isTopmost } = useContext(SheetContext);
+  const confirmDiscard = useConfirmDiscard();
+  const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const sheetRef = useRef(null);
+  const animatedIndex = useSharedValue(-1);
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }));
+
+  async function requestClose() {
+    if (!hasUnsavedChanges || (await confirmDiscard())) closeSheet();
+  }
+
+  useHardwareBack(isTopmost, requestClose);
+  useEffect(() => {
+    if (isClosing) sheetRef.current?.forceClose();
+  }, [isClosing]);
+
+  return (
+    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={requestClose} style={styles.container}>
+      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+        <Backdrop onPress={requestClose} />
+      </Animated.View>
+      <View style={styles.column}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animatedIndex={animatedIndex}
+          animationConfigs={SHEET_ANIMATION}
+          topInset={top}
+          maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
+          enablePanDownToClose={!hasUnsavedChanges}
+          enableContentPanningGesture={false}
+          keyboardBlurBehavior="restore"
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onClose={closeSheet}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: bottom + SPACING.xl }]}>
+              <View style={styles.header}>
+                <Typography role="heading" aria-level={2} variant="sheetTitle" style={styles.title}>
+                  {title}
+                </Typography>
+                <IconButton iconName="close" tone="muted" label={t('action.close')} onPress={requestClose} />
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  column: { flex: 1, width: '100%', maxWidth: SIZES.sheetWidth, alignSelf: 'center', pointerEvents: 'box-none' },
+  background: {
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    pointerEvents: 'none',
+  },
+  handleArea: { alignItems: 'center', paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  handle: { width: 40, height: 4, borderRadius: RADII.pill },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.xl },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md, marginBottom: -SPACING.xs },
+  title: { flex: 1 },
+});

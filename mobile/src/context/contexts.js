@@ -1,0 +1,19 @@
+import { createContext } from 'react';
+
+/** The result of createRuntime. */
+export const RuntimeContext = createContext(null);
+
+/** The signed-in user's session, or null. */
+export const SessionContext = createContext(null);
+
+/** `{ palette, textScale }`. */
+export const AppearanceContext = createContext(null);
+
+/** `{ spaceId, space, membership }` inside a space's screens and sheets, else null. */
+export const SpaceContext = createContext(null);
+
+/** `{ closeSheet, isClosing, isTopmost }` inside a sheet, else null. */
+export const SheetContext = createContext(null);
+
+/** The list in navigation/features/index.js. A context, because screens cannot import their own registry. */
+export const FeatureContext = createContext([]);

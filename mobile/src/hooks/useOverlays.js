@@ -1,0 +1,33 @@
+import { NavigationRouteContext } from '@react-navigation/native';
+import { useContext, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SheetContext } from '../context/contexts.js';
+import { openSheet, requestConfirmation, showToast } from '../store/overlays.js';
+import { useRuntime } from './useRuntime.js';
+import { useSpace } from './useSpace.js';
+
+/**
+ * `openSheet(Component, props)` mounts a component that renders Sheet or FormSheet, inside the caller's space.
+ * Its props are fixed when it opens, so a sheet that shows live data subscribes to it.
+ */
+export function useOverlays() {
+  const { overlayStore } = useRuntime();
+  const { t } = useTranslation();
+  const spaceId = useSpace()?.spaceId;
+  const routeKey = useContext(NavigationRouteContext)?.key;
+  return useMemo(
+    () => ({
+      openSheet: (Component, props = {}) => openSheet(overlayStore, { Component, props, spaceId, routeKey }),
+      showToast: (message, tone = 'success') => showToast(overlayStore, { message, tone }),
+      showUndoToast: (message, onAction) =>
+        showToast(overlayStore, { message, actionLabel: t('action.undo'), onAction }),
+      requestConfirmation: (dialog) => requestConfirmation(overlayStore, dialog),
+    }),
+    [overlayStore, spaceId, routeKey, t],
+  );
+}
+
+/** Returns the function that closes the enclosing sheet without asking. */
+export function useCloseSheet() {
+  return useContext(SheetContext).closeSheet;
+}

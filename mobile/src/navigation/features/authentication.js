@@ -1,0 +1,13 @@
+import SignInScreen from '../../screens/authentication/SignInScreen.js';
+import SignUpScreen from '../../screens/authentication/SignUpScreen.js';
+import WelcomeScreen from '../../screens/authentication/WelcomeScreen.js';
+import { defineFeature } from './defineFeature.js';
+
+export const authenticationFeature = defineFeature({
+  id: 'authentication',
+  routes: [
+    { name: 'Welcome', path: 'welcome', component: WelcomeScreen, scope: 'signedOut' },
+    { name: 'SignIn', path: 'sign-in', component: SignInScreen, scope: 'signedOut' },
+    { name: 'SignUp', path: 'sign-up', component: SignUpScreen, scope: 'signedOut' },
+  ],
+});

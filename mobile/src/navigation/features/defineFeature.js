@@ -1,0 +1,14 @@
+/**
+ * Describes what a feature adds to the app's navigation and shared screens.
+ * - id, and for a switchable module: moduleId, iconName and tone. Its first route opens from its tile.
+ *   A second feature of the same module has its own id and no tile.
+ * - routes: `{ name, path, component, scope, isAllowed?(spaceContext) }`. The scope is 'space' (a stack screen under
+ *   `spaces/:spaceId/`), 'tab' (the same in the tab bar, with labelKey and iconName), 'user' or 'signedOut'.
+ * - quickAddActions: `{ labelKey, isAllowed?(spaceContext), onPress({ openSheet, openRoute }) }`.
+ * - slots: components by FeatureSlot name. In a space: spaceHomeHeader, spaceHomeTop, spaceHome and spaceMenu.
+ *   Outside one: spaceList, spaceListHeader, myDay and settings.
+ * - useBadgeCount(spaceId): a hook for the count on its tab and tile, and on the space's card in Space list.
+ */
+export function defineFeature(options) {
+  return { id: options.moduleId, routes: [], quickAddActions: [], slots: {}, useBadgeCount: () => 0, ...options };
+}

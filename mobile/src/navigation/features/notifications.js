@@ -1,0 +1,3 @@
+import { defineFeature } from './defineFeature.js';
+
+export const notificationsFeature = defineFeature({ id: 'notifications' });

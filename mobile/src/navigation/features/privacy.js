@@ -1,0 +1,3 @@
+import { defineFeature } from './defineFeature.js';
+
+export const privacyFeature = defineFeature({ id: 'privacy' });

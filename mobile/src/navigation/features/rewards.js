@@ -1,0 +1,3 @@
+import { defineFeature } from './defineFeature.js';
+
+export const rewardsFeature = defineFeature({ moduleId: 'rewards', iconName: 'gift', tone: 'error' });

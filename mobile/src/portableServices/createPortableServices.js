@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+import { getCalendars, getLocales } from 'expo-localization';
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+import { pickers } from './pickers.js';
+
+function getLocaleSettings() {
+  const [{ languageTag }] = getLocales();
+  const [{ timeZone, uses24hourClock, firstWeekday }] = getCalendars();
+  // expo-localization numbers Sunday as 1.
+  return { languageTag, timeZone, uses24HourClock: uses24hourClock, firstWeekdayIndex: (firstWeekday ?? 1) - 1 };
+}
+
+function createStopFunction(subscription) {
+  return () => subscription.remove();
+}
+
+/** The services whose libraries run both on a phone and in a browser. Both entry points start from these. */
+export function createPortableServices() {
+  return {
+    asyncStorage: AsyncStorage,
+    clock: { now: () => Date.now(), getMonotonicTime: () => performance.now() },
+    createId: randomUUID,
+    getLocaleSettings,
+    haptics: { playTick: selectionAsync, playSuccess: () => notificationAsync(NotificationFeedbackType.Success) },
+    lifecycle: {
+      isActive: () => AppState.currentState === 'active',
+      onActiveChange: (onChange) =>
+        createStopFunction(AppState.addEventListener('change', (state) => onChange(state === 'active'))),
+      onNetworkChange: (onChange) =>
+        createStopFunction(addNetworkStateListener(({ isConnected }) => onChange(isConnected))),
+    },
+    pickers,
+  };
+}

@@ -1,0 +1,42 @@
+import { emailSchema } from '@porchlight/common/schemas';
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import Button from '../../components/Button.js';
+import FormField from '../../components/forms/FormField.js';
+import PasswordField from '../../components/forms/PasswordField.js';
+import SubmitButton from '../../components/forms/SubmitButton.js';
+import { useRuntime } from '../../hooks/useRuntime.js';
+import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { signInWithPassword } from '../../store/authentication.js';
+import AuthenticationLayout from './AuthenticationLayout.js';
+import EmailField from './EmailField.js';
+
+const signInSchema = v.object({ email: emailSchema, password: v.pipe(v.string(), v.nonEmpty()) });
+
+export default function SignInScreen({ navigation }) {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const form = useSchemaForm({
+    schema: signInSchema,
+    defaultValues: { email: '', password: '' },
+    onSubmit: (credentials) => signInWithPassword(runtime, credentials),
+  });
+
+  return (
+    <AuthenticationLayout
+      title={t('auth.signInTitle')}
+      footer={<Button variant="text" label={t('auth.goToSignUp')} onPress={() => navigation.replace('SignUp')} />}
+    >
+      <EmailField form={form} />
+      <FormField
+        form={form}
+        name="password"
+        as={PasswordField}
+        label={t('auth.password')}
+        autoComplete="current-password"
+        onSubmitEditing={form.submitForm}
+      />
+      <SubmitButton form={form} label={t('auth.signIn')} />
+    </AuthenticationLayout>
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Button from '../../components/Button.js';
+import ListRow from '../../components/ListRow.js';
+import AuthenticationLayout from './AuthenticationLayout.js';
+
+const BENEFITS = [
+  { id: 'together', iconName: 'calendar', tone: 'accent' },
+  { id: 'offline', iconName: 'flash', tone: 'warning' },
+  { id: 'private', iconName: 'lock-closed', tone: 'success' },
+];
+
+export default function WelcomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const footer = (
+    <>
+      <Button label={t('auth.createAccount')} onPress={() => navigation.navigate('SignUp')} />
+      <Button variant="secondary" label={t('auth.signIn')} onPress={() => navigation.navigate('SignIn')} />
+    </>
+  );
+  return (
+    <AuthenticationLayout footer={footer}>
+      {BENEFITS.map(({ id, iconName, tone }) => (
+        <ListRow
+          key={id}
+          iconName={iconName}
+          iconTone={tone}
+          title={t(`welcome.${id}.title`)}
+          subtitle={t(`welcome.${id}.description`)}
+          style={styles.row}
+        />
+      ))}
+    </AuthenticationLayout>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: 0 } });

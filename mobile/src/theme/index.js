@@ -1,0 +1,2 @@
+export * from './palettes.js';
+export * from './scales.js';

@@ -1,0 +1,5 @@
+export function createWidgetServices() {
+  return {};
+}
+
+export function registerWidgetTask() {}
