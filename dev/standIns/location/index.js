@@ -1,0 +1,5 @@
+export function createLocationServices() {
+  return {};
+}
+
+export function registerLocationTask() {}

@@ -1,0 +1,5 @@
+export function createNotificationServices() {
+  return {};
+}
+
+export function registerBackgroundSyncTask() {}

@@ -1,0 +1,7 @@
+export function createWidgetServices() {
+  return {};
+}
+
+export function addWidgetPreview(App) {
+  return App;
+}

@@ -1,0 +1,55 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { LIMITS } from '@porchlight/common/limits';
+import { createIsolatedBackend, matchRejection } from '../support/emulators.js';
+
+async function createInviteFixture() {
+  const backend = createIsolatedBackend();
+  const [owner, adult, invitee, secondInvitee] = await Promise.all(
+    ['Owner', 'Adult', 'Invitee', 'Second invitee'].map((name) => backend.createUser(name)),
+  );
+  const spaceId = await backend.createSpace(owner, { members: { adult } });
+  const { code } = await backend.callAs(owner.userId, 'createInvite', { spaceId, role: 'guest' });
+  const redeemCode = (user, typedCode = code) => backend.callAs(user.userId, 'redeemInvite', { code: typedCode });
+  return { backend, owner, adult, invitee, secondInvitee, spaceId, code, redeemCode };
+}
+
+test('admits exactly one of two users who redeem a code concurrently', async () => {
+  const { backend, invitee, secondInvitee, spaceId, redeemCode } = await createInviteFixture();
+  const results = await Promise.allSettled([redeemCode(invitee), redeemCode(secondInvitee)]);
+  assert.deepEqual(results.map(({ value, reason }) => value?.role ?? reason.details.errorCode).sort(), [
+    'guest',
+    'invite-used',
+  ]);
+  const colors = (await backend.getDocuments(`spaces/${spaceId}/memberships`)).map(({ color }) => color);
+  assert.deepEqual(colors.sort(), ['blue', 'orange', 'purple']);
+});
+
+test('rejects a member with already-a-member and leaves the code usable', async () => {
+  const { adult, invitee, redeemCode } = await createInviteFixture();
+  await assert.rejects(redeemCode(adult), matchRejection('already-a-member'));
+  assert.equal((await redeemCode(invitee)).role, 'guest');
+});
+
+test('rejects a code with invite-expired after 7 days', async () => {
+  const { backend, invitee, redeemCode } = await createInviteFixture();
+  backend.advanceTime(LIMITS.inviteLifetimeMs);
+  await assert.rejects(redeemCode(invitee), matchRejection('invite-expired'));
+});
+
+test('rejects a valid code for an hour after 10 failed attempts', async () => {
+  const { backend, invitee, redeemCode } = await createInviteFixture();
+  for (let index = 0; index < 10; index += 1)
+    await assert.rejects(redeemCode(invitee, 'OOOOOO'), matchRejection('invite-unknown'));
+  await assert.rejects(redeemCode(invitee), matchRejection('too-many-attempts'));
+  backend.advanceTime(3_600_000);
+  assert.equal((await redeemCode(invitee)).role, 'guest');
+});
+
+test('rejects createInvite from an adult or a non-member, and for role=owner', async () => {
+  const { backend, owner, adult, invitee, spaceId } = await createInviteFixture();
+  const createInvite = (user, role) => backend.callAs(user.userId, 'createInvite', { spaceId, role });
+  await assert.rejects(createInvite(adult, 'guest'), matchRejection('role-not-permitted'));
+  await assert.rejects(createInvite(invitee, 'guest'), matchRejection('not-a-member'));
+  await assert.rejects(createInvite(owner, 'owner'), matchRejection('invalid-argument'));
+});

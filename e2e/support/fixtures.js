@@ -1,0 +1,71 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { LOOPBACK_HOST } from '../../dev/project.js';
+import { createBackendDriver } from '../../dev/server/createBackendDriver.js';
+import { getEmulators } from './emulators.js';
+import { signIn } from './steps.js';
+
+/** The Firestore SDK's connectivity probe, which the Content-Security-Policy in dev/public/index.html blocks. */
+const BLOCKED_PROBE_URL = 'https://www.google.com/images/cleardot.gif';
+
+/** Chromium itself logs each refused or offline request to an emulator, and the SDK logs a lost connection. */
+function isExpectedNetworkMessage(message) {
+  const isEmulatorUrl = Object.values(getEmulators()).some(({ port }) =>
+    message.location().url.startsWith(`http://${LOOPBACK_HOST}:${port}/`),
+  );
+  return (
+    (isEmulatorUrl && message.text().startsWith('Failed to load resource')) ||
+    (message.text().includes(BLOCKED_PROBE_URL) && message.text().includes('Content Security Policy')) ||
+    message.text().includes('Could not reach Cloud Firestore backend')
+  );
+}
+
+function recordProblems(context, problems) {
+  context.on('weberror', (webError) => problems.push(`Uncaught error: ${webError.error().stack}`));
+  context.on('console', (message) => {
+    if (message.type() === 'error' && !isExpectedNetworkMessage(message))
+      problems.push(`Console error: ${message.text()}`);
+  });
+  context.on('request', (request) => {
+    const { hostname } = new URL(request.url());
+    if (hostname && hostname !== LOOPBACK_HOST && !request.url().startsWith(BLOCKED_PROBE_URL))
+      problems.push(`Request outside loopback: ${request.url()}`);
+  });
+}
+
+export const test = baseTest.extend({
+  backend: [({}, provide) => provide(createBackendDriver()), { scope: 'worker' }],
+
+  /** Console errors and requests outside loopback. The test fails unless the list is empty at its end. */
+  async problems({}, provide) {
+    const problems = [];
+    await provide(problems);
+    expect(problems).toEqual([]);
+  },
+
+  /**
+   * `openDevice({ user?, path?, appState?, ...contextOptions })` opens the app in a new browser context and resolves
+   * to its page. With `user` it signs in, and ends on Space list. appState presets themeMode, textScale or language.
+   */
+  async openDevice({ browser, problems }, provide) {
+    const contexts = [];
+    await provide(async ({ user, path = '/', appState = {}, ...contextOptions } = {}) => {
+      const context = await browser.newContext({ reducedMotion: 'reduce', ...contextOptions });
+      contexts.push(context);
+      recordProblems(context, problems);
+      await context.addInitScript(
+        ({ emulators, state }) => {
+          globalThis.porchlightEmulators = emulators;
+          if (location.protocol === 'http:') localStorage['porchlight/app'] ??= JSON.stringify({ state, version: 1 });
+        },
+        { emulators: getEmulators(), state: appState },
+      );
+      const page = await context.newPage();
+      await page.goto(user ? '/sign-in' : path);
+      if (user) await signIn(page, user);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+export { expect };
