@@ -8,6 +8,7 @@ import { LOOPBACK_HOST, PROJECT_ID } from '../project.js';
 const DEFAULT_APP_NAME = '[DEFAULT]';
 
 const localMailTransport = {
+  secrets: [],
   async sendMail(message) {
     const { default: nodemailer } = await import('nodemailer');
     const transport = nodemailer.createTransport({

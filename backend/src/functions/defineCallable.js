@@ -2,6 +2,7 @@ import { onCall } from 'firebase-functions/https';
 import { authorizeCaller } from './authorizeCaller.js';
 import { createRejection } from './createRejection.js';
 import { parseArguments } from './parseArguments.js';
+import { resolveOptions } from './resolveOptions.js';
 
 /** Google's front end appends the peer's address; earlier entries come from the client. */
 function getIpAddress({ headers, ip }) {
@@ -17,7 +18,7 @@ function getIpAddress({ headers, ip }) {
  */
 export function defineCallable({ argumentSchema, callerRoles, access = 'account', ...options }, handleCall) {
   return (context) =>
-    onCall(options, async ({ auth, data, rawRequest }) => {
+    onCall(resolveOptions(options, context), async ({ auth, data, rawRequest }) => {
       if (!auth && access !== 'public') throw createRejection('unauthenticated', 'session-expired', 'Missing ID token');
       const args = parseArguments(argumentSchema, data);
       const token = auth && { ...auth.token, uid: auth.uid };

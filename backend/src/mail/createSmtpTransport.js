@@ -2,7 +2,7 @@ import { defineInt, defineSecret, defineString } from 'firebase-functions/params
 
 const IMPLICIT_TLS_PORT = 465;
 
-/** Returns `{ sendMail }` for the SMTP server in the functions' parameters. TLS is required. */
+/** Returns `{ secrets, sendMail }` for the SMTP server in the functions' parameters. TLS is required. */
 export function createSmtpTransport() {
   const host = defineString('SMTP_HOST');
   const port = defineInt('SMTP_PORT', { default: IMPLICIT_TLS_PORT });
@@ -11,6 +11,7 @@ export function createSmtpTransport() {
   const sender = defineString('MAIL_FROM');
 
   return {
+    secrets: [password],
     async sendMail(message) {
       const { default: nodemailer } = await import('nodemailer');
       const transport = nodemailer.createTransport({

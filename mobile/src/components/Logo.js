@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { usePalette } from '../hooks/useAppearance.js';
 import ActionGradient from './ActionGradient.js';
@@ -5,6 +6,7 @@ import ActionGradient from './ActionGradient.js';
 /** A porch lantern, the same drawing as assets/icon.svg. */
 export default function Logo({ size = 72 }) {
   const palette = usePalette();
+  const gradientId = useId();
   return (
     <ActionGradient
       aria-hidden
@@ -12,12 +14,12 @@ export default function Logo({ size = 72 }) {
     >
       <Svg width={size} height={size} viewBox="0 0 100 100">
         <Defs>
-          <RadialGradient id="glow">
+          <RadialGradient id={gradientId}>
             <Stop offset="0" stopColor={palette.lampGlow} stopOpacity={0.75} />
             <Stop offset="1" stopColor={palette.lampGlow} stopOpacity={0} />
           </RadialGradient>
         </Defs>
-        <Circle cx={50} cy={56} r={38} fill="url(#glow)" />
+        <Circle cx={50} cy={56} r={38} fill={`url(#${gradientId})`} />
         <Circle cx={50} cy={20} r={4.5} fill="none" stroke={palette.onFill} strokeWidth={3} />
         <Path
           d="M50 26 71 39H29Z"
