@@ -9,9 +9,11 @@ import * as widget from './widget/sessionTasks.js';
 const exportCleanupTask = { erase: ({ services }) => services.files.eraseExports() };
 
 /**
- * Work that runs for as long as a user is signed in, with or without a mounted UI. A task is `{ start?, erase? }`:
- * `start(session)` returns a function that stops it, and `erase(session)` removes what it keeps outside the app's
- * storage. `erase` runs at sign-out, before the user's token is discarded.
+ * Work that runs for as long as a user is signed in, with or without a mounted UI. Each member of a task is optional:
+ * - `start(session)` returns a function that stops it.
+ * - `refresh(session)` resolves once its output is current. The background task awaits it after synchronizing.
+ * - `erase(session)` removes what it keeps outside the app's storage. It runs at sign-out, before the user's token
+ *   is discarded.
  */
 export const SESSION_TASKS = [
   connectivityTask,
