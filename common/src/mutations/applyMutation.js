@@ -120,7 +120,9 @@ export function applyMutation(definition, currentDocument, mutation, { userId })
   if (!definition.operations.includes(operation)) return rejectMutation('operation-not-permitted');
   const fields = parseFields(definition, mutation);
   if (!fields) return rejectMutation('invalid-document');
-  const hasMismatch = Object.entries(expectedFields).some(([name, value]) => !dequal(currentDocument?.[name], value));
+  const hasMismatch = Object.entries(expectedFields).some(
+    ([name, value]) => !dequal(currentDocument?.[name] ?? null, value),
+  );
   if (hasMismatch) return keepDocument(currentDocument);
 
   const context = { mutation, userId };
