@@ -61,6 +61,8 @@ export function createSyncTransport(firebase, userId) {
     async restartListeners() {
       await disableNetwork(firestore);
       await enableNetwork(firestore);
+      // The SDK delivers the resulting fromCache snapshots in timers. Until they run, stale listeners count as live.
+      await new Promise((resolve) => setTimeout(resolve));
     },
   };
 }

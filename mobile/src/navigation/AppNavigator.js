@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
+import FeatureSlot from '../components/FeatureSlot.js';
 import SheetHost from '../components/overlays/SheetHost.js';
 import { FeatureContext } from '../context/contexts.js';
 import { usePalette } from '../hooks/useAppearance.js';
@@ -40,10 +41,13 @@ function SignedInStack() {
   const isProfileMissing = useDocumentState(selectIsProfileMissing);
   if (isProfileMissing) return <CompleteProfileScreen />;
   return (
-    <ScreenStack>
-      {getRoutes('user').map(renderScreen)}
-      {[{ name: 'Space', component: SpaceTabs }, ...getRoutes('space')].map(renderSpaceScreen)}
-    </ScreenStack>
+    <>
+      <ScreenStack>
+        {getRoutes('user').map(renderScreen)}
+        {[{ name: 'Space', component: SpaceTabs }, ...getRoutes('space')].map(renderSpaceScreen)}
+      </ScreenStack>
+      <FeatureSlot name="navigator" />
+    </>
   );
 }
 

@@ -6,7 +6,8 @@
  *   `spaces/:spaceId/`), 'tab' (the same in the tab bar, with labelKey and iconName), 'user' or 'signedOut'.
  * - quickAddActions: `{ labelKey, isAllowed?(spaceContext), onPress({ openSheet, openRoute }) }`.
  * - slots: components by FeatureSlot name. In a space: spaceHomeHeader, spaceHomeTop, spaceHome and spaceMenu.
- *   Outside one: spaceList, spaceListHeader, myDay and settings.
+ *   Outside one: spaceList, spaceListHeader, myDay and settings. The slot navigator is mounted beside the signed-in
+ *   screens, for a component that navigates and renders nothing.
  * - useBadgeCount(spaceId): a hook for the count on its tab and tile, and on the space's card in Space list.
  */
 export function defineFeature(options) {
