@@ -1,0 +1,63 @@
+// PERMISSION_COLLECTIONS=events,listItems limits the run to those collections.
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import { before, test } from 'node:test';
+import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { COLLECTION_DEFINITIONS } from '@porchlight/common/collections';
+import { setLogLevel } from 'firebase/firestore/lite';
+import { createIsolatedBackend } from '../../support/emulators.js';
+import { createAccessCells } from './createAccessCells.js';
+import { createFixture } from './createFixture.js';
+import { createValidationCells } from './createValidationCells.js';
+
+const rules = readFileSync(new URL('../../../backend/firestore.rules', import.meta.url), 'utf8');
+const cases = await Promise.all(
+  readdirSync(new URL('cases', import.meta.url)).map(async (name) => (await import(`./cases/${name}`)).default),
+);
+const selectedCollections = process.env.PERMISSION_COLLECTIONS?.split(',');
+const backend = createIsolatedBackend();
+
+/** Resolves to a description of each cell whose result differs from the expected one. */
+async function findMismatches(permissionCase, cells) {
+  // A denied request changes nothing, so those cells share their fixtures.
+  const sharedFixtures = new Map();
+  function getFixture(cell) {
+    if (cell.isExpected) return createFixture(backend, permissionCase, cell);
+    const key = `${cell.actor}/${cell.isOwn}/${cell.state}`;
+    if (!sharedFixtures.has(key)) sharedFixtures.set(key, createFixture(backend, permissionCase, cell));
+    return sharedFixtures.get(key);
+  }
+  const results = await Promise.all(cells.map(async (cell) => cell.tryRequest(await getFixture(cell))));
+  return cells
+    .filter(({ isExpected }, index) => results[index] !== isExpected)
+    .map(({ title, actor, isExpected }) => `${title} as ${actor}: expected ${isExpected ? 'allowed' : 'denied'}`);
+}
+
+before(async () => {
+  // The SDK logs each denied request.
+  setLogLevel('silent');
+  await initializeTestEnvironment({ projectId: backend.firestore.projectId, firestore: { rules } });
+});
+
+test('has a case for every collection in the definitions and in the rules', () => {
+  const ruleCollections = [...rules.matchAll(/match \S*\/(\w+)\/\{\w+\} \{/g)].map(([, collection]) => collection);
+  assert.ok(ruleCollections.includes('memberships'));
+  const collections = selectedCollections ?? [
+    ...COLLECTION_DEFINITIONS.map(({ collection }) => collection),
+    ...ruleCollections,
+  ];
+  assert.deepEqual(
+    [...new Set(collections)].filter((name) => !cases.some(({ collection }) => collection === name)),
+    [],
+  );
+});
+
+for (const permissionCase of cases.filter(({ collection }) => selectedCollections?.includes(collection) ?? true)) {
+  test(`allows exactly the listed actors and values in ${permissionCase.collection}`, async (testContext) => {
+    backend.setTime(Date.now());
+    const { context } = await createFixture(backend, permissionCase, { actor: 'owner', isOwn: true, state: 'stored' });
+    const cells = [...createAccessCells(permissionCase), ...createValidationCells(permissionCase, context)];
+    testContext.diagnostic(`cellCount=${cells.length}`);
+    assert.deepEqual(await findMismatches(permissionCase, cells), []);
+  });
+}
