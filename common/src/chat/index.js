@@ -1,1 +1,5 @@
-export {};
+export * from './attachments.js';
+export * from './messageOrder.js';
+export * from './readMarks.js';
+export * from './threads.js';
+export * from './timeline.js';
