@@ -2,6 +2,7 @@ import { spaceDefinition } from '@porchlight/common/collections';
 import { getDefaultModuleIds } from '@porchlight/common/modules';
 import { getNextMidnightInstant } from '@porchlight/common/time';
 import * as v from 'valibot';
+import { addGeneralThread } from '../chat/addGeneralThread.js';
 import { addSyncFields, getRequiredDocument } from '../firestore/documents.js';
 import { createRejection } from '../functions/createRejection.js';
 import { defineCallable } from '../functions/defineCallable.js';
@@ -31,6 +32,7 @@ export const createSpace = defineCallable({ argumentSchema }, ({ spaceId, ...fie
       nextRolloverAt: getNextMidnightInstant(clock.now(), fields.timeZone),
     });
     transaction.create(spaceRef, addSyncFields(space));
+    addGeneralThread(context, transaction, spaceId);
     return { spaceId };
   });
 });

@@ -42,6 +42,7 @@ export function defineCollection(options) {
      * `({ userId, spaceId, membership, now })`: how a device listens. One of
      * - `{ mode: 'delta', filters?, skipsHistory? }`: `updatedAt > cursor`; filters only on immutable fields.
      *   With skipsHistory the first cursor is the server time, and older documents are fetched in pages.
+     *   With backlogLimit as well, only that many of the newest changes are read; reaching it replaces the cache.
      * - `{ mode: 'whole', filters?, anyOf?, orderBy?, limit? }`: each server snapshot replaces the cache.
      * - `{ mode: 'whole', documentId }`: the same for one document.
      * A filter is `[field, operator, value]`, and orderBy is a list of `[field, direction]`.

@@ -21,6 +21,8 @@ export const LIMITS = Object.freeze({
   tombstoneRetentionMs: 30 * DAY_MS,
   attachmentSizeBytes: 25 * MEGABYTE_BYTES,
   attachmentsPerMessage: 10,
+  fileNameBytes: 255,
+  unsentUploadLifetimeMs: 7 * DAY_MS,
   storageQuotaBytes: 2048 * MEGABYTE_BYTES,
   calendarFileSizeBytes: 10 * MEGABYTE_BYTES,
   eventsPerCalendarFile: 20_000,

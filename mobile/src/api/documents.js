@@ -8,6 +8,7 @@ import {
   or,
   orderBy,
   query,
+  startAfter,
   Timestamp,
   where,
 } from 'firebase/firestore';
@@ -36,8 +37,17 @@ function readSnapshot(snapshot) {
   return serializeDocument(snapshot.id, snapshot.data({ serverTimestamps: 'estimate' }));
 }
 
+function encodeFieldValue(field, value) {
+  return TIMESTAMP_FIELDS.includes(field) ? createTimestamp(value) : value;
+}
+
 function createFilter([field, operator, value]) {
-  return where(field, operator, TIMESTAMP_FIELDS.includes(field) ? createTimestamp(value) : value);
+  return where(field, operator, encodeFieldValue(field, value));
+}
+
+/** order.startAfter has one value for each entry of order.orderBy. */
+function createPageCursor(order) {
+  return startAfter(...order.orderBy.map(([field], index) => encodeFieldValue(field, order.startAfter[index])));
 }
 
 /** Builds a query from the data form that a collection definition's getReadPlan describes. */
@@ -47,6 +57,7 @@ export function createQuery({ firestore }, { path, filters = [], anyOf, ...order
     collection(firestore, path),
     and(...conditions),
     ...(order.orderBy ?? []).map(([field, direction]) => orderBy(field, direction)),
+    ...(order.startAfter ? [createPageCursor(order)] : []),
     ...(order.limit ? [limit(order.limit)] : []),
   );
 }

@@ -4,8 +4,17 @@ import { dequal } from 'dequal';
 import { createCacheStorage } from './createCacheStorage.js';
 import { getSourceKey } from './sources.js';
 
+/** `generation` is an identity that changes whenever the documents are replaced, which invalidates fetched pages. */
 function createEntry(source) {
-  return { source, documentsById: new Map(), cursor: null, isLoaded: false, isSynced: false, storedShards: [] };
+  return {
+    source,
+    generation: {},
+    documentsById: new Map(),
+    cursor: null,
+    isLoaded: false,
+    isSynced: false,
+    storedShards: [],
+  };
 }
 
 /**
@@ -106,6 +115,8 @@ export function createDocumentCache({ storage, clock, onChange, onStorageError, 
       const entry = getEntry(source);
       let hasChanged = Boolean(isSynced) && !entry.isSynced;
       if (completeSince !== undefined) {
+        entry.generation = {};
+        hasChanged ||= cursor !== undefined;
         for (const { id, acknowledgedAt } of entry.documentsById.values()) {
           if (!changesById.has(id) && !(acknowledgedAt >= completeSince)) hasChanged = entry.documentsById.delete(id);
         }

@@ -1,4 +1,5 @@
 import { LIMITS, MINUTE_MS } from '@porchlight/common/limits';
+import { limitBacklog } from './limitBacklog.js';
 import { getSourceKey, ownMembershipDefinition } from './sources.js';
 
 /** Commits can become visible out of timestamp order, so a cursor trails the newest known time. */
@@ -16,12 +17,13 @@ function getNextCursor(cursor, changesById, serverTime) {
 }
 
 /** Returns the listener's query and whether its first snapshot replaces the cache. */
-function planQuery({ mode, skipsHistory, filters = [], ...query }, { cursor, serverTime }) {
+function planQuery({ mode, skipsHistory, backlogLimit, filters = [], ...query }, { cursor, serverTime }) {
   if (mode === 'whole') return { query: { ...query, filters }, replacesCache: true };
   const hasUsableCursor = cursor !== null && cursor > serverTime - LIMITS.tombstoneRetentionMs;
   if (!hasUsableCursor && !skipsHistory) return { query: { filters }, replacesCache: true };
   const startTime = hasUsableCursor ? cursor : serverTime - CURSOR_OVERLAP_MS;
-  return { query: { filters: [...filters, ['updatedAt', '>', startTime]] }, replacesCache: !hasUsableCursor };
+  const order = backlogLimit && { orderBy: [['updatedAt', 'desc']], limit: backlogLimit };
+  return { query: { filters: [...filters, ['updatedAt', '>', startTime]], ...order }, replacesCache: !hasUsableCursor };
 }
 
 /** Keeps one Firestore listener for each source that has subscribers, and feeds its snapshots to the cache. */
@@ -77,7 +79,9 @@ export function createSubscriptions({
     subscription.stopListening = transport.listenToDocuments(
       { path, ...query },
       {
-        onServerSnapshot(changesById) {
+        onServerSnapshot(snapshotChanges) {
+          const { changesById, hasGap } = limitBacklog(snapshotChanges, readPlan.backlogLimit);
+          if (hasGap) completeSince ??= clock.now();
           const nextCursor =
             readPlan.mode === 'delta'
               ? getNextCursor(cache.getEntry(source).cursor, changesById, serverTime)

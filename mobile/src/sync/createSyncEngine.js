@@ -157,14 +157,18 @@ export function createSyncEngine({ userId, transport, storage, clock, createId, 
     loadSource: cache.loadSource,
     estimateServerTime: connection.estimateServerTime,
 
-    /** Reads one page from the server into the cache of a subscribed source, and resolves to its documents. */
+    /**
+     * Reads one page from the server into the cache of a subscribed source. Resolves to its documents, or to null if
+     * the cache was replaced or erased meanwhile.
+     */
     async fetchPage(source, query) {
       const path = source.definition.getCollectionPath({ spaceId: source.spaceId, userId });
       await cache.loadSource(source);
       const entry = cache.getEntry(source);
+      const { generation } = entry;
       const documents = await transport.fetchDocuments({ path, ...query });
-      // The entry is replaced when the user loses access, and a listener can deliver a newer version meanwhile.
-      if (cache.getEntry(source) !== entry) return [];
+      if (cache.getEntry(source).generation !== generation) return null;
+      // A listener can deliver a newer version while the page is in transit.
       const currentDocuments = documents.filter(
         ({ id, updatedAt }) => !(entry.documentsById.get(id)?.updatedAt > updatedAt),
       );

@@ -31,9 +31,17 @@ export function createViewBuilder({ userId, cache, queue, subscriptions }) {
     const documentsById = getMergedDocuments(source);
     const tombstones = [...documentsById.values()].filter(isTombstone);
     for (const { id } of tombstones) documentsById.delete(id);
-    const { isLoaded, isSynced } = cache.getEntry(source);
+    const { generation, isLoaded, isSynced } = cache.getEntry(source);
     const hasFailed = subscriptions.getListenerState(source) === 'failed';
-    return { documents: [...documentsById.values()], documentsById, tombstones, isLoaded, isSynced, hasFailed };
+    return {
+      documents: [...documentsById.values()],
+      documentsById,
+      tombstones,
+      generation,
+      isLoaded,
+      isSynced,
+      hasFailed,
+    };
   }
 
   return { getMergedDocuments, buildView };

@@ -1,4 +1,5 @@
 import * as attachments from './attachments/sessionTasks.js';
+import * as chat from './chat/sessionTasks.js';
 import { connectivityTask } from './connectivityTask.js';
 import * as location from './location/sessionTasks.js';
 import * as notifications from './notifications/sessionTasks.js';
@@ -18,5 +19,5 @@ const exportCleanupTask = { erase: ({ services }) => services.files.eraseExports
 export const SESSION_TASKS = [
   connectivityTask,
   exportCleanupTask,
-  ...[attachments, location, notifications, profile, reminders, widget].flatMap(Object.values),
+  ...[attachments, chat, location, notifications, profile, reminders, widget].flatMap(Object.values),
 ];
