@@ -103,7 +103,8 @@ service cloud.firestore {
       function isValidUser(data) {
         return isText(data.displayName, 120) && data.language in ['en', 'es']
           && isIdList(data.mutedModuleIds, 50) && isIdList(data.emailModuleIds, 50)
-          && isIdList(data.mutedThreadKeys, 1000);
+          && isIdList(data.mutedThreadKeys, 1000)
+          && (data.childProfileSpaceId == null || data.displayName == resource.data.displayName);
       }
       allow get: if isCaller(userId) && (resource == null || isTokenAccepted(resource.data));
       allow update: if isCaller(userId) && isTokenAccepted(resource.data) && isValidUser(request.resource.data)

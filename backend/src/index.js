@@ -10,4 +10,5 @@ export default createFunctions({
   mailTransport: createSmtpTransport(),
   pushGateway: createInboxPushGateway(getFirestore()),
   clock: Date,
+  appLinkUrl: `https://us-central1-${process.env.GCLOUD_PROJECT}.cloudfunctions.net/openAppLink`,
 });

@@ -42,6 +42,7 @@ export function createDevBackend({ projectId = PROJECT_ID, clock = Date } = {}) 
     firestore,
     auth: getAuth(app),
     clock,
+    appLinkUrl: process.env.PORCHLIGHT_APP_URL,
     mailTransport: localMailTransport,
     pushGateway: createRecordingPushGateway(createInboxPushGateway(firestore)),
   };

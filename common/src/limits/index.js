@@ -16,6 +16,8 @@ export const LIMITS = Object.freeze({
   timeZoneLength: 64,
   recurrenceRuleLength: 1000,
   minimumPasswordLength: 8,
+  maximumPasswordLength: 4096,
+  avatarSizeBytes: 100 * 1024,
   mutationsPerCall: 100,
   editTimeToleranceMs: 5 * MINUTE_MS,
   tombstoneRetentionMs: 30 * DAY_MS,

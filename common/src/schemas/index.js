@@ -34,7 +34,11 @@ export const userIdsSchema = v.pipe(v.array(idSchema), v.maxLength(LIMITS.member
 export const titleSchema = createTextSchema(LIMITS.titleLength);
 export const epochMsSchema = createIntegerSchema(0, Number.MAX_SAFE_INTEGER);
 export const emailSchema = v.pipe(v.string(), v.trim(), v.toLowerCase(), v.nonEmpty(), v.maxLength(254), v.rfcEmail());
-export const newPasswordSchema = v.pipe(v.string(), v.minLength(LIMITS.minimumPasswordLength));
+export const newPasswordSchema = v.pipe(
+  v.string(),
+  v.minLength(LIMITS.minimumPasswordLength),
+  v.maxLength(LIMITS.maximumPasswordLength),
+);
 
 /** A calendar date, `YYYY-MM-DD`. */
 export const isoDateSchema = v.pipe(v.string(), v.isoDate(), v.check(startsWithExistingDate, 'date'));
