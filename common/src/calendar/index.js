@@ -1,1 +1,10 @@
-export {};
+export * from './clashes.js';
+export * from './eventForm.js';
+export * from './eventLinks.js';
+export * from './eventTimes.js';
+export * from './expandOccurrences.js';
+export * from './getEventRecipientIds.js';
+export * from './planEventChanges.js';
+export * from './recurrenceRules.js';
+export * from './repeatOptions.js';
+export * from './series.js';

@@ -36,6 +36,8 @@ export const eventDefinition = defineCollection({
     seriesId: v.nullish(idSchema, null),
     recurrenceId: v.nullish(idSchema, null),
     isCancelled: v.optional(v.boolean(), false),
+    /** The series that this one continues, after an edit of one occurrence and all that follow it. */
+    previousSeriesId: v.nullish(idSchema, null),
     /** Shared by the events that one file import or flyer scan writes, so that it notifies once. */
     importId: v.nullish(idSchema, null),
   }),

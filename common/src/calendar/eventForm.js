@@ -1,0 +1,116 @@
+import { dequal } from 'dequal';
+import * as v from 'valibot';
+import { eventDefinition } from '../collections/definitions/calendar.js';
+import { HOUR_MS } from '../limits/index.js';
+import { getLocalTime } from '../time/index.js';
+import {
+  buildEventTimeFields,
+  createEventTiming,
+  eventTimingSchema,
+  getEventTiming,
+  moveEventToDate,
+} from './eventTimes.js';
+import { findRuleDate } from './recurrenceRules.js';
+import { buildEventRule, createEventRepeat, parseEventRepeat } from './repeatOptions.js';
+
+// A draft is `{ values, timeZone, recurrenceId }`: the form's initial values and what they are relative to.
+
+export const EVENT_CONTENT_FIELD_NAMES = ['title', 'location', 'note', 'assigneeIds', 'reminderMinutes'];
+
+const POSITIVE_INTEGER_PATTERN = /^\s*0*[1-9]\d{0,3}\s*$/;
+
+export function pickEventContent(source) {
+  return Object.fromEntries(EVENT_CONTENT_FIELD_NAMES.map((name) => [name, source[name]]));
+}
+
+/** The event starts at `time` on `date`. They default to today, and to the next full hour today or else 09:00. */
+export function createEventDraft({ date, time, ...content }, { now, timeZone }) {
+  const isToday = !date || getLocalTime(now, timeZone).startsWith(date);
+  const nextHour = `${getLocalTime(now + HOUR_MS, timeZone).slice(0, 13)}:00`;
+  const todayStart = !date || nextHour.startsWith(date) ? nextHour : `${date}T23:00`;
+  const start = isToday && !time ? todayStart : `${date}T${time ?? '09:00'}`;
+  const emptyContent = { title: '', location: null, note: null, assigneeIds: [], reminderMinutes: null };
+  const values = {
+    ...emptyContent,
+    ...content,
+    timing: createEventTiming({ start }),
+    repeat: createEventRepeat(start.slice(0, 10)),
+  };
+  return { values, timeZone, recurrenceId: null };
+}
+
+/** A timed series is edited in its own time zone, where its weekdays and its time of day are fixed. */
+export function createOccurrenceDraft(occurrence, series, deviceTimeZone) {
+  const timeZone = series && !series.allDay ? series.timeZone : deviceTimeZone;
+  const timing = getEventTiming(occurrence, timeZone);
+  const recurrenceId = series ? occurrence.recurrenceId : null;
+  const repeat = series ? parseEventRepeat(series, recurrenceId) : createEventRepeat(timing.start.slice(0, 10));
+  return { values: { ...pickEventContent(occurrence.event), timing, repeat }, timeZone, recurrenceId };
+}
+
+/** Returns the date that the repeat is relative to: an occurrence's original date, until the user picks another. */
+export function getDraftRepeatDate(draft, timing) {
+  const date = timing.start.slice(0, 10);
+  return draft.recurrenceId && draft.values.timing.start.startsWith(date) ? draft.recurrenceId : date;
+}
+
+function buildDraftRule(draft, { timing, repeat }) {
+  return buildEventRule(repeat, {
+    date: getDraftRepeatDate(draft, timing),
+    allDay: timing.allDay,
+    timeZone: draft.timeZone,
+  });
+}
+
+/** Returns the name of the `validation.*` dictionary entry for an invalid repeat, or null. */
+function getRepeatErrorName(draft, values) {
+  const { frequency, interval, weekdays, endMode, count, untilDate } = values.repeat;
+  if (!frequency || !v.is(eventTimingSchema, values.timing)) return null;
+  if (!POSITIVE_INTEGER_PATTERN.test(interval)) return 'repeatInterval';
+  if (frequency === 'WEEKLY' && weekdays.length === 0) return 'repeatWeekdays';
+  if (dequal(values.repeat, draft.values.repeat)) return null;
+  if (endMode === 'count' && !POSITIVE_INTEGER_PATTERN.test(count)) return 'repeatCount';
+  if (endMode !== 'until') return null;
+  const anchorDate = getDraftRepeatDate(draft, values.timing);
+  const isEmpty = untilDate < anchorDate || untilDate < findRuleDate(buildDraftRule(draft, values), { anchorDate });
+  return isEmpty ? 'repeatUntil' : null;
+}
+
+export function createEventFormSchema(draft) {
+  return v.pipe(
+    v.object({ ...pickEventContent(eventDefinition.schema.entries), timing: eventTimingSchema, repeat: v.any() }),
+    v.forward(
+      v.check(
+        (values) => getRepeatErrorName(draft, values) === null,
+        ({ input }) => getRepeatErrorName(draft, input),
+      ),
+      ['repeat'],
+    ),
+  );
+}
+
+/** Returns the time fields and rrule of form values, starting on the first date of the repeat, or null if invalid. */
+export function buildEventSchedule(draft, values) {
+  if (!v.is(eventTimingSchema, values.timing) || getRepeatErrorName(draft, values)) return null;
+  const timeFields = buildEventTimeFields(values.timing, draft.timeZone);
+  const rrule = buildDraftRule(draft, values);
+  const firstDate = rrule && findRuleDate(rrule, { anchorDate: values.timing.start.slice(0, 10) });
+  return { ...(firstDate ? moveEventToDate(timeFields, firstDate) : timeFields), rrule };
+}
+
+/** Returns only the event fields that the user changed, so that saving overwrites no concurrent edit of another. */
+export function getChangedEventFields(draft, values) {
+  const changedNames = EVENT_CONTENT_FIELD_NAMES.filter((name) => !dequal(values[name], draft.values[name]));
+  const timeFields = buildEventTimeFields(values.timing, draft.timeZone);
+  const rrule = buildDraftRule(draft, values);
+  return {
+    ...Object.fromEntries(changedNames.map((name) => [name, values[name]])),
+    ...(!dequal(timeFields, buildEventTimeFields(draft.values.timing, draft.timeZone)) && timeFields),
+    ...(rrule !== buildDraftRule(draft, draft.values) && { rrule }),
+  };
+}
+
+/** Whether the user chose another repeat, as opposed to the rule following a new start. */
+export function isDraftRepeatChanged(draft, values) {
+  return buildDraftRule(draft, values) !== buildDraftRule(draft, { ...values, repeat: draft.values.repeat });
+}
