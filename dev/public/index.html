@@ -19,6 +19,10 @@
         display: flex;
         overflow: clip;
       }
+      /* On a phone, a multiline TextInput grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

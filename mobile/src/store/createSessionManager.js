@@ -38,7 +38,9 @@ export function createSessionManager({ services, appStore, sessionTasks }) {
     stopFunctions.splice(0).forEach((stopTask) => stopTask?.());
     await appStore.setState({ userId: null });
     if (!session) return;
-    const results = await Promise.allSettled(sessionTasks.map(async (task) => task.erase?.(session)));
+    const results = await Promise.allSettled(
+      sessionTasks.map(async (task) => task.erase?.(session, { keepsUnsentEdits })),
+    );
     results.filter(({ status }) => status === 'rejected').forEach(({ reason }) => crashReporter.reportError(reason));
     await session.close({ keepsUnsentEdits });
   }

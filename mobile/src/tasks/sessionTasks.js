@@ -13,8 +13,8 @@ const exportCleanupTask = { erase: ({ services }) => services.files.eraseExports
  * Work that runs for as long as a user is signed in, with or without a mounted UI. Each member of a task is optional:
  * - `start(session)` returns a function that stops it.
  * - `refresh(session)` resolves once its output is current. The background task awaits it after synchronizing.
- * - `erase(session)` removes what it keeps outside the app's storage. It runs at sign-out, before the user's token
- *   is discarded.
+ * - `erase(session, { keepsUnsentEdits })` removes what it keeps outside the app's storage. It runs at sign-out, before
+ *   the user's token is discarded. keepsUnsentEdits is true when the session ends because its token expired.
  */
 export const SESSION_TASKS = [
   connectivityTask,
