@@ -67,8 +67,9 @@ function applyDelete(definition, currentDocument, context) {
 
 function applyUpdate(currentDocument, fields, context) {
   if (!currentDocument) return rejectMutation('document-not-found');
-  if (isTombstone(currentDocument)) return rejectMutation('document-deleted');
-  return mergeFields(currentDocument, fields, context);
+  // A tombstone keeps its edit times, so the repeated delivery of an update from before the deletion is no rejection.
+  const result = mergeFields(currentDocument, fields, context);
+  return isTombstone(currentDocument) && result.status === 'applied' ? rejectMutation('document-deleted') : result;
 }
 
 function applyCreateOrRestore(definition, currentDocument, fields, context) {

@@ -89,7 +89,7 @@ export function listenToDocuments(firebase, request, { onServerSnapshot, onCache
     if (snapshot.metadata.fromCache) return onCacheSnapshot();
     const confirmedChanges = changesById;
     changesById = new Map();
-    return onServerSnapshot(confirmedChanges);
+    return onServerSnapshot(confirmedChanges, snapshot.metadata);
   }
 
   const target = documentId ? doc(firebase.firestore, path, documentId) : createQuery(firebase, request);

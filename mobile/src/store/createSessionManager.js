@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { getSignedInUserId, listenToSignedInUser, signOutUser } from '../api/authentication.js';
+import { createSerialRunner } from '../sync/createSerialRunner.js';
 import { createSession } from './createSession.js';
 
 /**
@@ -9,13 +10,17 @@ import { createSession } from './createSession.js';
 export function createSessionManager({ services, appStore, sessionTasks }) {
   const { firebase, crashReporter } = services;
   const sessionStore = createStore(() => ({ status: 'loading', session: null }));
-  let lastTransition = Promise.resolve();
+  const runTransition = createSerialRunner();
   let stopFunctions = [];
 
-  function runTransition(changeState) {
-    const result = lastTransition.then(changeState);
-    lastTransition = Promise.allSettled([result]);
-    return result;
+  /** A task that throws must neither keep the user from their data nor leave a session open. */
+  function runTaskStep(runStep) {
+    try {
+      return runStep?.();
+    } catch (error) {
+      crashReporter.reportError(error);
+      return undefined;
+    }
   }
 
   async function openSession(userId) {
@@ -24,7 +29,7 @@ export function createSessionManager({ services, appStore, sessionTasks }) {
         runTransition(() => sessionStore.getState().session === session && signOutUser(firebase));
       const session = await createSession({ userId, services, onSessionExpired });
       await appStore.setState({ userId });
-      stopFunctions = sessionTasks.map((task) => task.start?.(session));
+      stopFunctions = sessionTasks.map((task) => runTaskStep(() => task.start?.(session)));
       sessionStore.setState({ status: 'signedIn', session });
     } catch (error) {
       crashReporter.reportError(error);
@@ -35,7 +40,7 @@ export function createSessionManager({ services, appStore, sessionTasks }) {
   async function closeSession({ keepsUnsentEdits }) {
     const { session } = sessionStore.getState();
     sessionStore.setState({ status: 'signedOut', session: null });
-    stopFunctions.splice(0).forEach((stopTask) => stopTask?.());
+    stopFunctions.splice(0).forEach(runTaskStep);
     await appStore.setState({ userId: null });
     if (!session) return;
     const results = await Promise.allSettled(
@@ -69,7 +74,7 @@ export function createSessionManager({ services, appStore, sessionTasks }) {
     },
 
     /** Resolves to the session, or null when signed out, once start-up or a sign-in in progress has ended. */
-    waitForSession: () => lastTransition.then(() => sessionStore.getState().session),
+    waitForSession: () => runTransition(() => sessionStore.getState().session),
 
     /** Runs `authenticate(firebase)`. The session opens only after all of its steps have ended. */
     runAuthentication: (authenticate) => runTransition(() => authenticate(firebase).finally(matchSignedInUser)),

@@ -22,11 +22,11 @@ export function createAccessMonitor({ userId, cache, subscriptions, onSpaceRemov
     cache.eraseSpace(spaceId, keptDefinitions);
   }
 
-  function removeSpace(spaceId, keptDefinitions) {
+  function removeSpace(spaceId, keptDefinitions, { hasUnsentEdits = false } = {}) {
     const spaceName = cache.getEntry({ spaceId, definition: spaceDefinition }).documentsById.get(spaceId)?.name;
     const wasMember = accessLevelsBySpaceId.delete(spaceId);
     resetSpace(spaceId, keptDefinitions);
-    if (wasMember) onSpaceRemoved({ spaceId, spaceName });
+    if (wasMember || hasUnsentEdits) onSpaceRemoved({ spaceId, spaceName });
   }
 
   function handleUserChange() {
@@ -77,7 +77,7 @@ export function createAccessMonitor({ userId, cache, subscriptions, onSpaceRemov
 
     /** For a removal that commitMutations reports before the membership listener does. */
     handleMissingMembership(spaceId) {
-      removeSpace(spaceId, []);
+      removeSpace(spaceId, [], { hasUnsentEdits: true });
       subscriptions.openListeners();
     },
   };

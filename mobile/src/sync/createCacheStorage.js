@@ -1,4 +1,6 @@
+import { epochMsSchema } from '@porchlight/common/schemas';
 import getStringHash from 'string-hash';
+import * as v from 'valibot';
 import { getSourceKeySpaceId } from './sources.js';
 
 // Each source has an index row and shard rows: cache/{sourceKey}/index and cache/{sourceKey}/{shardCount}-{index}.
@@ -10,11 +12,19 @@ const CACHE_FORMAT_VERSION = 1;
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8, which keeps a row under 512 KB. */
 const MAX_ROW_LENGTH = 170_000;
 
+const MAX_SHARD_COUNT = 4096;
+
+const indexSchema = v.object({
+  formatVersion: v.literal(CACHE_FORMAT_VERSION),
+  shardCount: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(MAX_SHARD_COUNT)),
+  cursor: v.nullable(epochMsSchema),
+  isSynced: v.boolean(),
+});
+
 const getIndexKey = (sourceKey) => `${CACHE_PREFIX}${sourceKey}/index`;
 const getShardKeys = (sourceKey, shardCount) =>
   Array.from({ length: shardCount }, (_value, index) => `${CACHE_PREFIX}${sourceKey}/${shardCount}-${index}`);
 
-const isShard = (row) => Array.isArray(row) && row.every((document) => typeof document?.id === 'string');
 const hasSameElements = (left, right) =>
   left.length === right?.length && left.every((element, index) => element === right[index]);
 
@@ -27,7 +37,7 @@ function createShards(sourceKey, documents, storedShards, shardCount = storedSha
   for (const [index, key] of getShardKeys(sourceKey, shardCount).entries()) {
     if (shardCount === storedShards.length && hasSameElements(shards[index], storedShards[index])) continue;
     const text = JSON.stringify(shards[index]);
-    const canSplit = shardCount < documents.length;
+    const canSplit = shardCount < Math.min(documents.length, MAX_SHARD_COUNT);
     if (text.length > MAX_ROW_LENGTH && canSplit)
       return createShards(sourceKey, documents, storedShards, shardCount * 2);
     changedRows.push([key, text]);
@@ -39,12 +49,17 @@ export function createCacheStorage(storage) {
   const removeSource = (sourceKey) => storage.removeRowsByPrefix(`${CACHE_PREFIX}${sourceKey}/`);
 
   return {
-    /** Resolves to `{ shards, cursor, isSynced }`, or null if nothing usable is stored. Throws on a corrupt shard. */
-    async readSource(sourceKey) {
+    /**
+     * Resolves to `{ shards, cursor, isSynced }`, or null if nothing is stored in this format. Throws on a corrupt row,
+     * or if parseStoredDocument returns null.
+     */
+    async readSource(sourceKey, parseStoredDocument) {
       const [index] = await storage.readRows([getIndexKey(sourceKey)]);
-      if (index?.formatVersion !== CACHE_FORMAT_VERSION) return null;
-      const shards = await storage.readRows(getShardKeys(sourceKey, index.shardCount));
-      if (shards.length === 0 || !shards.every(isShard))
+      const isOtherFormat = Number.isInteger(index?.formatVersion) && index.formatVersion !== CACHE_FORMAT_VERSION;
+      if (index === undefined || isOtherFormat) return null;
+      const rows = await storage.readRows(getShardKeys(sourceKey, v.parse(indexSchema, index).shardCount));
+      const shards = rows.map((row) => (Array.isArray(row) ? row.map(parseStoredDocument) : [null]));
+      if (shards.some((shard) => shard.includes(null)))
         throw new Error(`Corrupt cache shard for sourceKey=${sourceKey}`);
       return { shards, cursor: index.cursor, isSynced: index.isSynced };
     },

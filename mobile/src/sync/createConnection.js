@@ -1,16 +1,17 @@
+import { MINUTE_MS } from '@porchlight/common/limits';
 import * as v from 'valibot';
 import { getRetryDelayMs } from './getRetryDelayMs.js';
 
 const STORAGE_KEY = 'connection';
 const MAX_CLOCK_DRIFT_MS = 5000;
 
-const storedStateSchema = v.object({ serverOffsetMs: v.number(), lastOnlineAt: v.number() });
+const storedStateSchema = v.object({ serverOffsetMs: v.number(), lastOnlineAt: v.nullable(v.number()) });
 
 /**
  * Tracks whether the server answers, and its clock. The status is 'connecting' until the first probe ends, then
  * 'online' or 'offline'; a probe that times out counts as offline. Calls onChange({ hasReconnected }).
  */
-export function createConnection({ transport, storage, clock, onChange, onStorageError }) {
+export function createConnection({ transport, storage, clock, onChange, onContact, onStorageError }) {
   let status = 'connecting';
   let storedState = { serverOffsetMs: 0, lastOnlineAt: null };
   let lastReading = null;
@@ -18,12 +19,22 @@ export function createConnection({ transport, storage, clock, onChange, onStorag
   let failureCount = 0;
   let retryTimer;
 
+  function storeState() {
+    storage.writeRows([[STORAGE_KEY, JSON.stringify(storedState)]]).catch(() => onStorageError('cache-not-stored'));
+  }
+
+  /** lastOnlineAt is the time of the last snapshot or acknowledgement. It is shown, and therefore stored, to the minute. */
+  function recordContact() {
+    const lastOnlineAt = clock.now();
+    if (Math.floor(lastOnlineAt / MINUTE_MS) !== Math.floor(storedState.lastOnlineAt / MINUTE_MS)) {
+      storedState = { ...storedState, lastOnlineAt };
+      storeState();
+    }
+    onContact();
+  }
+
   function setStatus(newStatus) {
     const hasReconnected = newStatus === 'online' && status !== 'online';
-    if (newStatus === 'online' || status === 'online') {
-      storedState = { ...storedState, lastOnlineAt: clock.now() };
-      storage.writeRows([[STORAGE_KEY, JSON.stringify(storedState)]]).catch(() => onStorageError('cache-not-stored'));
-    }
     status = newStatus;
     onChange({ hasReconnected });
   }
@@ -54,6 +65,7 @@ export function createConnection({ transport, storage, clock, onChange, onStorag
     activeProbe = null;
     failureCount = 0;
     storedState = { ...storedState, serverOffsetMs: lastReading.serverTime - lastReading.deviceTime };
+    storeState();
     setStatus('online');
   }
 
@@ -61,7 +73,11 @@ export function createConnection({ transport, storage, clock, onChange, onStorag
     if (!activeProbe) probeServer({ shouldRestartListeners: status === 'offline' });
   }
 
-  const estimateServerTime = () => Math.round(clock.now() + storedState.serverOffsetMs);
+  /** The monotonic clock stops while the device sleeps, so it gives only a lower bound, for a clock that is set back. */
+  function estimateServerTime() {
+    const lowerBound = lastReading ? lastReading.serverTime + clock.getMonotonicTime() - lastReading.monotonicTime : 0;
+    return Math.round(Math.max(clock.now() + storedState.serverOffsetMs, lowerBound));
+  }
 
   return {
     getStatus: () => status,
@@ -85,6 +101,7 @@ export function createConnection({ transport, storage, clock, onChange, onStorag
       if (v.is(storedStateSchema, row)) storedState = row;
     },
 
+    recordContact,
     verifyConnection,
     markOffline,
     reconnect: () => probeServer({ shouldRestartListeners: true }),

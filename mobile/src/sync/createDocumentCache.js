@@ -1,7 +1,8 @@
-import { isTombstone, parseDocument } from '@porchlight/common/collections';
+import { isTombstone } from '@porchlight/common/collections';
 import { LIMITS } from '@porchlight/common/limits';
 import { dequal } from 'dequal';
 import { createCacheStorage } from './createCacheStorage.js';
+import { parseSyncedDocument } from './parseSyncedDocument.js';
 import { getSourceKey } from './sources.js';
 
 /** `generation` is an identity that changes whenever the documents are replaced, which invalidates fetched pages. */
@@ -29,6 +30,9 @@ function isBehindAcknowledgement(incomingDocument, cachedDocument) {
 export function createDocumentCache({ storage, clock, onChange, onStorageError, onMalformedDocument }) {
   const cacheStorage = createCacheStorage(storage);
   const entriesByKey = new Map();
+  const eraseCountsBySpaceId = new Map();
+
+  const getEraseCount = (spaceId) => eraseCountsBySpaceId.get(spaceId) ?? 0;
 
   function getEntry(source) {
     const sourceKey = getSourceKey(source);
@@ -38,11 +42,14 @@ export function createDocumentCache({ storage, clock, onChange, onStorageError, 
 
   async function readEntry(entry) {
     const sourceKey = getSourceKey(entry.source);
+    const { definition } = entry.source;
+    const parseStoredDocument = (document) => parseSyncedDocument(definition, document);
     try {
-      const stored = entry.source.definition.isEphemeral ? null : await cacheStorage.readSource(sourceKey);
+      const stored = definition.isEphemeral ? null : await cacheStorage.readSource(sourceKey, parseStoredDocument);
       if (stored)
         Object.assign(entry, { storedShards: stored.shards, cursor: stored.cursor, isSynced: stored.isSynced });
     } catch {
+      await Promise.allSettled([cacheStorage.removeSource(sourceKey)]);
       onStorageError('cache-corrupt');
     }
     const purgedBefore = entry.cursor - LIMITS.tombstoneRetentionMs;
@@ -94,7 +101,7 @@ export function createDocumentCache({ storage, clock, onChange, onStorageError, 
 
   /** Returns true if the cached document changed. A malformed document counts as removed. */
   function applyServerDocument({ source, documentsById }, id, serverDocument) {
-    const document = serverDocument && parseDocument(source.definition, serverDocument);
+    const document = serverDocument && parseSyncedDocument(source.definition, serverDocument);
     if (serverDocument && !document) onMalformedDocument(source);
     if (!document) return documentsById.delete(id);
     const cachedDocument = documentsById.get(id);
@@ -105,20 +112,22 @@ export function createDocumentCache({ storage, clock, onChange, onStorageError, 
 
   return {
     getEntry,
+    getEraseCount,
     loadSource,
 
     /**
-     * Merges changesById (id to document or null) into a loaded source. With completeSince, the device time at which
-     * the listener opened, the changes are the whole result, and they replace all but later acknowledgements.
+     * Merges changesById (id to document or null) into a loaded source. If the changes are a listener's whole
+     * result, replacedDocuments is the Set of those cached when it opened; only later acknowledgements stay.
      */
-    applyServerChanges(source, changesById, { cursor, completeSince, isSynced } = {}) {
+    applyServerChanges(source, changesById, { cursor, replacedDocuments, isSynced } = {}) {
       const entry = getEntry(source);
       let hasChanged = Boolean(isSynced) && !entry.isSynced;
-      if (completeSince !== undefined) {
+      if (replacedDocuments) {
         entry.generation = {};
         hasChanged ||= cursor !== undefined;
-        for (const { id, acknowledgedAt } of entry.documentsById.values()) {
-          if (!changesById.has(id) && !(acknowledgedAt >= completeSince)) hasChanged = entry.documentsById.delete(id);
+        for (const [id, document] of entry.documentsById) {
+          const isAcknowledgedLater = document.acknowledgedAt !== undefined && !replacedDocuments.has(document);
+          if (!changesById.has(id) && !isAcknowledgedLater) hasChanged = entry.documentsById.delete(id);
         }
       }
       for (const [id, document] of changesById) hasChanged = applyServerDocument(entry, id, document) || hasChanged;
@@ -134,11 +143,17 @@ export function createDocumentCache({ storage, clock, onChange, onStorageError, 
       const entry = getEntry(source);
       await loadSource(source);
       for (const { updatedAt = 0, ...fields } of documents) {
-        const document = parseDocument(source.definition, { ...fields, updatedAt, acknowledgedAt: clock.now() });
+        const document = parseSyncedDocument(source.definition, { ...fields, updatedAt, acknowledgedAt: clock.now() });
         const isOutdated = entry.documentsById.get(fields.id)?.updatedAt > updatedAt;
         if (document && !isOutdated) entry.documentsById.set(document.id, document);
       }
       await storeEntry(entry);
+    },
+
+    resetCursor(source) {
+      const entry = getEntry(source);
+      entry.cursor = null;
+      storeEntry(entry);
     },
 
     /** Frees the memory of a source. Its rows stay on the device. */
@@ -146,6 +161,7 @@ export function createDocumentCache({ storage, clock, onChange, onStorageError, 
 
     /** Erases the documents and cursors of a space, except for the sources of keptDefinitions. */
     eraseSpace(spaceId, keptDefinitions) {
+      eraseCountsBySpaceId.set(spaceId, getEraseCount(spaceId) + 1);
       cacheStorage.removeSpace(spaceId).catch(() => onStorageError('cache-not-stored'));
       for (const entry of [...entriesByKey.values()].filter(({ source }) => source.spaceId === spaceId)) {
         const { source } = entry;
@@ -167,6 +183,13 @@ export function createDocumentCache({ storage, clock, onChange, onStorageError, 
     eraseStoredRows() {
       for (const entry of entriesByKey.values()) entry.storedShards = [];
       return cacheStorage.removeAll();
+    },
+
+    /** Writes the sources whose rows were erased, or never written, because storage was full. */
+    storeMissingEntries() {
+      for (const entry of entriesByKey.values()) {
+        if (entry.isSynced && entry.storedShards.length === 0) storeEntry(entry);
+      }
     },
 
     listStoredSpaceIds: cacheStorage.listSpaceIds,

@@ -32,7 +32,7 @@ export function createDraftRows(edits, { userId, cache, viewBuilder, clockTime, 
       id: mutation.id,
       mutation,
       orderingKey: `${mutation.spaceId}/${definition.getParentId(knownFields) ?? mutation.documentId}`,
-      label: knownFields[definition.textFields[0]] ?? null,
+      label: knownFields[definition.textFields[0]]?.toString() ?? null,
       clockTime,
       seenEditedAt: getSeenEditedAt(cache.getEntry(source).documentsById.get(mutation.documentId), mutation),
     };

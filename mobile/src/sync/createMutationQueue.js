@@ -1,6 +1,7 @@
 import { getCollectionDefinition } from '@porchlight/common/collections';
 import { createQueueStorage } from './createQueueStorage.js';
-import { computeEditedAt } from './editTimes.js';
+import { createSerialRunner } from './createSerialRunner.js';
+import { createUnsealedRow, sealRow } from './editTimes.js';
 
 const getDocumentKey = ({ spaceId, collection, documentId }) => `${spaceId}/${collection}/${documentId}`;
 
@@ -24,8 +25,18 @@ function mapRowsByDocument(rows, transformRow) {
   });
 }
 
-function assignEditedAt(row, earlierRows) {
-  return { ...row, mutation: { ...row.mutation, editedAt: computeEditedAt(row, earlierRows) } };
+/**
+ * Returns the ids of the deletions that a restore directly follows. Sending one would erase the server's content,
+ * and the restore would then replace other members' edits with this device's older copy.
+ */
+function findUndoneDeletionIds(rows) {
+  const ids = [];
+  mapRowsByDocument(rows, (row, earlierRows) => {
+    const previousRow = earlierRows.at(-1);
+    if (row.mutation.operation === 'restore' && previousRow?.mutation.operation === 'delete') ids.push(previousRow.id);
+    return row;
+  });
+  return ids;
 }
 
 /**
@@ -34,9 +45,14 @@ function assignEditedAt(row, earlierRows) {
  */
 export function createMutationQueue({ storage, freeStorage, onChange }) {
   const queueStorage = createQueueStorage(storage);
+  // A write and its retry are one operation, so that the retry cannot overwrite a later state of its rows.
+  const runInOrder = createSerialRunner();
   const pendingRowsById = new Map();
   const rejectionRowsById = new Map();
   let nextSequenceNumber = 1;
+
+  const getPendingRows = () => [...pendingRowsById.values()];
+  const getIds = (rows) => rows.map(({ id }) => id);
 
   async function writeRows(rows) {
     try {
@@ -59,27 +75,48 @@ export function createMutationQueue({ storage, freeStorage, onChange }) {
     return row;
   }
 
-  /** `results` are `{ id, errorCode, params? }`. */
-  async function rejectRows(results) {
+  /** Changes only the state in memory, and returns the rejection rows. */
+  function convertToRejections(results) {
     const resultsById = new Map(results.map((result) => [result.id, result]));
     const rows = takePendingRows([...resultsById.keys()]);
-    if (rows.length === 0) return;
     const rejectionRows = rows.map(({ id, label, mutation }) => {
       const { errorCode, params } = resultsById.get(id);
-      return addRejectionRow(id, {
-        errorCode,
-        params,
-        spaceId: mutation.spaceId,
-        label,
-        typedText: getTypedText(mutation),
-      });
+      const { spaceId } = mutation;
+      return addRejectionRow(id, { errorCode, params, spaceId, label, typedText: getTypedText(mutation) });
     });
-    onChange(rows);
-    await writeRows(rejectionRows);
+    if (rows.length > 0) onChange(rows);
+    return rejectionRows;
+  }
+
+  async function storeNewRows(rows) {
+    try {
+      await writeRows(rows);
+      return true;
+    } catch {
+      const rejectionRows = convertToRejections(rows.map(({ id }) => ({ id, errorCode: 'storage-full' })));
+      // The rejection is shown from memory even if it cannot be stored either.
+      await Promise.allSettled([queueStorage.removeRows(getIds(rows)), queueStorage.writeRows(rejectionRows)]);
+      return false;
+    }
+  }
+
+  async function sealStoredRows(ids, serverTime) {
+    const getStoredRows = () => ids.map((id) => pendingRowsById.get(id)).filter(Boolean);
+    const rows = mapRowsByDocument(getStoredRows(), (row, earlierRows) => sealRow(row, earlierRows, serverTime)).filter(
+      (row) => row !== pendingRowsById.get(row.id),
+    );
+    const retimedRows = rows.filter(({ id, mutation }) => pendingRowsById.get(id).mutation !== mutation);
+    // Without retimedRows the stored edit times are already final, so a device with full storage still drains.
+    await (retimedRows.length > 0 ? writeRows(rows) : Promise.allSettled([queueStorage.writeRows(rows)]));
+    const undoneIds = findUndoneDeletionIds(getStoredRows());
+    await queueStorage.removeRows(undoneIds);
+    for (const row of rows.filter(({ id }) => pendingRowsById.has(id))) pendingRowsById.set(row.id, row);
+    onChange([...retimedRows, ...takePendingRows(undoneIds)]);
   }
 
   return {
-    getPendingRows: () => [...pendingRowsById.values()],
+    getPendingRows,
+    getPendingCount: () => pendingRowsById.size,
     isPending: (id) => pendingRowsById.has(id),
     getRejections: () => [...rejectionRowsById.values()].map(({ id, rejection }) => ({ id, ...rejection })),
 
@@ -87,81 +124,67 @@ export function createMutationQueue({ storage, freeStorage, onChange }) {
       const rows = await queueStorage.readRows();
       for (const row of rows) (row.mutation ? pendingRowsById : rejectionRowsById).set(row.id, row);
       nextSequenceNumber = (rows.at(-1)?.sequenceNumber ?? 0) + 1;
-      onChange([...pendingRowsById.values()]);
+      onChange(getPendingRows());
     },
 
     /** Shows the rows at once. Resolves to true when they are stored, or to false after rejecting them. */
-    async appendRows(draftRows) {
+    appendRows(draftRows) {
       const documentIds = new Set(draftRows.map(({ mutation }) => mutation.documentId));
-      const earlierRows = [...pendingRowsById.values()].filter(({ mutation }) => documentIds.has(mutation.documentId));
+      const earlierRows = getPendingRows().filter(({ mutation }) => documentIds.has(mutation.documentId));
       const rows = mapRowsByDocument([...earlierRows, ...draftRows], (row, previousRows) =>
-        row.sequenceNumber ? row : assignEditedAt({ ...row, sequenceNumber: nextSequenceNumber++ }, previousRows),
+        row.sequenceNumber ? row : createUnsealedRow({ ...row, sequenceNumber: nextSequenceNumber++ }, previousRows),
       ).slice(earlierRows.length);
       for (const row of rows) pendingRowsById.set(row.id, row);
-      const writing = writeRows(rows);
+      const storing = runInOrder(() => storeNewRows(rows));
       onChange(rows);
-      try {
-        await writing;
-        return true;
-      } catch {
-        // The rejection is shown from memory even if it cannot be stored either.
-        const ids = rows.map(({ id }) => id);
-        await Promise.allSettled([
-          queueStorage.removeRows(ids),
-          rejectRows(ids.map((id) => ({ id, errorCode: 'storage-full' }))),
-        ]);
-        return false;
-      }
+      return storing;
     },
 
-    /** Caps the clock term of every unsealed row at serverTime. */
-    async sealRows(serverTime) {
-      const sealRow = (row, earlierRows) =>
-        row.isSealed
-          ? row
-          : assignEditedAt({ ...row, clockTime: Math.min(row.clockTime, serverTime), isSealed: true }, earlierRows);
-      const rows = mapRowsByDocument([...pendingRowsById.values()], sealRow).filter(
-        (row) => row !== pendingRowsById.get(row.id),
-      );
-      await writeRows(rows);
-      const stillPendingRows = rows.filter(({ id }) => pendingRowsById.has(id));
-      const retimedRows = stillPendingRows.filter(
-        ({ id, mutation }) => pendingRowsById.get(id).mutation.editedAt !== mutation.editedAt,
-      );
-      for (const row of stillPendingRows) pendingRowsById.set(row.id, row);
-      onChange(retimedRows);
+    /** Seals the rows appended so far. */
+    sealRows(serverTime) {
+      const ids = [...pendingRowsById.keys()];
+      return runInOrder(() => sealStoredRows(ids, serverTime));
     },
 
-    async removeRows(ids) {
+    removeRows(ids) {
       const rows = takePendingRows(ids);
       onChange(rows);
-      await queueStorage.removeRows(rows.map(({ id }) => id));
+      return runInOrder(() => queueStorage.removeRows(getIds(rows)));
     },
 
-    rejectRows,
+    /** `results` are `{ id, errorCode, params? }`. */
+    rejectRows(results) {
+      const rows = convertToRejections(results);
+      return runInOrder(() => writeRows(rows));
+    },
 
-    /** Replaces every row of a space with one rejection that holds only the text this user typed. */
-    async rejectSpace(spaceId, { id, errorCode, params }) {
-      const pendingIds = [...pendingRowsById.values()]
-        .filter(({ mutation }) => mutation.spaceId === spaceId)
-        .map((row) => row.id);
-      const rows = takePendingRows(pendingIds);
+    /**
+     * Replaces every row of a space with one rejection that holds only the text this user typed. A second call, as
+     * after a kill between the two writes, extends that rejection.
+     */
+    rejectSpace(spaceId, reason) {
+      const id = `space-${spaceId}`;
+      const previousSummary = rejectionRowsById.get(id)?.rejection;
+      const rows = takePendingRows(getIds(getPendingRows().filter(({ mutation }) => mutation.spaceId === spaceId)));
       const rejectionRows = [...rejectionRowsById.values()].filter(({ rejection }) => rejection.spaceId === spaceId);
       for (const row of rejectionRows) rejectionRowsById.delete(row.id);
-      const typedTexts = [
+      const newTexts = [
         ...rejectionRows.map(({ rejection }) => rejection.typedText),
         ...rows.map(({ mutation }) => getTypedText(mutation)),
-      ];
-      const summaryRow = addRejectionRow(id, { errorCode, params, typedText: typedTexts.filter(Boolean).join('\n') });
+      ].filter((text) => !previousSummary?.typedText?.includes(text));
+      const typedText = [previousSummary?.typedText, ...newTexts].filter(Boolean).join('\n');
+      const summaryRow = addRejectionRow(id, { ...reason, ...previousSummary, typedText });
       onChange(rows);
-      await writeRows([summaryRow]);
-      await queueStorage.removeRows([...rows, ...rejectionRows].map((row) => row.id));
+      return runInOrder(async () => {
+        await writeRows([summaryRow]);
+        await queueStorage.removeRows(getIds([...rows, ...rejectionRows]));
+      });
     },
 
-    async dismissRejections(ids) {
+    dismissRejections(ids) {
       const dismissedIds = ids.filter((id) => rejectionRowsById.delete(id));
       onChange([]);
-      await queueStorage.removeRows(dismissedIds);
+      return runInOrder(() => queueStorage.removeRows(dismissedIds));
     },
   };
 }

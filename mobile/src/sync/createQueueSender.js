@@ -11,9 +11,18 @@ function getBatchSize(failureCount) {
 
 /**
  * Drains the queue through both transports. Each orderingKey is in at most one request at a time.
- * `settleResults(rows, results)` removes the answered rows from the queue; every other row is retried without limit.
+ * `prepareSettlement(rows)` returns the function that removes the answered rows from the queue; every other row is
+ * retried without limit.
  */
-export function createQueueSender({ queue, transport, connection, canWriteDirectly, settleResults, onSendError }) {
+export function createQueueSender({
+  queue,
+  transport,
+  connection,
+  canWriteDirectly,
+  prepareSettlement,
+  onSendError,
+  onSealError,
+}) {
   const createState = () => ({
     busyKeys: new Set(),
     failureCounts: new Map(),
@@ -43,12 +52,19 @@ export function createQueueSender({ queue, transport, connection, canWriteDirect
     const [{ status }] = await Promise.allSettled([queue.sealRows(serverTime)]);
     isSealing = false;
     if (status === 'fulfilled') drainQueue();
-    else if (connection.isOnline()) scheduleRetry(++state.sealFailureCount);
+    else if (connection.isOnline()) {
+      scheduleRetry(++state.sealFailureCount);
+      onSealError();
+    }
   }
 
   function selectNextRequest() {
     const pendingRows = queue.getPendingRows();
-    const readyRows = pendingRows.filter(({ isSealed, orderingKey }) => isSealed && !state.busyKeys.has(orderingKey));
+    // Sealing a row needs the edit times of the rows before it, so those stay in the queue until then.
+    const unsealedKeys = new Set(pendingRows.filter(({ isSealed }) => !isSealed).map(({ orderingKey }) => orderingKey));
+    const readyRows = pendingRows.filter(
+      ({ orderingKey }) => !unsealedKeys.has(orderingKey) && !state.busyKeys.has(orderingKey),
+    );
     if (readyRows.length === 0) return null;
     const failureCount = getFailureCount(readyRows[0].orderingKey);
     if (failureCount === 0 && pendingRows.length <= MAX_DIRECT_BACKLOG && canWriteDirectly(readyRows[0].mutation)) {
@@ -65,11 +81,15 @@ export function createQueueSender({ queue, transport, connection, canWriteDirect
     orderingKeys.forEach((key) => requestState.busyKeys.add(key));
     requestState.requestCount += 1;
     try {
+      const settleResults = prepareSettlement(rows);
       const directResult = isDirect && (await transport.writeOwnDocument(rows[0].mutation));
-      await settleResults(
-        rows,
-        directResult ? [directResult] : await transport.commitMutations(rows.map(({ mutation }) => mutation)),
-      );
+      if (requestState !== state) return;
+      const results = directResult
+        ? [directResult]
+        : await transport.commitMutations(rows.map(({ mutation }) => mutation));
+      // The rows have been sent again, and this response can be older than the one that settles them.
+      if (requestState !== state) return;
+      await settleResults(results);
       orderingKeys.forEach((key) => requestState.failureCounts.delete(key));
       releaseKeys();
     } catch (error) {

@@ -7,23 +7,29 @@ import * as v from 'valibot';
 const QUEUE_PREFIX = 'queue/';
 const QUEUE_FORMAT_VERSION = 1;
 
+const optionalTextSchema = v.nullish(v.string());
 const rowFields = { formatVersion: v.literal(QUEUE_FORMAT_VERSION), id: v.string(), sequenceNumber: v.number() };
 const rowSchema = v.union([
   v.object({
     ...rowFields,
     mutation: mutationSchema,
     orderingKey: v.string(),
+    label: optionalTextSchema,
     clockTime: v.number(),
     seenEditedAt: v.number(),
   }),
-  v.object({ ...rowFields, rejection: v.object({ errorCode: v.string() }) }),
+  v.object({
+    ...rowFields,
+    rejection: v.object({ errorCode: v.string(), label: optionalTextSchema, typedText: optionalTextSchema }),
+  }),
 ]);
 
 function readRow(key, row) {
-  if (v.is(rowSchema, row)) return [row];
+  const id = key.slice(QUEUE_PREFIX.length);
+  if (v.is(rowSchema, row) && row.id === id) return [row];
   // A row from a later release stays on the device until that release runs again.
   if (row?.formatVersion > QUEUE_FORMAT_VERSION) return [];
-  return [{ id: key.slice(QUEUE_PREFIX.length), sequenceNumber: 0, rejection: { errorCode: 'queue-corrupt' } }];
+  return [{ id, sequenceNumber: 0, rejection: { errorCode: 'queue-corrupt' } }];
 }
 
 export function createQueueStorage(storage) {

@@ -1,16 +1,15 @@
+import { createSerialRunner } from './createSerialRunner.js';
+
+/** AsyncStorage.multiGet takes time quadratic in its number of keys. */
+const MAX_KEYS_PER_READ = 500;
+
 /**
  * JSON rows under keyPrefix in an AsyncStorage-compatible store. Operations run one at a time in call order, which
  * the cache and the queue rely on to stay consistent when the app is killed between two writes.
  */
 export function createScopedStorage(asyncStorage, keyPrefix) {
-  let lastOperation = Promise.resolve();
+  const runInOrder = createSerialRunner();
   let isClosed = false;
-
-  function runInOrder(runOperation) {
-    const result = lastOperation.then(runOperation);
-    lastOperation = Promise.allSettled([result]);
-    return result;
-  }
 
   async function findKeys(prefix) {
     return (await asyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix + prefix));
@@ -28,16 +27,30 @@ export function createScopedStorage(asyncStorage, keyPrefix) {
     }
   }
 
+  /** One unreadable row fails a whole multiGet, so a failed read is bisected. */
+  async function readKeys(fullKeys) {
+    if (fullKeys.length > MAX_KEYS_PER_READ) return readHalves(fullKeys);
+    try {
+      const rows = await asyncStorage.multiGet(fullKeys);
+      return rows.map(([, text]) => (typeof text === 'string' ? parseRow(text) : undefined));
+    } catch {
+      if (fullKeys.length > 1) return readHalves(fullKeys);
+      // No row has this key, so the read throws only if the store as a whole is unavailable.
+      await asyncStorage.multiGet([keyPrefix]);
+      return [null];
+    }
+  }
+
+  async function readHalves(fullKeys) {
+    const middleIndex = Math.ceil(fullKeys.length / 2);
+    return [...(await readKeys(fullKeys.slice(0, middleIndex))), ...(await readKeys(fullKeys.slice(middleIndex)))];
+  }
+
   return {
     listKeys: (prefix) => runInOrder(async () => (await findKeys(prefix)).map((key) => key.slice(keyPrefix.length))),
 
-    /** Resolves to the value of each key, or null where the row is missing or is not JSON. */
-    readRows: (keys) =>
-      runInOrder(async () => {
-        if (keys.length === 0) return [];
-        const rows = await asyncStorage.multiGet(keys.map((key) => keyPrefix + key));
-        return rows.map(([, text]) => parseRow(text));
-      }),
+    /** Resolves to the value of each key: undefined for a missing row, null for one that is unreadable or not JSON. */
+    readRows: (keys) => runInOrder(() => (keys.length === 0 ? [] : readKeys(keys.map((key) => keyPrefix + key)))),
 
     /** Writes `[key, jsonText]` pairs. */
     writeRows(rows) {

@@ -11,7 +11,7 @@ const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 function getNextCursor(cursor, changesById, serverTime) {
   let newestTime = serverTime;
   for (const document of changesById.values()) {
-    if (document?.updatedAt > newestTime) newestTime = document.updatedAt;
+    if (Number.isFinite(document?.updatedAt)) newestTime = Math.max(newestTime, document.updatedAt);
   }
   return Math.max(cursor ?? 0, Math.floor(newestTime) - CURSOR_OVERLAP_MS);
 }
@@ -67,27 +67,31 @@ export function createSubscriptions({
     const isCurrent = subscriptionsByKey.get(getSourceKey(source)) === subscription;
     if (subscription.stopListening || !isCurrent || !isLoaded || !connection.isOnline()) return;
     const readPlan = getReadPlan(source);
+    const getCachedDocuments = () => new Set(cache.getEntry(source).documentsById.values());
     if (!readPlan) {
-      if (readPlan === null) cache.applyServerChanges(source, new Map(), { completeSince: Infinity, isSynced: true });
+      if (readPlan === null)
+        cache.applyServerChanges(source, new Map(), { replacedDocuments: getCachedDocuments(), isSynced: true });
       setListenerState(subscription, 'closed');
       return;
     }
 
     const { query, replacesCache } = planQuery(readPlan, { cursor, serverTime });
-    let completeSince = replacesCache ? clock.now() : undefined;
+    let replacedDocuments = replacesCache ? getCachedDocuments() : null;
     const path = source.definition.getCollectionPath({ spaceId: source.spaceId, userId });
     subscription.stopListening = transport.listenToDocuments(
       { path, ...query },
       {
-        onServerSnapshot(snapshotChanges) {
+        onServerSnapshot(snapshotChanges, { hasPendingWrites } = {}) {
+          connection.recordContact();
           const { changesById, hasGap } = limitBacklog(snapshotChanges, readPlan.backlogLimit);
-          if (hasGap) completeSince ??= clock.now();
+          if (hasGap) replacedDocuments ??= getCachedDocuments();
+          // The SDK fills the updatedAt of an unconfirmed setDoc from the device clock.
           const nextCursor =
-            readPlan.mode === 'delta'
+            readPlan.mode === 'delta' && !hasPendingWrites
               ? getNextCursor(cache.getEntry(source).cursor, changesById, serverTime)
               : undefined;
-          cache.applyServerChanges(source, changesById, { cursor: nextCursor, completeSince, isSynced: true });
-          completeSince = undefined;
+          cache.applyServerChanges(source, changesById, { cursor: nextCursor, replacedDocuments, isSynced: true });
+          replacedDocuments = null;
           if (subscription.stopListening) setListenerState(subscription, 'live');
         },
         onCacheSnapshot() {
@@ -142,6 +146,16 @@ export function createSubscriptions({
     isAnyListenerWaiting: () =>
       [...subscriptionsByKey.values()].some(({ listenerState }) => listenerState === 'waiting'),
     openListeners: () => subscriptionsByKey.forEach(openListener),
+
+    /** Downloads a loaded source again, now or when it is next subscribed. Its cache is shown meanwhile. */
+    reloadSource(source) {
+      cache.resetCursor(source);
+      const subscription = subscriptionsByKey.get(getSourceKey(source));
+      if (!subscription) return;
+      subscription.stopListening?.();
+      subscription.stopListening = null;
+      openListener(subscription);
+    },
 
     closeSpaceListeners(spaceId, keptDefinitions) {
       for (const subscription of subscriptionsByKey.values()) {

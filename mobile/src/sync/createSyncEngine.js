@@ -6,9 +6,10 @@ import { createDocumentCache } from './createDocumentCache.js';
 import { createDraftRows } from './createDraftRows.js';
 import { createMutationQueue } from './createMutationQueue.js';
 import { createQueueSender } from './createQueueSender.js';
+import { createStallMonitor } from './createStallMonitor.js';
 import { createSubscriptions } from './createSubscriptions.js';
 import { createViewBuilder } from './createViewBuilder.js';
-import { settleResults } from './settleResults.js';
+import { prepareSettlement } from './prepareSettlement.js';
 import { getMutationSource, getSourceKey } from './sources.js';
 
 /**
@@ -34,10 +35,24 @@ export function createSyncEngine({ userId, transport, storage, clock, createId, 
 
   const queue = createMutationQueue({
     storage,
-    freeStorage: cache.eraseStoredRows,
+    freeStorage() {
+      handleStorageError('cache-not-stored');
+      return cache.eraseStoredRows();
+    },
     onChange(rows) {
       const sources = rows.map(({ mutation }) => getMutationSource(mutation));
       new Map(sources.map((source) => [getSourceKey(source), source])).forEach(publishView);
+      const hasDrained = queue.getPendingCount() === 0 && rows.some(({ isSealed }) => isSealed);
+      if (hasDrained) cache.storeMissingEntries();
+      publishStatus();
+    },
+  });
+
+  const stallMonitor = createStallMonitor({
+    onTimeout() {
+      // A probe is a new request, so it can succeed while the listeners' stream still hangs.
+      if (stallMonitor.isStalled() && subscriptions.isAnyListenerWaiting()) connection.reconnect();
+      else connection.verifyConnection();
       publishStatus();
     },
   });
@@ -47,6 +62,7 @@ export function createSyncEngine({ userId, transport, storage, clock, createId, 
     storage,
     clock,
     onStorageError: handleStorageError,
+    onContact: stallMonitor.recordContact,
     onChange({ hasReconnected }) {
       if (hasReconnected) sender.resetRequests();
       subscriptions.openListeners();
@@ -84,7 +100,6 @@ export function createSyncEngine({ userId, transport, storage, clock, createId, 
     subscriptions,
     onSpaceRemoved({ spaceId, spaceName }) {
       const rejection = {
-        id: createId(),
         errorCode: spaceName ? 'removed-from-space' : 'not-a-member',
         params: { spaceName },
       };
@@ -102,7 +117,8 @@ export function createSyncEngine({ userId, transport, storage, clock, createId, 
       const ownerId = cache.getEntry(source).documentsById.get(mutation.documentId)?.[source.definition.ownerField];
       return !isCommand(source.definition, mutation.operation) && (ownerId ?? userId) === userId;
     },
-    settleResults: (rows, results) => settleResults(rows, results, { queue, cache, accessMonitor }),
+    prepareSettlement: (rows) => prepareSettlement(rows, { queue, cache, accessMonitor, subscriptions, connection }),
+    onSealError: () => handleStorageError('storage-full'),
     onSendError: (error) =>
       error.errorCode === 'session-expired' ? handlers.onSessionExpired() : connection.verifyConnection(),
   });
@@ -114,11 +130,14 @@ export function createSyncEngine({ userId, transport, storage, clock, createId, 
   }
 
   function publishStatus() {
+    const isCatchingUp = subscriptions.isAnyListenerWaiting();
+    const pendingCount = queue.getPendingCount();
+    stallMonitor.setAwaitingAnswer(connection.isOnline() && (isCatchingUp || pendingCount > 0));
     handlers.onStatusChange({
-      connectionStatus: connection.getStatus(),
+      connectionStatus: stallMonitor.isStalled() && isCatchingUp ? 'offline' : connection.getStatus(),
       lastOnlineAt: connection.getLastOnlineAt(),
-      isCatchingUp: subscriptions.isAnyListenerWaiting(),
-      pendingCount: queue.getPendingRows().length,
+      isCatchingUp,
+      pendingCount,
       rejections: queue.getRejections(),
       storageErrorCode,
     });
@@ -179,11 +198,12 @@ export function createSyncEngine({ userId, transport, storage, clock, createId, 
     /** For a return of the network or of the app: restarts the listeners and sends the queue without backoff. */
     reconnect() {
       sender.resetRequests();
+      cache.storeMissingEntries();
       return connection.reconnect();
     },
 
     markOffline: connection.markOffline,
-    dismissRejections: queue.dismissRejections,
+    dismissRejections: (ids) => queue.dismissRejections(ids).catch(() => handleStorageError('storage-full')),
     reportStorageError: () => handleStorageError('cache-not-stored'),
     dismissStorageError: () => handleStorageError(null),
     eraseCache: cache.eraseStoredRows,
@@ -192,6 +212,7 @@ export function createSyncEngine({ userId, transport, storage, clock, createId, 
       connection.close();
       sender.resetRequests();
       subscriptions.close();
+      stallMonitor.setAwaitingAnswer(false);
     },
   };
 }

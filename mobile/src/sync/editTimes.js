@@ -21,9 +21,30 @@ export function getSeenEditedAt(serverDocument, mutation) {
   return Math.max(0, ...names.map((name) => getFieldEditedAt(serverDocument, name)));
 }
 
-/** earlierRows are the pending rows for the same document. */
-export function computeEditedAt({ mutation, clockTime, seenEditedAt }, earlierRows) {
+/** Returns the highest edit time that `row` must exceed. earlierRows are pending rows for the same document. */
+function getPrecedingEditedAt({ mutation, seenEditedAt }, earlierRows) {
   return earlierRows
     .filter((row) => sharesField(row.mutation, mutation))
-    .reduce((editedAt, row) => Math.max(editedAt, row.mutation.editedAt + 1), Math.max(clockTime, seenEditedAt + 1));
+    .reduce((editedAt, row) => Math.max(editedAt, row.mutation.editedAt), seenEditedAt);
+}
+
+function assignEditedAt(row, earlierRows) {
+  const editedAt = Math.max(row.clockTime, getPrecedingEditedAt(row, earlierRows) + 1);
+  return { ...row, mutation: { ...row.mutation, editedAt } };
+}
+
+/** A sealed row can leave the queue before this one is sealed, so its edit time is recorded in seenEditedAt. */
+export function createUnsealedRow(draftRow, earlierRows) {
+  const seenEditedAt = getPrecedingEditedAt(
+    draftRow,
+    earlierRows.filter(({ isSealed }) => isSealed),
+  );
+  return assignEditedAt({ ...draftRow, seenEditedAt, isSealed: false }, earlierRows);
+}
+
+/** Makes the row's editedAt final, with its clock term capped at serverTime. */
+export function sealRow(row, earlierRows, serverTime) {
+  if (row.isSealed) return row;
+  if (row.mutation.editedAt <= serverTime) return { ...row, isSealed: true };
+  return assignEditedAt({ ...row, clockTime: Math.min(row.clockTime, serverTime), isSealed: true }, earlierRows);
 }
