@@ -4,11 +4,16 @@ import { AppError } from '../api/AppError.js';
 import { getSeenEditedAt } from './editTimes.js';
 import { getMutationSource, getSourceKey } from './sources.js';
 
-/** Converts edits to queue rows. Throws an AppError, before anything is queued, if applyMutation would reject one. */
+const EARLIEST_EDIT_TIME = 1;
+
+/**
+ * Converts edits to queue rows. Throws an AppError, before anything is queued, if applyMutation would reject one.
+ * An edit with isBaseline only copies initial values into a derived id, so it loses to any edit not yet seen here.
+ */
 export function createDraftRows(edits, { userId, cache, viewBuilder, clockTime, createId }) {
   const documentsBySourceKey = new Map();
 
-  return edits.map(({ fields = {}, ...edit }) => {
+  return edits.map(({ fields = {}, isBaseline = false, ...edit }) => {
     // The JSON round trip drops undefined values, so the mutation in memory equals the stored one.
     const mutation = v.parse(
       mutationSchema,
@@ -33,7 +38,7 @@ export function createDraftRows(edits, { userId, cache, viewBuilder, clockTime, 
       mutation,
       orderingKey: `${mutation.spaceId}/${definition.getParentId(knownFields) ?? mutation.documentId}`,
       label: knownFields[definition.textFields[0]]?.toString() ?? null,
-      clockTime,
+      clockTime: isBaseline ? EARLIEST_EDIT_TIME : clockTime,
       seenEditedAt: getSeenEditedAt(cache.getEntry(source).documentsById.get(mutation.documentId), mutation),
     };
   });
