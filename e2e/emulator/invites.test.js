@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { LIMITS } from '@porchlight/common/limits';
+import { DAY_MS, LIMITS } from '@porchlight/common/limits';
 import { createIsolatedBackend, matchRejection } from '../support/emulators.js';
 
 async function createInviteFixture() {
@@ -52,4 +52,60 @@ test('rejects createInvite from an adult or a non-member, and for role=owner', a
   await assert.rejects(createInvite(adult, 'guest'), matchRejection('role-not-permitted'));
   await assert.rejects(createInvite(invitee, 'guest'), matchRejection('not-a-member'));
   await assert.rejects(createInvite(owner, 'owner'), matchRejection('invalid-argument'));
+});
+
+test('creates 200 labeled invites with distinct codes, once, when the call is repeated', async () => {
+  const { backend, owner, spaceId } = await createInviteFixture();
+  const labels = Array.from({ length: LIMITS.membersPerSpace }, (_, index) => `Family ${index}`);
+  const createBatch = () =>
+    backend.callAs(owner.userId, 'createLabeledInvites', { spaceId, batchId: 'batch', role: 'guest', labels });
+  await createBatch();
+  await createBatch();
+  const invites = (await backend.getDocuments(`spaces/${spaceId}/invites`)).filter(({ label }) => label);
+  assert.deepEqual(invites.map(({ label }) => label).sort(), labels.sort());
+});
+
+test('rejects a revoked code with invite-revoked, and lets only the owner revoke', async () => {
+  const { backend, owner, adult, invitee, spaceId, code, redeemCode } = await createInviteFixture();
+  await assert.rejects(
+    backend.callAs(adult.userId, 'revokeInvite', { spaceId, code }),
+    matchRejection('role-not-permitted'),
+  );
+  await backend.callAs(owner.userId, 'revokeInvite', { spaceId, code });
+  await assert.rejects(redeemCode(invitee), matchRejection('invite-revoked'));
+});
+
+test('reissues an invite with its label and role, a new code and a new expiry', async () => {
+  const { backend, owner, invitee, spaceId, redeemCode } = await createInviteFixture();
+  await backend.callAs(owner.userId, 'createLabeledInvites', {
+    spaceId,
+    batchId: 'batch',
+    role: 'child',
+    labels: ['Ann'],
+  });
+  const { code } = (await backend.getDocuments(`spaces/${spaceId}/invites`)).find(({ label }) => label);
+  backend.advanceTime(6 * DAY_MS);
+  const newInvite = await backend.callAs(owner.userId, 'revokeInvite', { spaceId, code, shouldReissue: true });
+  assert.equal(newInvite.label, 'Ann');
+  await assert.rejects(redeemCode(invitee, code), matchRejection('invite-revoked'));
+  backend.advanceTime(6 * DAY_MS);
+  assert.equal((await redeemCode(invitee, newInvite.code)).role, 'child');
+  await assert.rejects(
+    backend.callAs(owner.userId, 'revokeInvite', { spaceId, code: newInvite.code }),
+    matchRejection('invite-used'),
+  );
+});
+
+test('purgeExpiredCodes deletes an invite and its index entry 30 days after expiry', async () => {
+  const { backend, spaceId } = await createInviteFixture();
+  async function countRecordsAfter(durationMs) {
+    backend.advanceTime(durationMs);
+    await backend.runJob('purgeExpiredCodes');
+    return [
+      (await backend.getDocuments('inviteCodes')).length,
+      (await backend.getDocuments(`spaces/${spaceId}/invites`)).length,
+    ];
+  }
+  assert.deepEqual(await countRecordsAfter(37 * DAY_MS - 1), [2, 2]);
+  assert.deepEqual(await countRecordsAfter(1), [0, 0]);
 });

@@ -1,4 +1,4 @@
-import { accessCodeSchema } from '@porchlight/common/spaces';
+import { accessCodeSchema, getInviteStatus } from '@porchlight/common/spaces';
 import * as v from 'valibot';
 import { addUpdatedAt, getRequiredDocument } from '../firestore/documents.js';
 import { createRejection } from '../functions/createRejection.js';
@@ -6,12 +6,11 @@ import { defineCallable } from '../functions/defineCallable.js';
 import { limitFailedCodeAttempts } from '../rateLimits/limitFailedCodeAttempts.js';
 import { addMembership } from '../spaces/addMembership.js';
 
-const createUnknownCodeRejection = () => createRejection('not-found', 'invite-unknown', 'No invite matches code');
-
 function validateInvite(invite, { userId, existingMemberships, now }) {
-  if (!invite) throw createUnknownCodeRejection();
-  if (invite.usedBy) throw createRejection('failed-precondition', 'invite-used', 'invite.usedBy is already set');
-  if (invite.expiresAt <= now) {
+  if (!invite) throw createRejection('not-found', 'invite-revoked', 'The invite of code is deleted');
+  const status = getInviteStatus(invite, now);
+  if (status === 'used') throw createRejection('failed-precondition', 'invite-used', 'invite.usedBy is already set');
+  if (status === 'expired') {
     throw createRejection('failed-precondition', 'invite-expired', `expiresAt=${invite.expiresAt} precedes now=${now}`);
   }
   if (existingMemberships.some((membership) => membership.userId === userId)) {
@@ -26,7 +25,7 @@ function validateInvite(invite, { userId, existingMemberships, now }) {
 async function redeemCode(code, context) {
   const { firestore, clock, caller } = context;
   const spaceId = (await firestore.doc(`inviteCodes/${code}`).get()).get('spaceId');
-  if (!spaceId) throw createUnknownCodeRejection();
+  if (!spaceId) throw createRejection('not-found', 'invite-unknown', 'No invite matches code');
 
   return firestore.runTransaction(async (transaction) => {
     const inviteRef = firestore.doc(`spaces/${spaceId}/invites/${code}`);

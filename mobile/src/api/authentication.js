@@ -1,4 +1,10 @@
-import { createUserWithEmailAndPassword, onAuthStateChanged, signInWithEmailAndPassword, signOut } from 'firebase/auth';
+import {
+  createUserWithEmailAndPassword,
+  onAuthStateChanged,
+  signInWithCustomToken,
+  signInWithEmailAndPassword,
+  signOut,
+} from 'firebase/auth';
 import { AppError } from './AppError.js';
 import { callFunction } from './callFunction.js';
 
@@ -12,6 +18,8 @@ const ERROR_CODES_BY_AUTH_CODE = {
   'auth/email-already-in-use': 'email-in-use',
   'auth/weak-password': 'weak-password',
   'auth/password-does-not-meet-requirements': 'weak-password',
+  'auth/requires-recent-login': 'recent-sign-in-required',
+  'auth/user-token-expired': 'session-expired',
   'auth/too-many-requests': 'too-many-sign-ins',
   'auth/network-request-failed': 'sign-in-offline',
 };
@@ -28,6 +36,14 @@ export async function awaitAuthRequest(request) {
 
 export function signInWithPassword({ auth }, { email, password }) {
   return awaitAuthRequest(signInWithEmailAndPassword(auth, email, password));
+}
+
+export function signInWithToken({ auth }, customToken) {
+  return awaitAuthRequest(signInWithCustomToken(auth, customToken));
+}
+
+export function redeemPairingCode(firebase, { code }) {
+  return callFunction(firebase, 'redeemPairingCode', { code });
 }
 
 export function createAccount({ auth }, { email, password }) {

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { LIMITS } from '../../limits/index.js';
 import { moduleIdsSchema } from '../../modules/index.js';
 import { createTextSchema, epochMsSchema, idSchema, isoDateSchema, timeZoneSchema } from '../../schemas/index.js';
-import { ALL_ROLES, MEMBER_COLOR_NAMES, SPACE_TYPES } from '../../spaces/index.js';
+import { ALL_ROLES, INVITABLE_ROLES, MEMBER_COLOR_NAMES, SPACE_TYPES } from '../../spaces/index.js';
 import { defineCollection } from '../defineCollection.js';
 
 /** Both dates are inclusive; endDate is null while the module is off. */
@@ -47,10 +47,27 @@ export const membershipDefinition = defineCollection({
     points: v.optional(v.number(), 0),
     canViewMap: v.optional(v.boolean(), false),
     isChildProfile: v.optional(v.boolean(), false),
+    /** When a device was last paired to a child profile; null if none has been since the last sign-out. */
+    pairedAt: v.nullish(epochMsSchema, null),
     joinedAt: epochMsSchema,
     /** An ID token is accepted only if `auth_time * 1000 >= tokensValidAfter`. */
     tokensValidAfter: v.optional(epochMsSchema, 0),
   }),
+  operations: [],
+  getReadPlan: () => ({ mode: 'whole' }),
+});
+
+export const inviteDefinition = defineCollection({
+  collection: 'invites',
+  serverSchema: v.object({
+    code: v.string(),
+    role: v.picklist(INVITABLE_ROLES),
+    /** The owner's name for the invitee, who never sees it. */
+    label: v.nullish(v.string(), null),
+    expiresAt: epochMsSchema,
+    usedBy: v.nullable(idSchema),
+  }),
+  readerRoles: ['owner'],
   operations: [],
   getReadPlan: () => ({ mode: 'whole' }),
 });

@@ -16,6 +16,7 @@ export const userDefinition = defineCollection({
     mutedThreadKeys: v.optional(v.pipe(v.array(idSchema), v.maxLength(LIMITS.mutedThreadsPerUser)), []),
   }),
   serverSchema: v.object({
+    /** `avatar:{uuid}`, which changes with the photo. The callable getAvatar returns the image. */
     avatarUrl: v.nullish(v.string(), null),
     spaceIds: v.optional(v.array(idSchema), []),
     /** The only space of a child profile; null for an account with an e-mail address. */
@@ -27,6 +28,10 @@ export const userDefinition = defineCollection({
   isSpaceScoped: false,
   operations: ['update'],
   textFields: ['displayName'],
+  getWriteErrorCode: ({ document, previousDocument }) =>
+    previousDocument.childProfileSpaceId && document.displayName !== previousDocument.displayName
+      ? 'role-not-permitted'
+      : null,
   getCollectionPath: () => 'users',
   getReadPlan: ({ userId }) => ({ mode: 'whole', documentId: userId }),
 });

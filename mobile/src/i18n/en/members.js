@@ -10,4 +10,8 @@ export default {
   'error.invite-unknown': 'We don’t know that code. Check it and try again.',
   'error.already-a-member': 'You’re already a member of this space.',
   'error.child-profile-restricted': 'A child profile belongs to one space only.',
+  'error.invite-revoked': 'This invite was cancelled. Ask for a new one.',
+  'error.child-profile-role': 'A child profile always has the role Child.',
+  'error.ownership-transfer-required': 'To change the owner, use Transfer ownership.',
+  'error.new-owner-not-adult': 'Only a member with the role Adult can become the owner.',
 };

@@ -10,4 +10,8 @@ export default {
   'error.invite-unknown': 'No reconocemos ese código. Revísalo y vuelve a intentarlo.',
   'error.already-a-member': 'Ya eres miembro de este espacio.',
   'error.child-profile-restricted': 'Un perfil infantil pertenece a un solo espacio.',
+  'error.invite-revoked': 'Esta invitación se ha anulado. Pide una nueva.',
+  'error.child-profile-role': 'Un perfil infantil siempre tiene el rol de menor.',
+  'error.ownership-transfer-required': 'Para cambiar de propietario, usa Transferir la propiedad.',
+  'error.new-owner-not-adult': 'Solo un miembro con el rol de adulto puede ser propietario.',
 };

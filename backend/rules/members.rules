@@ -1,0 +1,3 @@
+match /invites/{code} {
+  allow read: if hasRole(spaceId, ['owner']);
+}

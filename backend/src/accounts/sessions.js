@@ -1,0 +1,29 @@
+import { setTimeout as waitMs } from 'node:timers/promises';
+import { addUpdatedAt } from '../firestore/documents.js';
+import { getUserMemberships } from './getUserMemberships.js';
+
+const SECOND_MS = 1000;
+
+/**
+ * Ends every session of userId: the rules and the callables refuse its ID tokens at once, and none can be refreshed.
+ * auth_time is in whole seconds, so tokensValidAfter is the start of the next second.
+ */
+export async function revokeSessions({ firestore, auth, clock }, userId) {
+  const tokensValidAfter = (Math.floor(clock.now() / SECOND_MS) + 1) * SECOND_MS;
+  // createProfile reads the claim, for an account that has no user document yet.
+  await auth.setCustomUserClaims(userId, { tokensValidAfter });
+  await firestore.runTransaction(async (transaction) => {
+    const { user, userRef, membershipSnapshots } = await getUserMemberships(firestore, transaction, userId);
+    if (user) transaction.update(userRef, addUpdatedAt({ tokensValidAfter }));
+    for (const { ref } of membershipSnapshots) transaction.update(ref, addUpdatedAt({ tokensValidAfter }));
+  });
+  await auth.revokeRefreshTokens(userId);
+}
+
+/** Resolves to a custom token. After a revocation it waits for tokensValidAfter, so that the new session is accepted. */
+export async function issueCustomToken({ auth, clock }, userId) {
+  const { customClaims } = await auth.getUser(userId);
+  const remainingMs = (customClaims?.tokensValidAfter ?? 0) - clock.now();
+  if (remainingMs > 0) await waitMs(remainingMs);
+  return auth.createCustomToken(userId);
+}

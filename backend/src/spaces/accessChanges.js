@@ -1,0 +1,41 @@
+import { onDocumentCreated } from 'firebase-functions/firestore';
+import { warn as logWarning } from 'firebase-functions/logger';
+import { defineTrigger } from '../functions/defineTrigger.js';
+import { deleteChildAccount } from './childProfiles.js';
+import { reassignDocuments } from './reassignDocuments.js';
+import { runAccessChangeHandlers } from './runAccessChangeHandlers.js';
+
+// `accessChanges/{changeId}` is a transactional outbox: the record exists until the clean-up of its change succeeds.
+
+/** Uses the current memberships, so records can be processed repeatedly and in any order. */
+async function processAccessChange(context, changeRef) {
+  const { firestore } = context;
+  const record = (await changeRef.get()).data();
+  if (!record) return;
+  const { spaceId, userIds } = record;
+  for (const userId of userIds) {
+    const membership = (await firestore.doc(`spaces/${spaceId}/memberships/${userId}`).get()).data() ?? null;
+    await runAccessChangeHandlers(context, { spaceId, userId, membership });
+    await reassignDocuments(firestore, { spaceId, userId, membership });
+    if (!membership) await deleteChildAccount(context, { spaceId, userId });
+  }
+  await changeRef.delete();
+}
+
+/** Runs `writeChange(transaction)`, which changes or removes the memberships of userIds, and then the clean-up. */
+export async function commitAccessChange(context, { spaceId, userIds }, writeChange) {
+  const changeRef = context.firestore.collection('accessChanges').doc();
+  await context.firestore.runTransaction(async (transaction) => {
+    await writeChange(transaction);
+    transaction.create(changeRef, { spaceId, userIds });
+  });
+  await processAccessChange(context, changeRef).catch((error) =>
+    logWarning(`Left changeId=${changeRef.id} to retryAccessChange after an error with code=${error.code}`),
+  );
+}
+
+export const retryAccessChange = defineTrigger(
+  onDocumentCreated,
+  { document: 'accessChanges/{changeId}' },
+  ({ params }, context) => processAccessChange(context, context.firestore.doc(`accessChanges/${params.changeId}`)),
+);

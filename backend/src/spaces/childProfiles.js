@@ -1,0 +1,27 @@
+import { ignoreMissingAccount } from '../accounts/ignoreMissingAccount.js';
+import { createRejection } from '../functions/createRejection.js';
+
+export function validateChildProfile(membership, userId) {
+  if (membership?.isChildProfile) return;
+  throw createRejection(
+    'permission-denied',
+    'role-not-permitted',
+    `userId=${userId} is not a child profile of this space`,
+  );
+}
+
+export async function deletePairingCodes(firestore, userId) {
+  const { docs } = await firestore.collection('pairingCodes').where('userId', '==', userId).get();
+  await Promise.all(docs.map(({ ref }) => ref.delete()));
+}
+
+/** A child profile ends with its only membership. Does nothing unless userId is a child profile of spaceId. */
+export async function deleteChildAccount({ firestore, auth }, { spaceId, userId }) {
+  const userRef = firestore.doc(`users/${userId}`);
+  if ((await userRef.get()).get('childProfileSpaceId') !== spaceId) return;
+  await deletePairingCodes(firestore, userId);
+  await auth.deleteUser(userId).catch(ignoreMissingAccount);
+  // The user document goes last, because a retry needs it.
+  for (const collectionRef of await userRef.listCollections()) await firestore.recursiveDelete(collectionRef);
+  await userRef.delete();
+}

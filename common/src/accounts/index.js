@@ -1,0 +1,2 @@
+export * from './appLinks.js';
+export * from './emailCodes.js';
