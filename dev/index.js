@@ -10,6 +10,7 @@ import { createEmulatorClient } from './standIns/createEmulatorClient.js';
 import { files } from './standIns/files.js';
 import { createFlyerServices } from './standIns/flyer/index.js';
 import HtmlDateTimeInput from './standIns/HtmlDateTimeInput.js';
+import { links } from './standIns/links.js';
 import { createLocationServices, registerLocationTask } from './standIns/location/index.js';
 import { createNotificationServices, registerBackgroundSyncTask } from './standIns/notifications/index.js';
 import { addWidgetPreview, createWidgetServices } from './standIns/widget/index.js';
@@ -25,6 +26,7 @@ const baseServices = {
   crashReporter: { reportError: (error) => console.error(error) },
   firebase: createEmulatorClient(emulators, { persistence: browserLocalPersistence }),
   files,
+  links,
   DateTimeInput: HtmlDateTimeInput,
 };
 const runtime = createRuntime({

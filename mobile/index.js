@@ -9,6 +9,7 @@ import { createCrashReporter } from './src/services/createCrashReporter.js';
 import { createFirebaseClient } from './src/services/createFirebaseClient.js';
 import { files } from './src/services/files.js';
 import { createFlyerServices } from './src/services/flyer/index.js';
+import { createLinks } from './src/services/links.js';
 import { createLocationServices, registerLocationTask } from './src/services/location/index.js';
 import NativeDateTimeInput from './src/services/NativeDateTimeInput.js';
 import { createNotificationServices, registerBackgroundSyncTask } from './src/services/notifications/index.js';
@@ -16,11 +17,13 @@ import { parseSettings } from './src/services/parseSettings.js';
 import { createWidgetServices, registerWidgetTask } from './src/widgets/index.js';
 
 const settings = parseSettings(Constants.expoConfig.extra?.settings);
+const firebase = createFirebaseClient(settings);
 const baseServices = {
   ...createPortableServices(),
   crashReporter: createCrashReporter(settings.SENTRY_DSN),
-  firebase: createFirebaseClient(settings),
+  firebase,
   files,
+  links: createLinks(firebase),
   DateTimeInput: NativeDateTimeInput,
 };
 const runtime = createRuntime({
