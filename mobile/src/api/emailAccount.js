@@ -7,6 +7,11 @@ export function getEmailAccount({ auth }) {
   return { email: auth.currentUser?.email ?? null, isEmailVerified: auth.currentUser?.emailVerified ?? false };
 }
 
+export async function loadEmailAccount(firebase) {
+  await firebase.auth.authStateReady();
+  return getEmailAccount(firebase);
+}
+
 export function listenToEmailAccount({ auth }, onChange) {
   return onIdTokenChanged(auth, () => onChange());
 }

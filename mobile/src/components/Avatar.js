@@ -1,8 +1,20 @@
+import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../hooks/useAppearance.js';
+import { useAvatarUri } from '../hooks/useAvatarUri.js';
 import { applyOpacity, RADII } from '../theme/index.js';
 import Icon from './Icon.js';
 import Typography from './Typography.js';
+
+/** Covers the initial once loaded. expo-image's disk cache would outlive a sign-out, so it is not used. */
+function AvatarPhoto({ member }) {
+  const uri = useAvatarUri(member);
+  return (
+    uri && (
+      <Image source={{ uri }} cachePolicy="memory" recyclingKey={member.avatarUrl} style={StyleSheet.absoluteFill} />
+    )
+  );
+}
 
 /** Decorative: show or announce the name beside it. `member` is a membership, or undefined for a former member. */
 export default function Avatar({ member, size = 38 }) {
@@ -22,6 +34,7 @@ export default function Avatar({ member, size = 38 }) {
       ) : (
         <Icon name="person" size={size / 2} tone="muted" />
       )}
+      {Boolean(member?.avatarUrl) && <AvatarPhoto member={member} />}
     </View>
   );
 }

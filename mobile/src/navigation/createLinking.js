@@ -1,9 +1,9 @@
+import { APP_SCHEME_PREFIX, parseAppLink } from '@porchlight/common/accounts';
 import { getStateFromPath } from '@react-navigation/native';
 import { Linking } from 'react-native';
 import { getLastSpaceId } from '../store/spaces.js';
 import { getRoutes } from './features/index.js';
 
-const LINK_PREFIX = 'porchlight://';
 const SPACE_PATH = 'spaces/:spaceId';
 
 function mapRoutePaths(scope, pathPrefix = '') {
@@ -20,11 +20,13 @@ function insertSpaceTabs({ routes }) {
 
 /** Returns React Navigation's `linking` option. Without a link, a signed-in user starts in the last space used. */
 export function createLinking(session) {
-  const prefixes = [LINK_PREFIX];
+  const prefixes = [APP_SCHEME_PREFIX];
   if (!session) return { prefixes, config: { initialRouteName: 'Welcome', screens: mapRoutePaths('signedOut') } };
 
   return {
     prefixes,
+    // EntryPrompts opens a sheet for these, which a navigation would close.
+    filter: (url) => !parseAppLink(url),
     config: {
       initialRouteName: 'SpaceList',
       screens: {
@@ -33,7 +35,7 @@ export function createLinking(session) {
         ...mapRoutePaths('space', `${SPACE_PATH}/`),
       },
     },
-    getInitialURL: async () => (await Linking.getInitialURL()) ?? LINK_PREFIX,
+    getInitialURL: async () => (await Linking.getInitialURL()) ?? APP_SCHEME_PREFIX,
     getStateFromPath(path, config) {
       const lastSpaceId = getLastSpaceId(session);
       return insertSpaceTabs(

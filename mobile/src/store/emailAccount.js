@@ -10,6 +10,10 @@ export function getEmailAccount({ firebase }) {
   return emailAccountApi.getEmailAccount(firebase);
 }
 
+export function loadEmailAccount({ firebase }) {
+  return emailAccountApi.loadEmailAccount(firebase);
+}
+
 export function subscribeToEmailAccount({ firebase }, onChange) {
   return emailAccountApi.listenToEmailAccount(firebase, onChange);
 }

@@ -1,7 +1,17 @@
+import InviteListScreen from '../../screens/members/InviteListScreen.js';
 import MemberListScreen from '../../screens/members/MemberListScreen.js';
 import { defineFeature } from './defineFeature.js';
 
 export const membersFeature = defineFeature({
   id: 'members',
-  routes: [{ name: 'MemberList', path: 'members', component: MemberListScreen, scope: 'space' }],
+  routes: [
+    { name: 'MemberList', path: 'members', component: MemberListScreen, scope: 'space' },
+    {
+      name: 'InviteList',
+      path: 'invites',
+      component: InviteListScreen,
+      scope: 'space',
+      isAllowed: ({ membership }) => membership.role === 'owner',
+    },
+  ],
 });

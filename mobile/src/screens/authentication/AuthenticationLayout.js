@@ -1,14 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card.js';
+import IconButton from '../../components/IconButton.js';
 import PageBackground from '../../components/layout/PageBackground.js';
 import ScreenScrollView from '../../components/layout/ScreenScrollView.js';
 import Logo from '../../components/Logo.js';
+import Notice from '../../components/Notice.js';
 import Typography from '../../components/Typography.js';
+import { useAppState } from '../../hooks/useRuntime.js';
 import { RADII, SIZES, SPACING } from '../../theme/index.js';
 
-export default function AuthenticationLayout({ title, footer, children }) {
+export default function AuthenticationLayout({ title, footer, onBack, children }) {
   const { t } = useTranslation();
+  const hasPendingInvite = useAppState((state) => Boolean(state.pendingInviteCode));
   return (
     <PageBackground maxWidth={SIZES.formWidth}>
       <ScreenScrollView gap={SPACING.lg} contentContainerStyle={styles.content}>
@@ -20,7 +24,13 @@ export default function AuthenticationLayout({ title, footer, children }) {
           <Typography tone="muted" align="center">
             {t('app.tagline')}
           </Typography>
+          {onBack && (
+            <View style={styles.backButton}>
+              <IconButton iconName="arrow-back" size={24} label={t('action.back')} onPress={onBack} />
+            </View>
+          )}
         </View>
+        {hasPendingInvite && <Notice tone="success" message={t('auth.pendingInvite')} />}
         <Card style={styles.card}>
           {title && (
             <Typography role="heading" aria-level={2} variant="sheetTitle">
@@ -38,5 +48,6 @@ export default function AuthenticationLayout({ title, footer, children }) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center' },
   hero: { alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.sm },
+  backButton: { position: 'absolute', top: 0, left: -SPACING.sm },
   card: { gap: SPACING.lg, padding: SPACING.xl, borderRadius: RADII.xl },
 });

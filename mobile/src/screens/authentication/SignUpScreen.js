@@ -1,16 +1,15 @@
-import { LIMITS } from '@porchlight/common/limits';
 import { emailSchema, newPasswordSchema, titleSchema } from '@porchlight/common/schemas';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import Button from '../../components/Button.js';
 import FormField from '../../components/forms/FormField.js';
-import PasswordField from '../../components/forms/PasswordField.js';
 import SubmitButton from '../../components/forms/SubmitButton.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { signUpWithPassword } from '../../store/authentication.js';
 import AuthenticationLayout from './AuthenticationLayout.js';
 import EmailField from './EmailField.js';
+import NewPasswordField from './NewPasswordField.js';
 
 const signUpSchema = v.object({ displayName: titleSchema, email: emailSchema, password: newPasswordSchema });
 
@@ -26,19 +25,12 @@ export default function SignUpScreen({ navigation }) {
   return (
     <AuthenticationLayout
       title={t('auth.signUpTitle')}
+      onBack={navigation.goBack}
       footer={<Button variant="text" label={t('auth.goToSignIn')} onPress={() => navigation.replace('SignIn')} />}
     >
       <FormField form={form} name="displayName" label={t('auth.name')} iconName="person-outline" autoComplete="name" />
       <EmailField form={form} />
-      <FormField
-        form={form}
-        name="password"
-        as={PasswordField}
-        label={t('auth.password')}
-        hint={t('auth.passwordHint', { limit: LIMITS.minimumPasswordLength })}
-        autoComplete="new-password"
-        onSubmitEditing={form.submitForm}
-      />
+      <NewPasswordField form={form} name="password" label={t('auth.password')} />
       <SubmitButton form={form} label={t('auth.createAccount')} />
     </AuthenticationLayout>
   );

@@ -16,6 +16,13 @@ export default function WelcomeScreen({ navigation }) {
     <>
       <Button label={t('auth.createAccount')} onPress={() => navigation.navigate('SignUp')} />
       <Button variant="secondary" label={t('auth.signIn')} onPress={() => navigation.navigate('SignIn')} />
+      <Button
+        variant="text"
+        isCompact
+        iconName="happy-outline"
+        label={t('auth.pairDevice')}
+        onPress={() => navigation.navigate('PairDevice')}
+      />
     </>
   );
   return (

@@ -1,54 +1,86 @@
 import { getDefaultInviteRole, INVITABLE_ROLES } from '@porchlight/common/spaces';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import * as v from 'valibot';
 import Button from '../../components/Button.js';
-import Card from '../../components/Card.js';
-import RadioListField from '../../components/forms/RadioListField.js';
+import FormField from '../../components/forms/FormField.js';
+import SubmitButton from '../../components/forms/SubmitButton.js';
+import Notice from '../../components/Notice.js';
 import Sheet from '../../components/overlays/Sheet.js';
-import Typography from '../../components/Typography.js';
-import { useAction } from '../../hooks/useAction.js';
 import { useCopyText } from '../../hooks/useCopyText.js';
+import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSpace } from '../../hooks/useSpace.js';
-import { createInvite } from '../../store/invites.js';
+import { createInvite, getInviteLink } from '../../store/invites.js';
+import { SPACING } from '../../theme/index.js';
+import CodeCard from './CodeCard.js';
+import RoleField from './RoleField.js';
+import { useShareInvite } from './useShareInvite.js';
+
+const inviteSchema = v.object({ role: v.picklist(INVITABLE_ROLES) });
+
+function CreatedInvite({ invite }) {
+  const { t } = useTranslation();
+  const session = useSession();
+  const copyText = useCopyText();
+  const shareInvite = useShareInvite();
+  return (
+    <>
+      <CodeCard
+        testID="invite-code"
+        label={t('invites.unlabeled', { role: t(`role.${invite.role}`) })}
+        code={invite.code}
+        explanation={t('members.codeExplanation')}
+      />
+      <Button iconName="share-outline" label={t('invites.share')} onPress={() => shareInvite(invite)} />
+      <View style={styles.buttonRow}>
+        <Button
+          variant="secondary"
+          iconName="copy-outline"
+          label={t('members.copyCode')}
+          onPress={() => copyText(invite.code)}
+          style={styles.button}
+        />
+        <Button
+          variant="secondary"
+          iconName="link-outline"
+          label={t('invites.copyLink')}
+          onPress={() => copyText(getInviteLink(session, invite))}
+          style={styles.button}
+        />
+      </View>
+    </>
+  );
+}
 
 export default function InviteSheet() {
   const { t } = useTranslation();
   const session = useSession();
   const { spaceId, space } = useSpace();
-  const copyText = useCopyText();
-  const [role, setRole] = useState(getDefaultInviteRole(space.type));
   const [invite, setInvite] = useState(null);
-  const [handleCreate, isCreating] = useAction(async () => setInvite(await createInvite(session, { spaceId, role })));
-  const roleOptions = INVITABLE_ROLES.map((value) => ({
-    value,
-    label: t(`role.${value}`),
-    description: t(`role.${value}.description`),
-  }));
+  const form = useSchemaForm({
+    schema: inviteSchema,
+    defaultValues: { role: getDefaultInviteRole(space.type) },
+    onSubmit: async ({ role }) => setInvite(await createInvite(session, { spaceId, role })),
+  });
 
   return (
     <Sheet title={t('members.invite')}>
       {invite ? (
-        <Card>
-          <Typography testID="invite-code" selectable variant="code" align="center">
-            {invite.code}
-          </Typography>
-          <Typography variant="secondary" tone="muted" align="center">
-            {t('members.codeExplanation')}
-          </Typography>
-          <Button
-            isCompact
-            iconName="copy-outline"
-            label={t('members.copyCode')}
-            onPress={() => copyText(invite.code)}
-          />
-        </Card>
+        <CreatedInvite invite={invite} />
       ) : (
         <>
-          <RadioListField label={t('members.role')} options={roleOptions} value={role} onChange={setRole} />
-          <Button label={t('members.createCode')} isBusy={isCreating} onPress={handleCreate} />
+          <FormField form={form} name="role" as={RoleField} />
+          <Notice message={t('invites.historyNotice')} />
+          <SubmitButton form={form} label={t('members.createCode')} />
         </>
       )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,52 @@
+import { accessCodeSchema } from '@porchlight/common/spaces';
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import Button from '../../components/Button.js';
+import FormField from '../../components/forms/FormField.js';
+import PasswordField from '../../components/forms/PasswordField.js';
+import SubmitButton from '../../components/forms/SubmitButton.js';
+import Sheet from '../../components/overlays/Sheet.js';
+import Typography from '../../components/Typography.js';
+import { useEmailAccount } from '../../hooks/useEmailAccount.js';
+import EmailCodeField from '../authentication/EmailCodeField.js';
+import NewPasswordField from '../authentication/NewPasswordField.js';
+import ResendCodeButton from '../authentication/ResendCodeButton.js';
+import { useOwnEmailCode } from './useOwnEmailCode.js';
+import { usePasswordForm } from './usePasswordForm.js';
+
+const PASSWORD_PROOF_ENTRIES = { currentPassword: v.pipe(v.string(), v.nonEmpty()) };
+const CODE_PROOF_ENTRIES = { code: accessCodeSchema };
+
+export default function ChangePasswordSheet({ linkCode }) {
+  const { t } = useTranslation();
+  const { email } = useEmailAccount();
+  const { isSent, isSending, requestCode, handleSend } = useOwnEmailCode('resetPassword');
+  const usesCode = isSent || Boolean(linkCode);
+  const form = usePasswordForm({ proofEntries: usesCode ? CODE_PROOF_ENTRIES : PASSWORD_PROOF_ENTRIES, linkCode });
+
+  return (
+    <Sheet title={t('settings.changePassword')} hasUnsavedChanges={form.formState.isDirty}>
+      {usesCode ? (
+        <>
+          <Typography tone="muted">{t('auth.codeSent', { email })}</Typography>
+          <EmailCodeField form={form} />
+        </>
+      ) : (
+        <FormField
+          form={form}
+          name="currentPassword"
+          as={PasswordField}
+          label={t('settings.currentPassword')}
+          autoComplete="current-password"
+        />
+      )}
+      <NewPasswordField form={form} />
+      <SubmitButton form={form} label={t('auth.savePassword')} />
+      {usesCode ? (
+        <ResendCodeButton requestCode={requestCode} />
+      ) : (
+        <Button variant="text" isCompact label={t('settings.useCode')} isBusy={isSending} onPress={handleSend} />
+      )}
+    </Sheet>
+  );
+}
