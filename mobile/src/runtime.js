@@ -6,7 +6,14 @@ import { createScopedStorage } from './sync/createScopedStorage.js';
 import { SESSION_TASKS } from './tasks/sessionTasks.js';
 
 /** `language: null` follows the device. */
-const INITIAL_APP_STATE = { userId: null, themeMode: 'dark', textScale: 1, language: null };
+const INITIAL_APP_STATE = {
+  userId: null,
+  themeMode: 'dark',
+  textScale: 1,
+  language: null,
+  pendingInviteCode: null,
+  passwordPromptUserId: null,
+};
 
 /** The app without React. The UI, background tasks and widgets of one process share one runtime, and so one queue. */
 export function createRuntime(services) {

@@ -13,6 +13,7 @@ import CompleteProfileScreen from '../screens/authentication/CompleteProfileScre
 import { closeSheets } from '../store/overlays.js';
 import { selectIsProfileMissing } from '../store/users.js';
 import { createLinking } from './createLinking.js';
+import EntryPrompts from './EntryPrompts.js';
 import { FEATURES, getRoutes } from './features/index.js';
 import SpaceGuard from './SpaceGuard.js';
 import SpaceTabs from './SpaceTabs.js';
@@ -85,6 +86,7 @@ export default function AppNavigator() {
         <SheetHost>
           {session ? <SignedInStack /> : <ScreenStack>{getRoutes('signedOut').map(renderScreen)}</ScreenStack>}
         </SheetHost>
+        <EntryPrompts />
       </NavigationContainer>
     </FeatureContext>
   );
