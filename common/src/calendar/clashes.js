@@ -8,11 +8,17 @@ function isOverlapping(left, right) {
   return left.startMs === right.startMs || (left.startMs < right.endMs && right.startMs < left.endMs);
 }
 
+/** An event that was copied to a second space does not clash with itself. */
+function isSameEvent(left, right) {
+  const isCopy = left.event.spaceId !== right.event.spaceId && left.title === right.title && left.start === right.start;
+  return left === right || isCopy;
+}
+
 /** Returns the keys of the timed occurrences that overlap another. */
 export function findClashingKeys(occurrences) {
   const timedOccurrences = occurrences.filter(({ allDay }) => !allDay);
   const hasClash = (occurrence) =>
-    timedOccurrences.some((other) => other !== occurrence && isOverlapping(occurrence, other));
+    timedOccurrences.some((other) => !isSameEvent(occurrence, other) && isOverlapping(occurrence, other));
   return new Set(timedOccurrences.filter(hasClash).map(({ key }) => key));
 }
 

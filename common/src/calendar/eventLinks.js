@@ -8,10 +8,20 @@ import { getExceptionId } from './series.js';
 
 const LINK_SEARCH_DAYS = 366;
 
-/** Returns the path that opens an occurrence's details. Pass an occurrence, or `{ event }` for an event's first. */
-export function getEventLinkPath({ event, recurrenceId }) {
-  const date = (event.rrule && recurrenceId) || getEventStartDate(event);
-  return `spaces/${event.spaceId}/calendar?date=${date}&eventId=${event.id}`;
+/** Whether `date`, which may come from a link, is a date that the views can show with the weeks around it. */
+export function isNavigableDate(date) {
+  return v.is(isoDateSchema, date) && date >= '1000' && date < '9000';
+}
+
+/** Returns the route params that name an occurrence. Pass an occurrence, or `{ event }` for an event's first. */
+export function getEventLinkParams({ event, recurrenceId }) {
+  return { date: (event.rrule && recurrenceId) || getEventStartDate(event), eventId: event.id };
+}
+
+/** Returns the path that opens the details of an occurrence, or of `{ event }`. */
+export function getEventLinkPath(occurrence) {
+  const { date, eventId } = getEventLinkParams(occurrence);
+  return `spaces/${occurrence.event.spaceId}/calendar?date=${date}&eventId=${eventId}`;
 }
 
 /** Returns the occurrence that a link names, the next one if its series has moved, or null if it was deleted. */
@@ -20,7 +30,7 @@ export function findLinkedOccurrence(eventsById, { eventId, date }, timeZone) {
   if (!event || event.isCancelled) return null;
   const recurrence = compileRecurrence(event);
   if (!recurrence) return createOccurrence(event, timeZone);
-  const fromDate = v.is(isoDateSchema, date) ? date : recurrence.firstDate;
+  const fromDate = isNavigableDate(date) ? date : recurrence.firstDate;
   const [recurrenceId] = recurrence.listDates(fromDate, addDaysToDate(fromDate, LINK_SEARCH_DAYS));
   if (!recurrenceId) return null;
   if (recurrenceId !== date) return findLinkedOccurrence(eventsById, { eventId, date: recurrenceId }, timeZone);

@@ -1,10 +1,16 @@
 import { dequal } from 'dequal';
-import { addDaysToDate, countDaysBetween } from '../time/index.js';
+import { addDaysToDate } from '../time/index.js';
 import { EVENT_CONTENT_FIELD_NAMES, pickEventContent } from './eventForm.js';
 import { getEventStartDate, moveEventToDate } from './eventTimes.js';
-import { compileRecurrence, formatRuleParts, formatRuleUntil, parseRuleParts } from './recurrenceRules.js';
+import { compileRecurrence, formatRuleParts, parseRuleParts } from './recurrenceRules.js';
 import { rescheduleSeries } from './rescheduleSeries.js';
-import { getExceptionId, getOccurrenceSeries } from './series.js';
+import {
+  findShiftedDate,
+  getExceptionId,
+  getOccurrenceSeries,
+  getRemainingSeries,
+  getRuleEndingBefore,
+} from './series.js';
 
 // A plan is a list of changes `{ operation, event, fields }`. For a create, `event` has only the new id.
 
@@ -17,7 +23,7 @@ function pickScheduledFields(event) {
   return { ...pickEventContent(event), start, end, allDay, timeZone, rrule, source };
 }
 
-function buildExceptionFields(series, recurrenceId) {
+export function buildExceptionFields(series, recurrenceId) {
   const timeFields = moveEventToDate(series, recurrenceId);
   return { ...pickScheduledFields(series), ...timeFields, rrule: null, seriesId: series.id, recurrenceId };
 }
@@ -32,31 +38,19 @@ function listExceptions(series, eventsById, fromDate = '') {
 }
 
 function planSeriesEnd(series, recurrenceId) {
-  const UNTIL = formatRuleUntil(addDaysToDate(recurrenceId, -1), series);
-  const { listDates } = compileRecurrence(series);
   // An exception can lie after the end of its series, which must not grow to reach it.
-  if (listDates(recurrenceId, addDaysToDate(recurrenceId, 366)).length === 0) return [];
-  return [planUpdate(series, { rrule: formatRuleParts({ ...parseRuleParts(series.rrule), COUNT: null, UNTIL }) })];
-}
-
-/** Returns the part of a series from recurrenceId on, as a series of its own. */
-function getRemainingSeries(series, recurrenceId) {
-  const parts = parseRuleParts(series.rrule);
-  if (parts.COUNT) {
-    const { firstDate, listDates } = compileRecurrence(series);
-    parts.COUNT = Math.max(1, parts.COUNT - listDates(firstDate, addDaysToDate(recurrenceId, -1)).length);
-  }
-  return { ...series, ...moveEventToDate(series, recurrenceId), rrule: formatRuleParts(parts) };
+  if (compileRecurrence(series).listDates(recurrenceId, addDaysToDate(recurrenceId, 366)).length === 0) return [];
+  return [planUpdate(series, { rrule: getRuleEndingBefore(series, recurrenceId) })];
 }
 
 /** An exception follows its series in each field in which the two were equal, and moves with its occurrence. */
 function planExceptionUpdates(exceptions, { series, newSeries, move, editedEvent, changedFields }) {
-  const { listDates } = compileRecurrence(newSeries);
+  const recurrence = compileRecurrence(newSeries);
   const exceptionDates = new Set(exceptions.map(({ recurrenceId }) => recurrenceId));
-  const isOccurrenceDate = (date) => listDates(date, date).length > 0;
+  const isOccurrenceDate = (date) => recurrence.listDates(date, date).length > 0;
   return exceptions.flatMap((exception) => {
     const { recurrenceId } = exception;
-    const shiftedDate = findShiftedDate(listDates, recurrenceId, move, newSeries);
+    const shiftedDate = findShiftedDate(recurrence, recurrenceId, move);
     const isShifted = !isOccurrenceDate(recurrenceId) && shiftedDate && !exceptionDates.has(shiftedDate);
     const newRecurrenceId = isShifted ? shiftedDate : recurrenceId;
     exceptionDates.add(newRecurrenceId);
@@ -71,14 +65,6 @@ function planExceptionUpdates(exceptions, { series, newSeries, move, editedEvent
     if (!isShifted && exception.seriesId === newSeries.id) return [planUpdate(exception, fields)];
     return [planExceptionCopy({ ...exception, ...fields }, newSeries.id, newRecurrenceId), planDelete(exception)];
   });
-}
-
-/** Returns the date to which the occurrence on `date` has moved, if there is one. */
-function findShiftedDate(listDates, date, { fromDate, toDate }, { rrule }) {
-  const shiftedDate = addDaysToDate(date, countDaysBetween(fromDate, toDate));
-  // The distance between two monthly patterns, such as the second Tuesday and the second Friday, varies by month.
-  const toleranceDays = ['MONTHLY', 'YEARLY'].includes(parseRuleParts(rrule).FREQ) ? 7 : 0;
-  return listDates(addDaysToDate(shiftedDate, -toleranceDays), addDaysToDate(shiftedDate, toleranceDays))[0];
 }
 
 function planOccurrenceUpdate({ event, recurrenceId }, changedFields, eventsById) {

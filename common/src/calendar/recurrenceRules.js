@@ -86,11 +86,12 @@ function queryDates(dateRule, fromDate, toDate) {
 }
 
 /**
- * Returns `{ firstDate, lastDate, listDates(fromDate, toDate) }`, with inclusive bounds, or null if event.rrule is
- * missing or unsupported. As in RFC 5545, the event's own start is the first occurrence even if the rule omits it.
+ * Returns `{ frequency, firstDate, lastDate, listDates(fromDate, toDate) }`, with inclusive bounds, or null if
+ * event.rrule is missing or unsupported. As in RFC 5545, the event's start is an occurrence even if the rule omits it.
  */
 export function compileRecurrence(event) {
-  const { success, output } = v.safeParse(rulePartsSchema, event.rrule && parseRuleParts(event.rrule));
+  if (!event.rrule) return null;
+  const { success, output } = v.safeParse(rulePartsSchema, parseRuleParts(event.rrule));
   if (!success) return null;
   const { UNTIL, ...parts } = output;
   const firstDate = getEventStartDate(event);
@@ -113,7 +114,7 @@ export function compileRecurrence(event) {
     return firstDate >= fromDate && dates[0] !== firstDate ? [firstDate, ...dates] : dates;
   }
 
-  return { firstDate, lastDate, listDates };
+  return { frequency: parts.FREQ, firstDate, lastDate, listDates };
 }
 
 /** Returns the first date from fromDate on that matches the rule anchored at anchorDate, ignoring its end, or null. */

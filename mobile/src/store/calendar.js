@@ -1,22 +1,38 @@
 import { planEventCopy, planEventDeletion, planEventUpdate } from '@porchlight/common/calendar';
 import { eventDefinition, membershipDefinition } from '@porchlight/common/collections';
+import { isModuleAvailable } from '@porchlight/common/modules';
 import {
   buildCreateEdit,
   buildDeleteEdit,
   buildRestoreEdit,
   buildUpdateEdit,
+  canWriteDocument,
   createDocument,
   enqueueEdits,
 } from './documents.js';
+import { AppError } from './errors.js';
+import { selectOwnMembership, selectSpaces } from './spaces.js';
 import { getView, loadView } from './views.js';
+
+export function selectCalendarSpaces(state) {
+  return selectSpaces(state).filter((space) =>
+    isModuleAvailable('calendar', { space, membership: selectOwnMembership(state, space.id) }),
+  );
+}
+
+export function selectCopyTargetSpaces(state, sourceSpaceId) {
+  return selectCalendarSpaces(state).filter(
+    ({ id }) => id !== sourceSpaceId && canWriteDocument(eventDefinition, selectOwnMembership(state, id)),
+  );
+}
 
 function getEventsById(session, spaceId) {
   return getView(session, { spaceId, definition: eventDefinition }).documentsById;
 }
 
-function buildChangeEdit(spaceId, { operation, event, fields }) {
+function buildChangeEdit(spaceId, { operation, event, fields, isBaseline }) {
   const target = { ...event, spaceId };
-  if (operation === 'create') return buildCreateEdit(eventDefinition, target, fields);
+  if (operation === 'create') return { ...buildCreateEdit(eventDefinition, target, fields), isBaseline };
   if (operation === 'update') return buildUpdateEdit(eventDefinition, target, fields);
   return (operation === 'delete' ? buildDeleteEdit : buildRestoreEdit)(eventDefinition, target);
 }
@@ -40,9 +56,11 @@ export function createEvent(session, spaceId, fields) {
 
 /** `scope` is one of listChangeScopes. */
 export function updateOccurrence(session, { occurrence, changedFields, scope }) {
-  const { spaceId } = occurrence.event;
+  const { spaceId, id } = occurrence.event;
+  const eventsById = getEventsById(session, spaceId);
+  if (!eventsById.has(id)) throw new AppError('document-deleted');
   const edit = { occurrence, changedFields, scope, newSeriesId: session.services.createId() };
-  enqueueEventChanges(session, spaceId, planEventUpdate(getEventsById(session, spaceId), edit));
+  enqueueEventChanges(session, spaceId, planEventUpdate(eventsById, edit));
 }
 
 /** Returns a function that undoes the deletion. */

@@ -30,7 +30,7 @@ export default {
   'calendar.emptyDay': 'Nothing planned',
   'calendar.emptyToday': 'Nothing planned today',
   'calendar.emptyAgendaTitle': 'Nothing coming up',
-  'calendar.emptyAgendaMessage': 'There are no events between {{start}} and {{end}}.',
+  'calendar.emptyAgendaMessage': 'Events appear here as soon as an adult adds them.',
   'calendar.agendaEnd': 'Showing events up to {{date}}',
   'calendar.showLater': 'Show later events',
   'calendar.todaysEvents': 'Today’s events',
@@ -128,7 +128,8 @@ export default {
   'calendar.scope.all': 'All events',
   'calendar.lastChanged': 'Last changed by {{name}} · {{time}}',
   'calendar.copy': 'Copy to another space',
-  'calendar.copyHint': 'The copy is separate: later changes stay in the space where they’re made.',
+  'calendar.copyHint':
+    'Everyone in that space will see the copy, with its location and note. Later changes aren’t shared between the two.',
   'calendar.copied': 'Copied to {{space}}',
   'calendar.event': 'Event',
   'calendar.missingTitle': 'This event is no longer here',

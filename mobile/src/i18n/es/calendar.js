@@ -30,7 +30,7 @@ export default {
   'calendar.emptyDay': 'No hay nada previsto',
   'calendar.emptyToday': 'No hay nada previsto para hoy',
   'calendar.emptyAgendaTitle': 'No hay nada a la vista',
-  'calendar.emptyAgendaMessage': 'No hay eventos entre el {{start}} y el {{end}}.',
+  'calendar.emptyAgendaMessage': 'Los eventos aparecen aquí en cuanto un adulto los añade.',
   'calendar.agendaEnd': 'Se muestran los eventos hasta el {{date}}',
   'calendar.showLater': 'Mostrar eventos posteriores',
   'calendar.todaysEvents': 'Eventos de hoy',
@@ -128,7 +128,8 @@ export default {
   'calendar.scope.all': 'Todos los eventos',
   'calendar.lastChanged': 'Último cambio de {{name}} · {{time}}',
   'calendar.copy': 'Copiar a otro espacio',
-  'calendar.copyHint': 'La copia es independiente: cada cambio se queda en el espacio donde se hace.',
+  'calendar.copyHint':
+    'Todos en ese espacio verán la copia, con su lugar y su nota. Los cambios posteriores no se comparten entre ambos.',
   'calendar.copied': 'Copiado a {{space}}',
   'calendar.event': 'Evento',
   'calendar.missingTitle': 'Este evento ya no está',

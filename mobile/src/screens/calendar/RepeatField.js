@@ -16,6 +16,7 @@ import Typography from '../../components/Typography.js';
 import { usePalette } from '../../hooks/useAppearance.js';
 import { formatDate } from '../../i18n/formatDates.js';
 import { SPACING } from '../../theme/index.js';
+import { capitalizeText } from './describeEvents.js';
 import { describeDayPattern, listWeekdays } from './describeRepeats.js';
 
 const END_MODES = ['never', 'until', 'count'];
@@ -56,7 +57,7 @@ function PatternFields({ repeat, date, onChange }) {
           label={t('calendar.repeat.dayPattern')}
           options={dayPatterns.map((value) => ({
             value,
-            label: describeDayPattern(value, date).replace(/^./, (letter) => letter.toUpperCase()),
+            label: capitalizeText(describeDayPattern(value, date)),
           }))}
           value={getRepeatDayPattern(repeat, date)}
           onChange={(dayPattern) => onChange({ dayPattern })}

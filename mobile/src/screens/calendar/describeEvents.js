@@ -13,6 +13,20 @@ export function formatRange(start, end) {
   return start === end ? start : i18n.t('calendar.range', { start, end });
 }
 
+export function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function describeAssignees(assignees, maxNameCount = Infinity) {
+  if (assignees.length === 0) return i18n.t('member.everyone');
+  const names = assignees
+    .slice(0, maxNameCount)
+    .map(({ displayName }) => displayName)
+    .join(', ');
+  const count = assignees.length - maxNameCount;
+  return count > 0 ? `${names} ${i18n.t('calendar.overflowCount', { count })}` : names;
+}
+
 export function describeReminder(minutes, allDay) {
   if (minutes === null) return i18n.t('calendar.reminder.none');
   if (minutes === 0) return i18n.t(allDay ? 'calendar.reminder.onTheDay' : 'calendar.reminder.atStart');

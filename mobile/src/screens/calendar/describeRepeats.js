@@ -1,9 +1,4 @@
-import {
-  formatRuleParts,
-  getRepeatDayPattern,
-  getRepeatWeekdays,
-  getWeekdayOrdinal,
-} from '@porchlight/common/calendar';
+import { getRepeatDayPattern, getRepeatWeekdays, getWeekdayOrdinal } from '@porchlight/common/calendar';
 import { addDaysToDate, getWeekdayIndex, getWeekStartDate } from '@porchlight/common/time';
 import { formatDate } from '../../i18n/formatDates.js';
 import { getDeviceSettings, i18n } from '../../i18n/index.js';
@@ -49,7 +44,7 @@ export function describeRepeat(repeat, date) {
   const { frequency, interval, endMode, count, untilDate } = repeat;
   const pattern =
     frequency === 'CUSTOM'
-      ? i18n.t('calendar.repeat.custom', { rule: formatRuleParts(repeat.customParts) })
+      ? i18n.t('calendar.repeat.custom')
       : i18n.t(`calendar.repeat.${frequency}`, { count: Number(interval), days: describeDays(repeat, date) });
   if (endMode === 'count') return i18n.t('calendar.repeat.withCount', { pattern, count: Number(count) });
   if (endMode === 'until')

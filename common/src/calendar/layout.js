@@ -1,0 +1,114 @@
+import { addDaysToDate, countDaysBetween, getLocalTime, getWeekStartDate } from '../time/index.js';
+import { addMonthsToDate, getMonthStartDate } from './months.js';
+
+export const MINUTES_PER_DAY = 24 * 60;
+
+/** Returns the dates of a range whose endDate is exclusive. */
+export function listRangeDates({ startDate, endDate }) {
+  return Array.from({ length: countDaysBetween(startDate, endDate) }, (_, index) => addDaysToDate(startDate, index));
+}
+
+export function getWeekRange(date, firstWeekdayIndex) {
+  const startDate = getWeekStartDate(date, firstWeekdayIndex);
+  return { startDate, endDate: addDaysToDate(startDate, 7) };
+}
+
+/** Returns the whole weeks that cover the month of `date`. */
+export function getMonthGridRange(date, firstWeekdayIndex) {
+  const firstDate = getMonthStartDate(date);
+  const lastDate = addDaysToDate(addMonthsToDate(firstDate, 1), -1);
+  return {
+    startDate: getWeekStartDate(firstDate, firstWeekdayIndex),
+    endDate: getWeekRange(lastDate, firstWeekdayIndex).endDate,
+  };
+}
+
+/** Returns the indexes of the first and last of the consecutive `dates` that an occurrence covers. */
+function getCoveredIndexes({ startDate, endDate }, dates) {
+  return {
+    firstIndex: Math.max(0, countDaysBetween(dates[0], startDate)),
+    lastIndex: Math.min(dates.length - 1, countDaysBetween(dates[0], endDate)),
+  };
+}
+
+/** Returns `{ date, occurrences }` for each date of the range. A multi-day occurrence is in each of its days. */
+export function groupOccurrencesByDay(occurrences, range) {
+  const dates = listRangeDates(range);
+  const days = dates.map((date) => ({ date, occurrences: [] }));
+  for (const occurrence of occurrences) {
+    const { firstIndex, lastIndex } = getCoveredIndexes(occurrence, dates);
+    for (let index = firstIndex; index <= lastIndex; index++) days[index].occurrences.push(occurrence);
+  }
+  return days;
+}
+
+/** Gives each `{ from, to }` interval, in the order of `from`, the lowest laneIndex that is free at its start. */
+function assignLanes(intervals) {
+  const laneEnds = [];
+  return intervals.map((interval) => {
+    const freeIndex = laneEnds.findIndex((laneEnd) => laneEnd <= interval.from);
+    const laneIndex = freeIndex === -1 ? laneEnds.length : freeIndex;
+    laneEnds[laneIndex] = interval.to;
+    return { ...interval, laneIndex };
+  });
+}
+
+/** Merges `{ from, to }` intervals, in the order of `from`, into disjoint groups that are at least minimumLength long. */
+function groupIntervals(intervals, minimumLength = 0) {
+  const groups = [];
+  for (const interval of intervals) {
+    if (!(interval.from < groups.at(-1)?.to))
+      groups.push({ from: interval.from, to: interval.from + minimumLength, blocks: [] });
+    const group = groups.at(-1);
+    group.to = Math.max(group.to, interval.to);
+    group.blocks.push(interval);
+  }
+  return groups;
+}
+
+/**
+ * Lays out the occurrences of consecutive `days` that pass isBar as `{ occurrence, from, to, laneIndex }`, where `from`
+ * and `to` (exclusive) are indexes of `days`. Those that need more than maxLaneCount lanes are left out.
+ */
+export function layOutBars(days, { isBar, maxLaneCount }) {
+  const dates = days.map(({ date }) => date);
+  const intervals = [...new Set(days.flatMap(({ occurrences }) => occurrences.filter(isBar)))].map((occurrence) => {
+    const { firstIndex, lastIndex } = getCoveredIndexes(occurrence, dates);
+    return { occurrence, from: firstIndex, to: lastIndex + 1 };
+  });
+  const bars = assignLanes(intervals).filter(({ laneIndex }) => laneIndex < maxLaneCount);
+  return { bars, laneCount: countLanes(bars), shownOccurrences: new Set(bars.map(({ occurrence }) => occurrence)) };
+}
+
+function countLanes(intervals) {
+  return intervals.reduce((laneCount, { laneIndex }) => Math.max(laneCount, laneIndex + 1), 0);
+}
+
+/** Returns the clock time of an instant in minutes since midnight on `date`, limited to that day. */
+export function getMinuteOfDay(instant, date, timeZone) {
+  const [localDate, hour, minute] = getLocalTime(instant, timeZone).split(/[T:]/);
+  if (localDate === date) return Number(hour) * 60 + Number(minute);
+  return localDate < date ? 0 : MINUTES_PER_DAY;
+}
+
+/**
+ * Lays out one day's timed occurrences as groups `{ from, to, blocks }`, in minutes. Overlapping blocks
+ * `{ occurrence, from, to, laneIndex, laneCount }` are side by side. A group is large enough to be one touch target.
+ */
+export function layOutDayColumn({ date, occurrences }, { timeZone, minimumBlockMinutes, minimumGroupMinutes }) {
+  const intervals = occurrences
+    .map((occurrence) => {
+      const from = getMinuteOfDay(occurrence.startMs, date, timeZone);
+      return {
+        occurrence,
+        from,
+        to: Math.max(from + minimumBlockMinutes, getMinuteOfDay(occurrence.endMs, date, timeZone)),
+      };
+    })
+    .sort((left, right) => left.from - right.from);
+  const blocks = groupIntervals(assignLanes(intervals)).flatMap((group) => {
+    const laneCount = countLanes(group.blocks);
+    return group.blocks.map((block) => ({ ...block, laneCount }));
+  });
+  return groupIntervals(blocks, minimumGroupMinutes);
+}

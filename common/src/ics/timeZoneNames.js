@@ -1,0 +1,47 @@
+import { IANA_ALIAS_MAP, WINDOWS_TO_IANA_MAP } from 'windows-iana';
+import { HOUR_MS } from '../limits/index.js';
+import { isValidTimeZone } from '../time/index.js';
+import { parseOffsetMs } from './timeValues.js';
+
+const WORLD_TERRITORY = '001';
+const MAX_NAME_LENGTH = 200;
+
+const zonesByWindowsName = new Map(
+  WINDOWS_TO_IANA_MAP.filter(({ territory }) => territory === WORLD_TERRITORY).map(({ windowsName, iana }) => [
+    windowsName.toLowerCase(),
+    iana[0],
+  ]),
+);
+
+/** One IANA zone for each set of rules in common use. */
+export const REPRESENTATIVE_TIME_ZONES = [...zonesByWindowsName.values()];
+
+/** Resolves a Windows name or an IANA name, also after a prefix such as `/mozilla.org/20050126_1/`. */
+export function findNamedTimeZone(name) {
+  if (/^(UTC|GMT|Z)$/i.test(name)) return 'UTC';
+  const segments = name.slice(-MAX_NAME_LENGTH).split('/');
+  // Engines disagree on abbreviations such as IST, and an event must be valid on every member's device.
+  const ianaNames =
+    segments.length > 1 ? [-3, -2].map((index) => segments.slice(index).join('/').replaceAll(' ', '_')) : [];
+  return zonesByWindowsName.get(segments.at(-1).toLowerCase()) ?? ianaNames.find(isValidTimeZone);
+}
+
+/** Resolves a display name, such as `(UTC+01:00) Amsterdam, Berlin`, `Eastern Time (US & Canada)` or `GMT+2`. */
+export function findDescribedTimeZone(name) {
+  const words =
+    name
+      .slice(0, MAX_NAME_LENGTH)
+      .toLowerCase()
+      .replace(/^\(.*?\)/, '')
+      .match(/[a-z.]+/g) ?? [];
+  const region = words.join(' ').replace(/( (standard|daylight|summer))?( time)?( us( and)? canada)?$/, '');
+  const isCityNamed = (zone) =>
+    /^(A|Europe|Indian|Pacific)\w*\//.test(zone) &&
+    `_${words.join('_')}_`.includes(`_${zone.split('/').at(-1).toLowerCase()}_`);
+  const offsetHours = parseOffsetMs(name.replace(/^\(?(UTC|GMT) ?|\)$/gi, '')) / HOUR_MS;
+  return [
+    zonesByWindowsName.get(`${region} standard time`),
+    IANA_ALIAS_MAP.map(({ alias }) => alias[0]).find(isCityNamed),
+    offsetHours && `Etc/GMT${offsetHours > 0 ? '-' : '+'}${Math.abs(offsetHours)}`,
+  ].find((zone) => zone && isValidTimeZone(zone));
+}

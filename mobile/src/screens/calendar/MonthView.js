@@ -1,0 +1,97 @@
+import { getMonthGridRange } from '@porchlight/common/calendar';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button.js';
+import Divider from '../../components/Divider.js';
+import ListRow from '../../components/ListRow.js';
+import Typography from '../../components/Typography.js';
+import { useContentPadding } from '../../hooks/useContentPadding.js';
+import { formatDate } from '../../i18n/formatDates.js';
+import { getDeviceSettings } from '../../i18n/index.js';
+import { SPACING } from '../../theme/index.js';
+import DayHeading from './DayHeading.js';
+import MonthWeekRow from './MonthWeekRow.js';
+import OccurrenceRow from './OccurrenceRow.js';
+import SwipeArea from './SwipeArea.js';
+import { useCalendarDays } from './useCalendarDays.js';
+import { useOpenOccurrence } from './useOpenOccurrence.js';
+
+export default function MonthView({ selectedDate, memberId, onSelectDate, onStep, onAddEvent }) {
+  const { t } = useTranslation();
+  const contentPadding = useContentPadding();
+  const openOccurrence = useOpenOccurrence();
+  const range = getMonthGridRange(selectedDate, getDeviceSettings().firstWeekdayIndex);
+  const { days, members, timeZone, today } = useCalendarDays(range, memberId);
+  const weeks = useMemo(
+    () => Array.from({ length: days.length / 7 }, (_, index) => days.slice(index * 7, index * 7 + 7)),
+    [days],
+  );
+  const isSelected = ({ date }) => date === selectedDate;
+
+  const grid = (
+    <>
+      <SwipeArea onSwipe={onStep}>
+        <View aria-hidden style={styles.weekdays}>
+          {weeks[0].map(({ date }, index) => (
+            <Typography key={index} variant="label" tone="muted" align="center" maxScale={1.15} style={styles.weekday}>
+              {formatDate(date, 'shortWeekday')}
+            </Typography>
+          ))}
+        </View>
+        <View role="radiogroup" aria-label={formatDate(selectedDate, 'monthAndYear')}>
+          {weeks.map((week) => (
+            <MonthWeekRow
+              key={week[0].date}
+              days={week}
+              month={selectedDate.slice(0, 7)}
+              today={today}
+              selectedDate={week.some(isSelected) ? selectedDate : null}
+              members={members}
+              onSelectDate={onSelectDate}
+            />
+          ))}
+        </View>
+      </SwipeArea>
+      <Divider />
+      <DayHeading date={selectedDate} today={today} />
+    </>
+  );
+  const addButton = onAddEvent && (
+    <Button
+      variant="text"
+      isCompact
+      iconName="add"
+      label={t('action.add')}
+      aria-label={t('calendar.addEventOn', { date: formatDate(selectedDate, 'long') })}
+      onPress={() => onAddEvent({ date: selectedDate })}
+    />
+  );
+
+  return (
+    <FlashList
+      data={days.find(isSelected).occurrences}
+      keyExtractor={({ key }) => key}
+      renderItem={({ item }) => (
+        <OccurrenceRow
+          occurrence={item}
+          date={selectedDate}
+          timeZone={timeZone}
+          members={members}
+          onPress={openOccurrence}
+        />
+      )}
+      ListHeaderComponent={grid}
+      ListEmptyComponent={<ListRow title={t('calendar.emptyDay')} titleTone="muted" trailing={addButton} />}
+      ItemSeparatorComponent={Divider}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ ...contentPadding, paddingTop: 0 }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  weekdays: { flexDirection: 'row', paddingBottom: SPACING.sm },
+  weekday: { flex: 1 },
+});

@@ -1,0 +1,76 @@
+import { layOutBars } from '@porchlight/common/calendar';
+import { DAY_MS } from '@porchlight/common/limits';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Icon from '../../components/Icon.js';
+import PressableArea from '../../components/PressableArea.js';
+import { usePalette } from '../../hooks/useAppearance.js';
+import { formatDate } from '../../i18n/formatDates.js';
+import { getEventColors } from './assignees.js';
+import ColorStripe from './ColorStripe.js';
+import DayNumber, { DAY_NUMBER_HEIGHT } from './DayNumber.js';
+import EventBars, { BAR_LANE_HEIGHT } from './EventBars.js';
+
+const MAX_DOT_COUNT = 3;
+const DOT_ROW_HEIGHT = 12;
+const BARS_TOP = DAY_NUMBER_HEIGHT + DOT_ROW_HEIGHT;
+const BAR_OPTIONS = {
+  maxLaneCount: 3,
+  isBar: ({ startDate, endDate, startMs, endMs }) => startDate !== endDate && endMs - startMs >= DAY_MS,
+};
+
+function EventDots({ occurrences, members }) {
+  const palette = usePalette();
+  return (
+    <View style={styles.dots}>
+      {occurrences.slice(0, MAX_DOT_COUNT).map(({ key, event }) => {
+        const colors = getEventColors(event, members, palette);
+        return <ColorStripe key={key} colors={colors} style={[styles.dot, colors.length > 1 && styles.wideDot]} />;
+      })}
+      {occurrences.length > MAX_DOT_COUNT && <Icon name="add" size={10} tone="muted" />}
+    </View>
+  );
+}
+
+/** `month` is `YYYY-MM`. selectedDate is null unless it is in this week, so that other rows do not render again. */
+function MonthWeekRow({ days, month, today, selectedDate, members, onSelectDate }) {
+  const { t } = useTranslation();
+  const { bars, laneCount, shownOccurrences } = layOutBars(days, BAR_OPTIONS);
+  return (
+    <View style={[styles.row, { height: BARS_TOP + laneCount * BAR_LANE_HEIGHT + 3 }]}>
+      {days.map(({ date, occurrences }) => (
+        <PressableArea
+          key={date}
+          role="radio"
+          aria-checked={date === selectedDate}
+          aria-label={t('calendar.dayWithEvents', { date: formatDate(date, 'long'), count: occurrences.length })}
+          onPress={() => onSelectDate(date)}
+          style={styles.cell}
+        >
+          <DayNumber
+            date={date}
+            isToday={date === today}
+            isSelected={date === selectedDate}
+            isMuted={!date.startsWith(month)}
+          />
+          <EventDots
+            occurrences={occurrences.filter((occurrence) => !shownOccurrences.has(occurrence))}
+            members={members}
+          />
+        </PressableArea>
+      ))}
+      <EventBars bars={bars} days={days} members={members} top={BARS_TOP} />
+    </View>
+  );
+}
+
+export default memo(MonthWeekRow);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  cell: { flex: 1, alignItems: 'center' },
+  dots: { height: DOT_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  dot: { width: 6, height: 6, borderRadius: 3, flexDirection: 'row' },
+  wideDot: { width: 10 },
+});

@@ -1,0 +1,102 @@
+import { getMinuteOfDay, layOutDayColumn } from '@porchlight/common/calendar';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import PressableArea from '../../components/PressableArea.js';
+import { usePalette } from '../../hooks/useAppearance.js';
+import { useCurrentMinute } from '../../hooks/useClock.js';
+import { formatDate } from '../../i18n/formatDates.js';
+import { SIZES } from '../../theme/index.js';
+import { describeOccurrenceTime } from './describeEvents.js';
+import EventBlock, { BLOCK_LINE_HEIGHT } from './EventBlock.js';
+import { useOpenOccurrence } from './useOpenOccurrence.js';
+import { isHeaderOccurrence } from './WeekHeader.js';
+
+// One minute is one point high.
+export const HOUR_HEIGHT = 60;
+const LAYOUT_OPTIONS = { minimumBlockMinutes: 15, minimumGroupMinutes: SIZES.touchTarget };
+const MIN_WRAPPED_TEXT_WIDTH = 40;
+
+export function formatHour(hour) {
+  return `${String(hour).padStart(2, '0')}:00`;
+}
+
+function CurrentTimeLine({ date, timeZone }) {
+  const palette = usePalette();
+  const top = getMinuteOfDay(useCurrentMinute(), date, timeZone);
+  return (
+    <View style={[styles.timeLine, { top, backgroundColor: palette.error }]}>
+      <View style={[styles.timeDot, { backgroundColor: palette.error }]} />
+    </View>
+  );
+}
+
+function FreeTimeButton({ date, onAddEvent }) {
+  const { t } = useTranslation();
+  const pressedTimeRef = useRef();
+
+  function handlePressIn({ nativeEvent: { locationY } }) {
+    // A keyboard or a screen reader presses without a location.
+    pressedTimeRef.current = locationY ? formatHour(Math.min(23, Math.floor(locationY / HOUR_HEIGHT))) : undefined;
+  }
+
+  return (
+    <PressableArea
+      aria-label={t('calendar.addEventOn', { date: formatDate(date, 'long') })}
+      onPressIn={handlePressIn}
+      onPress={() => onAddEvent({ date, time: pressedTimeRef.current })}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+/** Events that are too close together for a thumb share one button, which opens the day's list. */
+export default function WeekDayColumn({ day, width, isToday, timeZone, members, onOpenDay, onAddEvent }) {
+  const palette = usePalette();
+  const openOccurrence = useOpenOccurrence();
+  const { date } = day;
+  const occurrences = day.occurrences.filter((occurrence) => !isHeaderOccurrence(occurrence));
+  const groups = layOutDayColumn({ date, occurrences }, { timeZone, ...LAYOUT_OPTIONS });
+  const describeBlock = ({ occurrence }) => `${occurrence.title}, ${describeOccurrenceTime(occurrence, timeZone)}`;
+
+  function renderBlock({ occurrence, from, to, laneIndex, laneCount }, groupTop) {
+    const lineCount =
+      width / laneCount < MIN_WRAPPED_TEXT_WIDTH ? 1 : Math.max(1, Math.floor((to - from) / BLOCK_LINE_HEIGHT));
+    const frame = {
+      top: from - groupTop,
+      height: to - from,
+      left: `${(laneIndex / laneCount) * 100}%`,
+      width: `${100 / laneCount}%`,
+    };
+    return (
+      <View key={occurrence.key} style={[styles.block, frame]}>
+        <EventBlock event={occurrence.event} members={members} lineCount={lineCount} />
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.column, { borderColor: palette.divider }]}>
+      {onAddEvent && <FreeTimeButton date={date} onAddEvent={onAddEvent} />}
+      {groups.map(({ from, to, blocks }) => (
+        <PressableArea
+          key={blocks[0].occurrence.key}
+          aria-label={blocks.map(describeBlock).join('; ')}
+          onPress={() => (blocks.length === 1 ? openOccurrence(blocks[0].occurrence) : onOpenDay(date))}
+          style={[styles.group, { top: from, height: to - from }]}
+        >
+          {blocks.map((block) => renderBlock(block, from))}
+        </PressableArea>
+      ))}
+      {isToday && <CurrentTimeLine date={date} timeZone={timeZone} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, borderLeftWidth: StyleSheet.hairlineWidth },
+  group: { position: 'absolute', left: 0, right: 0 },
+  block: { position: 'absolute', paddingRight: 1, paddingBottom: 1 },
+  timeLine: { position: 'absolute', left: 0, right: 0, height: 2, pointerEvents: 'none' },
+  timeDot: { width: 8, height: 8, marginTop: -3, marginLeft: -4, borderRadius: 4 },
+});
