@@ -1,1 +1,1 @@
-export {};
+export { processMessageWrite } from './processMessageWrite.js';

@@ -57,13 +57,28 @@ export function normalizeMime(mime) {
   return MIME_PATTERN.test(essence) ? essence : BINARY_MIME;
 }
 
-/** Returns a single path segment of at most LIMITS.fileNameBytes in UTF-8, keeping the script and the extension. */
+/** Inserts suffix before the extension, and shortens the rest until the name fits LIMITS.fileNameBytes in UTF-8. */
+function fitFileName(name, suffix = '') {
+  const extension = name.match(EXTENSION_PATTERN)?.[0] ?? '';
+  const characters = [...name.slice(0, name.length - extension.length)].slice(0, LIMITS.fileNameBytes);
+  const joinName = () => characters.join('') + suffix + extension;
+  while (new TextEncoder().encode(joinName()).length > LIMITS.fileNameBytes) characters.pop();
+  return joinName();
+}
+
+/** Returns a single path segment that every file system accepts, keeping the script and the extension. */
 export function sanitizeFileName(name) {
-  const safeName = name.replace(UNSAFE_FILE_NAME_PATTERN, '_').trim().replace(/^\.*$/, '_');
-  const extension = safeName.match(EXTENSION_PATTERN)?.[0] ?? '';
-  const characters = [...safeName.slice(0, safeName.length - extension.length)].slice(0, LIMITS.fileNameBytes);
-  while (new TextEncoder().encode(characters.join('') + extension).length > LIMITS.fileNameBytes) characters.pop();
-  return characters.join('') + extension;
+  return fitFileName(name.replace(UNSAFE_FILE_NAME_PATTERN, '_').trim().replace(/^\.*$/, '_'));
+}
+
+/** Returns `name`, numbered as in `plan (2).pdf` if existingNames has it in any letter case. */
+export function getUnusedFileName(name, existingNames) {
+  const foldName = (fileName) => fileName.normalize().toLowerCase();
+  const usedNames = new Set(existingNames.map(foldName));
+  let candidate = name;
+  for (let copyNumber = 2; usedNames.has(foldName(candidate)); copyNumber++)
+    candidate = fitFileName(name, ` (${copyNumber})`);
+  return candidate;
 }
 
 export function getJpegFileName(name) {

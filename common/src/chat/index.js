@@ -1,5 +1,6 @@
 export * from './attachments.js';
 export * from './messageOrder.js';
 export * from './readMarks.js';
+export * from './threadRows.js';
 export * from './threads.js';
 export * from './timeline.js';
