@@ -69,7 +69,9 @@ function applyUpdate(currentDocument, fields, context) {
   if (!currentDocument) return rejectMutation('document-not-found');
   // A tombstone keeps its edit times, so the repeated delivery of an update from before the deletion is no rejection.
   const result = mergeFields(currentDocument, fields, context);
-  return isTombstone(currentDocument) && result.status === 'applied' ? rejectMutation('document-deleted') : result;
+  if (!isTombstone(currentDocument) || result.status === 'superseded') return result;
+  // With the tombstone, the device removes the row instead of rolling it back until its listener catches up.
+  return { ...rejectMutation('document-deleted'), document: currentDocument };
 }
 
 function applyCreateOrRestore(definition, currentDocument, fields, context) {

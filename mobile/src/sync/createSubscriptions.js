@@ -1,30 +1,10 @@
-import { LIMITS, MINUTE_MS } from '@porchlight/common/limits';
+import { MINUTE_MS } from '@porchlight/common/limits';
 import { limitBacklog } from './limitBacklog.js';
+import { getNextCursor, planQuery } from './queryPlans.js';
 import { getSourceKey, ownMembershipDefinition } from './sources.js';
-
-/** Commits can become visible out of timestamp order, so a cursor trails the newest known time. */
-const CURSOR_OVERLAP_MS = MINUTE_MS;
 
 /** A listener outlives its last subscriber, so that returning to a screen costs no reads. */
 const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
-
-function getNextCursor(cursor, changesById, serverTime) {
-  let newestTime = serverTime;
-  for (const document of changesById.values()) {
-    if (Number.isFinite(document?.updatedAt)) newestTime = Math.max(newestTime, document.updatedAt);
-  }
-  return Math.max(cursor ?? 0, Math.floor(newestTime) - CURSOR_OVERLAP_MS);
-}
-
-/** Returns the listener's query and whether its first snapshot replaces the cache. */
-function planQuery({ mode, skipsHistory, backlogLimit, filters = [], ...query }, { cursor, serverTime }) {
-  if (mode === 'whole') return { query: { ...query, filters }, replacesCache: true };
-  const hasUsableCursor = cursor !== null && cursor > serverTime - LIMITS.tombstoneRetentionMs;
-  if (!hasUsableCursor && !skipsHistory) return { query: { filters }, replacesCache: true };
-  const startTime = hasUsableCursor ? cursor : serverTime - CURSOR_OVERLAP_MS;
-  const order = backlogLimit && { orderBy: [['updatedAt', 'desc']], limit: backlogLimit };
-  return { query: { filters: [...filters, ['updatedAt', '>', startTime]], ...order }, replacesCache: !hasUsableCursor };
-}
 
 /** Keeps one Firestore listener for each source that has subscribers, and feeds its snapshots to the cache. */
 export function createSubscriptions({

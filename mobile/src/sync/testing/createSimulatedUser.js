@@ -64,6 +64,7 @@ export function createSimulatedUser({ server, timers, userId, edits, flickers })
     },
     runStorageTasks: () => device.runStorageTasks(),
     runAllTasks: () => device.runAllTasks(),
+    delaySnapshots: () => device.runAllTasks([...device.blockedKinds, 'snapshot']),
     disconnect: ({ flag }) => device.disconnect({ isReported: flag }),
     reconnect: () => device.reconnect(),
     async loseResponses() {
