@@ -1,25 +1,18 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { LIMITS } from '@porchlight/common/limits';
 import dictionary from '@porchlight/mobile/src/i18n/en/index.js';
-import { globSync } from 'tinyglobby';
-import { ROOT_DIRECTORY } from '../../dev/scripts/environment.js';
 import { createIsolatedBackend, matchRejection } from '../support/emulators.js';
+import { readProductSources } from '../support/readProductSources.js';
 
 /** The callables that run before a user has signed in. */
-const PUBLIC_CALLABLE_NAMES = [];
+const PUBLIC_CALLABLE_NAMES = ['redeemEmailCode', 'redeemPairingCode', 'requestEmailCode'];
 
 const backend = createIsolatedBackend();
 const callableNames = Object.keys(backend.functions).filter(
   (name) => backend.functions[name].__endpoint.callableTrigger,
 );
-const sourcesByPath = new Map(
-  globSync(['{backend,common}/src/**/*.js', '!**/*.test.js'], { cwd: ROOT_DIRECTORY }).map((path) => [
-    path,
-    readFileSync(`${ROOT_DIRECTORY}/${path}`, 'utf8'),
-  ]),
-);
+const sourcesByPath = new Map(Object.entries(readProductSources()));
 
 async function findCallablesWithout(expectedErrorCode, callFunction) {
   const results = await Promise.allSettled(callableNames.map(callFunction));
@@ -69,7 +62,7 @@ test('rejects arguments of the wrong shape with invalid-argument in every callab
   }
 });
 
-test('has a dictionary entry for every errorCode that the server returns', () => {
+test('has a dictionary entry for every errorCode in the functions and the sync layer', () => {
   const pattern = /(?:createRejection\(\s*'[\w-]+',\s*|rejectMutation\(|errorCode: )'([\w-]+)'/g;
   const errorCodes = new Set(
     [...[...sourcesByPath.values()].join().matchAll(pattern)].map(([, errorCode]) => errorCode),

@@ -7,6 +7,18 @@ import { disableNetwork, enableNetwork, terminate } from 'firebase/firestore';
 import { createClient } from './emulators.js';
 import { waitUntil } from './waitUntil.js';
 
+/** The services that the sync layer needs. Without a user, `firebase` is signed out. */
+export async function createSessionServices(user) {
+  return {
+    asyncStorage: createMemoryStorage(),
+    clock: { now: () => Date.now(), getMonotonicTime: () => performance.now() },
+    createId: randomUUID,
+    // An unhandled rejection fails the running test.
+    crashReporter: { reportError: (error) => Promise.reject(error) },
+    firebase: await createClient(user),
+  };
+}
+
 /**
  * Opens the app's real session for `user` against the emulators, with in-memory storage and no session tasks.
  * To restart a device, close its session and pass its `services.asyncStorage`. Other options replace services.
@@ -14,15 +26,7 @@ import { waitUntil } from './waitUntil.js';
 export async function openSession(user, { isOffline = false, ...services } = {}) {
   const session = await createSession({
     userId: user.userId,
-    services: {
-      asyncStorage: createMemoryStorage(),
-      clock: { now: () => Date.now(), getMonotonicTime: () => performance.now() },
-      createId: randomUUID,
-      // An unhandled rejection fails the running test.
-      crashReporter: { reportError: (error) => Promise.reject(error) },
-      firebase: await createClient(user),
-      ...services,
-    },
+    services: { ...(await createSessionServices(user)), ...services },
     onSessionExpired: () => session.sync.stop(),
   });
   if (isOffline) await disconnectSession(session);

@@ -5,6 +5,7 @@ import { before, test } from 'node:test';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { COLLECTION_DEFINITIONS } from '@porchlight/common/collections';
 import { setLogLevel } from 'firebase/firestore/lite';
+import { readProductSources } from '../../support/readProductSources.js';
 import { createIsolatedBackend } from '../../support/emulators.js';
 import { createAccessCells } from './createAccessCells.js';
 import { createFixture } from './createFixture.js';
@@ -33,18 +34,29 @@ async function findMismatches(permissionCase, cells) {
     .map(({ title, actor, isExpected }) => `${title} as ${actor}: expected ${isExpected ? 'allowed' : 'denied'}`);
 }
 
+/** Returns the collections in the literal paths that the functions pass to the Admin SDK. */
+function findServerCollections() {
+  const pathMatches = Object.values(readProductSources())
+    .join()
+    .matchAll(/\.(?:doc|collection|collectionGroup)\(\s*(['`])(.+?)\1/g);
+  return [...pathMatches]
+    .filter(([call, , path]) => !call.startsWith('.doc') || path.includes('/'))
+    .flatMap(([, , path]) => path.split('/').filter((segment, index) => index % 2 === 0 && /^\w+$/.test(segment)));
+}
+
 before(async () => {
   // The SDK logs each denied request.
   setLogLevel('silent');
   await initializeTestEnvironment({ projectId: backend.firestore.projectId, firestore: { rules } });
 });
 
-test('has a case for every collection in the definitions and in the rules', () => {
+test('has a case for every collection in the definitions, the rules and the functions', () => {
   const ruleCollections = [...rules.matchAll(/match \S*\/(\w+)\/\{\w+\} \{/g)].map(([, collection]) => collection);
   assert.ok(ruleCollections.includes('memberships'));
   const collections = selectedCollections ?? [
     ...COLLECTION_DEFINITIONS.map(({ collection }) => collection),
     ...ruleCollections,
+    ...findServerCollections(),
   ];
   assert.deepEqual(
     [...new Set(collections)].filter((name) => !cases.some(({ collection }) => collection === name)),

@@ -1,0 +1,87 @@
+import { enumerateResolutions, getMethodName } from './enumerateResolutions.js';
+
+// A query is `{ location, collection, isGroup, filters, anyOf, orderBy }`, in the data form of getReadPlan.
+
+const DELTA_FILTER = ['updatedAt', '>'];
+
+/** This file builds queries from the data form, which is checked where it is written. */
+const QUERY_BUILDER_PATH = 'mobile/src/api/documents.js';
+
+function createQueryReader({ resolveNode, getElements, getProperty, getResult }, location) {
+  function readString(node) {
+    const resolvedNode = resolveNode(node);
+    if (typeof resolvedNode.value === 'string') return resolvedNode.value;
+    if ((getMethodName(resolvedNode) ?? resolvedNode.callee?.name) === 'documentId') return '__name__';
+    throw new Error(`Cannot determine the collection, field or operator of the query at ${location}`);
+  }
+
+  function readCollection(pathNode) {
+    const { quasis, expressions } = resolveNode(pathNode);
+    const pathEnd = quasis ? quasis.at(-1).value.cooked : readString(pathNode);
+    return pathEnd ? pathEnd.split('/').at(-1) : readCollection(expressions.at(-1));
+  }
+
+  /** `name` is a method of the Admin SDK or a function of the client SDK. */
+  function applyCall(query, name, args) {
+    if (name === 'collection' || name === 'collectionGroup') {
+      return {
+        location,
+        collection: readCollection(args.at(-1)),
+        isGroup: name === 'collectionGroup',
+        filters: [],
+        orderBy: [],
+      };
+    }
+    if (name === 'where') return { ...query, filters: [...query.filters, [readString(args[0]), readString(args[1])]] };
+    return name === 'orderBy' ? { ...query, orderBy: [...query.orderBy, args.map(readString)] } : query;
+  }
+
+  function readChain(node) {
+    const call = resolveNode(node);
+    const name = getMethodName(call);
+    if (!name) throw new Error(`Cannot determine the collection of the query at ${location}`);
+    return applyCall(name.startsWith('collection') ? null : readChain(call.callee.object), name, call.arguments);
+  }
+
+  function readDataForm(definitionNode, queryNode) {
+    function readPairs(name) {
+      const listNode = getProperty(queryNode, name);
+      return listNode ? getElements(listNode).map((entry) => getElements(entry).slice(0, 2).map(readString)) : [];
+    }
+    const isDelta = resolveNode(getProperty(queryNode, 'mode')).value === 'delta';
+    return {
+      location,
+      collection: readString(getProperty(definitionNode, 'collection')),
+      filters: [...readPairs('filters'), ...(isDelta ? [DELTA_FILTER] : [])],
+      anyOf: readPairs('anyOf'),
+      orderBy: readPairs('orderBy'),
+    };
+  }
+
+  return {
+    readChain,
+    readClientQuery: (call) =>
+      call.arguments.map(resolveNode).reduce((query, part) => applyCall(query, part.callee.name, part.arguments), null),
+    readPageQuery: ({ arguments: [source, query] }) => readDataForm(getProperty(source, 'definition'), query),
+    readSourceCopy: ({ parent }) => readDataForm(parent, getResult(resolveNode(getProperty(parent, 'getReadPlan')))),
+  };
+}
+
+const SELECTORS_BY_READER_NAME = {
+  readChain:
+    'CallExpression[callee.property.name=/^(where|orderBy)$/]:not(MemberExpression[property.name=/^(where|orderBy)$/] > *)',
+  readClientQuery: 'CallExpression[callee.name="query"]',
+  readPageQuery: 'CallExpression[callee.property.name="fetchPage"]',
+  readSourceCopy: 'ObjectExpression > Property[key.name="cacheName"]',
+};
+
+/** Returns every query that is written in `sources`. Throws if one cannot be determined without running the code. */
+export function extractQueries(sources) {
+  return Object.entries(SELECTORS_BY_READER_NAME).flatMap(([readerName, selector]) =>
+    sources.findNodes(selector).flatMap((node) => {
+      const location = sources.getLocation(node);
+      if (location.startsWith(QUERY_BUILDER_PATH)) return [];
+      return enumerateResolutions(sources, (resolver) => createQueryReader(resolver, location)[readerName](node));
+    }),
+  );
+}
