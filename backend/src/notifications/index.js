@@ -1,1 +1,3 @@
-export {};
+export { notifyOfEventWrite } from './events/notifyOfEventWrite.js';
+export { mailUnreadNotifications } from './mailUnreadNotifications.js';
+export { purgeOldNotifications } from './purgeOldNotifications.js';

@@ -1,17 +1,38 @@
-function acceptsNotification(user, { spaceId, moduleId, params }) {
+import { MINUTE_MS } from '@porchlight/common/limits';
+
+/** How long a notification stays unread before it is mailed. */
+export const MAIL_DELAY_MS = 15 * MINUTE_MS;
+
+export function acceptsNotification(user, { spaceId, moduleId, params }) {
   if (!user || user.deletionRequestedAt || !user.spaceIds.includes(spaceId)) return false;
   return !user.mutedModuleIds.includes(moduleId) && !user.mutedThreadKeys.includes(`${spaceId}:${params.threadId}`);
+}
+
+export function getNotificationDocumentId({ spaceId, id }) {
+  return `${spaceId}_${id}`;
 }
 
 /**
  * Sends a notification (see notificationDefinition) to each of userIds who is not actorId, is still a member and has
  * not muted it. `id` must be derived from the cause, so that a repeated trigger sends nothing twice.
  */
-export async function notifyUsers({ firestore, pushGateway }, userIds, { id, params = {}, actorId = null, ...fields }) {
-  const payload = { ...fields, id: `${fields.spaceId}_${id}`, params, actorId };
+export async function notifyUsers(
+  { firestore, pushGateway, clock },
+  userIds,
+  { params = {}, actorId = null, ...fields },
+) {
+  const payload = { ...fields, id: getNotificationDocumentId(fields), params, actorId };
   const recipientIds = [...new Set(userIds)].filter((userId) => userId !== actorId);
   if (recipientIds.length === 0) return;
   const snapshots = await firestore.getAll(...recipientIds.map((userId) => firestore.doc(`users/${userId}`)));
   const recipients = snapshots.filter((snapshot) => acceptsNotification(snapshot.data(), payload));
-  await Promise.all(recipients.map((recipient) => pushGateway.send(recipient.id, payload)));
+  await Promise.all(
+    recipients.map((recipient) => {
+      const isMailed = recipient.get('emailModuleIds').includes(payload.moduleId);
+      return pushGateway.send(
+        recipient.id,
+        isMailed ? { ...payload, mailDueAt: clock.now() + MAIL_DELAY_MS } : payload,
+      );
+    }),
+  );
 }

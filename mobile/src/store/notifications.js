@@ -3,10 +3,14 @@ import { writeNotificationReadAt } from '../api/notifications.js';
 import { getDeviceValue, setDeviceValue } from './deviceValues.js';
 import { getView, selectView } from './views.js';
 
+export const INBOX_LINK_PATH = 'notifications';
 export const NOTIFICATION_SOURCE = { spaceId: null, definition: notificationDefinition };
 
 /** The ids marked read on this device. They outlive a restart, which a pending updateDoc does not. */
 export const READ_NOTIFICATION_IDS_KEY = { name: 'readNotificationIds' };
+
+/** Twice the size of the inbox. */
+const MAX_READ_ID_COUNT = 200;
 
 export function filterUnreadNotifications(notifications, readIds = []) {
   const readIdSet = new Set(readIds);
@@ -25,14 +29,23 @@ export function listenToNotifications({ documentStore }, onChange) {
 }
 
 /** Takes effect on this device at once; the notification task sends `readAt` to the server. */
-export function markNotificationsRead(session, isSelected = () => true) {
-  const newIds = getUnreadNotifications(session)
-    .filter(isSelected)
-    .map(({ id }) => id);
+function addReadIds(session, newIds) {
   if (newIds.length === 0) return;
-  const { documentsById } = getView(session, NOTIFICATION_SOURCE);
-  const keptIds = (getDeviceValue(session, READ_NOTIFICATION_IDS_KEY) ?? []).filter((id) => documentsById.has(id));
-  setDeviceValue(session, READ_NOTIFICATION_IDS_KEY, [...keptIds, ...newIds]);
+  const readIds = new Set([...(getDeviceValue(session, READ_NOTIFICATION_IDS_KEY) ?? []), ...newIds]);
+  setDeviceValue(session, READ_NOTIFICATION_IDS_KEY, [...readIds].slice(-MAX_READ_ID_COUNT));
+}
+
+/** Works before the inbox is loaded, as after a tap that starts the app. */
+export function markNotificationRead(session, notificationId) {
+  addReadIds(session, [notificationId]);
+}
+
+export function markNotificationsRead(session, isSelected = () => true) {
+  const selectedNotifications = getUnreadNotifications(session).filter(isSelected);
+  addReadIds(
+    session,
+    selectedNotifications.map(({ id }) => id),
+  );
 }
 
 export function sendNotificationReadAt({ firebase, userId, sync }, notificationId) {

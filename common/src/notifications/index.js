@@ -1,0 +1,19 @@
+/** The modules that send notifications, and so have preferences. In display order. */
+export const NOTIFYING_MODULE_IDS = ['calendar', 'chat', 'chores', 'rewards', 'map', 'polls'];
+
+const TIME_PARAM_PATTERN = /^(.+)(At|Date)$/;
+
+/**
+ * Formats each param whose name ends in `At` (epoch milliseconds) or `Date` (`YYYY-MM-DD`). The text is also returned
+ * under the name without that suffix, so that one `{{start}}` placeholder serves both startAt and startDate.
+ */
+export function formatNotificationParams(params, { formatInstant, formatDate }) {
+  const values = { ...params };
+  for (const [name, value] of Object.entries(params)) {
+    const [, baseName, suffix] = name.match(TIME_PARAM_PATTERN) ?? [];
+    if (!suffix || value === null) continue;
+    values[name] = suffix === 'At' ? formatInstant(value) : formatDate(value);
+    values[baseName] ??= values[name];
+  }
+  return values;
+}

@@ -1,0 +1,164 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { handleNotificationAccessChange } from '@porchlight/backend/src/notifications/handleNotificationAccessChange.js';
+import { MAIL_LEASE_MS, MAX_MAIL_ATTEMPTS } from '@porchlight/backend/src/notifications/mailPendingNotifications.js';
+import { notifyAndMailUsers } from '@porchlight/backend/src/notifications/notifyAndMailUsers.js';
+import { MAIL_DELAY_MS, notifyUsers } from '@porchlight/backend/src/notifications/notifyUsers.js';
+import { DAY_MS } from '@porchlight/common/limits';
+import { createIsolatedBackend, fetchMails } from '../support/emulators.js';
+
+async function createDeliveryFixture(preferences, { emailVerified = true } = {}) {
+  const backend = createIsolatedBackend();
+  const [actor, reader] = await Promise.all([
+    backend.createUser('Maya'),
+    backend.createUser('Daniel', { emailVerified }),
+  ]);
+  const { userId } = reader;
+  const spaceId = await backend.createSpace(actor, { timeZone: 'Europe/London', members: { adult: reader } });
+  const inboxPath = `users/${userId}/notifications`;
+
+  function setPreferences(fields) {
+    backend.advanceTime(1);
+    return backend.commitAs(userId, [
+      { spaceId: null, collection: 'users', documentId: userId, operation: 'update', fields },
+    ]);
+  }
+  if (preferences) await setPreferences(preferences);
+
+  return {
+    backend,
+    reader,
+    spaceId,
+    setPreferences,
+    sendNotification(id, fields = {}, send = notifyUsers) {
+      const defaults = { type: 'message', moduleId: 'chat', linkPath: 'spaces', params: { threadId: 'general' } };
+      return send(backend.context, [actor.userId, userId], {
+        id,
+        spaceId,
+        actorId: actor.userId,
+        ...defaults,
+        ...fields,
+      });
+    },
+    markRead: (id) => backend.firestore.doc(`${inboxPath}/${spaceId}_${id}`).update({ readAt: backend.clock.now() }),
+    getInboxIds: async () => (await backend.getDocuments(inboxPath)).map(({ id }) => id.split('_')[1]).sort(),
+    /** Resolves to all mails that the reader has received. */
+    async runMailJobAfter(durationMs) {
+      backend.advanceTime(durationMs);
+      await backend.runJob('mailUnreadNotifications');
+      return fetchMails(reader.email);
+    },
+  };
+}
+
+test('sends nothing to the actor, for a muted module or thread, or twice', async () => {
+  const { backend, spaceId, setPreferences, sendNotification, getInboxIds } = await createDeliveryFixture();
+  await setPreferences({ mutedModuleIds: ['polls'], mutedThreadKeys: [`${spaceId}:muted`] });
+  await sendNotification('poll', { moduleId: 'polls' });
+  await sendNotification('mutedThread', { params: { threadId: 'muted' } });
+  await Promise.all([sendNotification('accepted'), sendNotification('accepted')]);
+  assert.deepEqual([await getInboxIds(), backend.pushGateway.sends.length], [['accepted'], 1]);
+});
+
+test('mails the unread notifications of the chosen modules once, in one batch', async () => {
+  const { sendNotification, markRead, runMailJobAfter } = await createDeliveryFixture({
+    emailModuleIds: ['chat', 'calendar'],
+  });
+  for (const id of ['first', 'second', 'read']) await sendNotification(id);
+  await markRead('read');
+  await sendNotification('poll', { moduleId: 'polls' });
+  assert.deepEqual(await runMailJobAfter(MAIL_DELAY_MS - 1), []);
+  const params = {
+    title: '<b>Swim</b>\r\nBcc: {{start}}',
+    oldStartAt: Date.parse('2027-07-01T16:00Z'),
+    startDate: '2027-07-03',
+  };
+  await sendNotification('event', { type: 'eventMoved', moduleId: 'calendar', params });
+
+  await Promise.all([runMailJobAfter(1), runMailJobAfter(0)]);
+  const mails = await runMailJobAfter(DAY_MS);
+  assert.deepEqual(
+    mails.map(({ subject, text, html }) => [subject, html, ...text.split('\n\n')[1].split('\n')]),
+    [
+      [
+        '3 unread notifications in Porchlight',
+        false,
+        'Home',
+        '- Maya sent 2 messages',
+        '- Maya moved “<b>Swim</b> Bcc: {{start}}” from Thu 1 Jul, 17:00 BST to Sat 3 Jul',
+      ],
+    ],
+  );
+});
+
+test('mails nothing to an unverified address', async () => {
+  const { sendNotification, runMailJobAfter } = await createDeliveryFixture(
+    { emailModuleIds: ['chat'] },
+    { emailVerified: false },
+  );
+  await sendNotification('batched');
+  await sendNotification('immediate', {}, notifyAndMailUsers);
+  assert.deepEqual(await runMailJobAfter(DAY_MS), []);
+});
+
+test('mails nothing when the user opts out while a notification waits', async () => {
+  const { sendNotification, setPreferences, runMailJobAfter } = await createDeliveryFixture({
+    emailModuleIds: ['chat'],
+  });
+  await sendNotification('message');
+  await setPreferences({ emailModuleIds: [] });
+  assert.deepEqual(await runMailJobAfter(DAY_MS), []);
+});
+
+test("mails an alert at once in the user's language, and keeps it out of the batch", async () => {
+  const { sendNotification, runMailJobAfter } = await createDeliveryFixture({
+    emailModuleIds: ['chat', 'map'],
+    language: 'es',
+  });
+  await sendNotification('message');
+  const alert = { type: 'zoneArrived', moduleId: 'map', params: { zoneName: 'Colegio' } };
+  await sendNotification('alert', alert, notifyAndMailUsers);
+  await sendNotification('alert', alert, notifyAndMailUsers);
+  const getSubjects = (mails) => mails.map(({ subject }) => subject.replace(/ \(.+\)$/, ''));
+  assert.deepEqual(getSubjects(await runMailJobAfter(0)), ['Maya ha llegado a Colegio']);
+  assert.deepEqual(getSubjects(await runMailJobAfter(DAY_MS)), [
+    'Maya ha llegado a Colegio',
+    'Maya ha enviado un mensaje',
+  ]);
+});
+
+test('retries a failed mail after its lease, up to MAX_MAIL_ATTEMPTS times', async (context) => {
+  const { backend, sendNotification, runMailJobAfter } = await createDeliveryFixture({ emailModuleIds: ['chat'] });
+  const sendSpy = context.mock.method(backend.mailTransport, 'sendMail', () =>
+    Promise.reject(new Error('SMTP failure')),
+  );
+  await sendNotification('abandoned');
+  for (let index = 0; index < MAX_MAIL_ATTEMPTS + 2; index += 1) await runMailJobAfter(MAIL_LEASE_MS);
+  assert.equal(sendSpy.mock.callCount(), MAX_MAIL_ATTEMPTS);
+  await sendNotification('retried', {}, notifyAndMailUsers);
+  sendSpy.mock.restore();
+  assert.deepEqual(
+    (await runMailJobAfter(MAIL_LEASE_MS)).map(({ subject }) => subject),
+    ['Maya sent a message'],
+  );
+});
+
+test('deletes the notifications of a lost module, then of a lost space, and the rest after 30 days', async () => {
+  const { backend, reader, spaceId, sendNotification, getInboxIds } = await createDeliveryFixture();
+  const changeAccess = (membership) =>
+    handleNotificationAccessChange(backend.context, { spaceId, userId: reader.userId, membership });
+  await sendNotification('message');
+  await sendNotification('alert', { moduleId: 'map' });
+  await sendNotification('otherSpace', { spaceId: await backend.createSpace(reader) });
+  await changeAccess({ role: 'guest', canViewMap: false });
+  assert.deepEqual(await getInboxIds(), ['message', 'otherSpace']);
+  await changeAccess(null);
+  for (const [dayCount, expectedIds] of [
+    [29, ['otherSpace']],
+    [2, []],
+  ]) {
+    backend.advanceTime(dayCount * DAY_MS);
+    await backend.runJob('purgeOldNotifications');
+    assert.deepEqual(await getInboxIds(), expectedIds);
+  }
+});

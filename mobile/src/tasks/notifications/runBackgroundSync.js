@@ -1,0 +1,46 @@
+import { COLLECTION_DEFINITIONS, membershipDefinition } from '@porchlight/common/collections';
+import { isModuleAvailable, MODULE_DEFINITIONS } from '@porchlight/common/modules';
+import { selectOwnMembership, selectSpaces } from '../../store/spaces.js';
+import { reconnectSession, waitUntilSynced } from '../../store/syncStatus.js';
+import { subscribeToSource } from '../../store/views.js';
+import { SESSION_TASKS } from '../sessionTasks.js';
+
+/** Leaves time to refresh within the 30 seconds or so that the system grants. */
+const SYNC_TIMEOUT_MS = 18_000;
+
+/** What a user expects to find current when they next open the app offline. */
+const SYNCHRONIZED_COLLECTIONS = ['events', 'listItems', 'mealSlots', 'chores', 'threads'];
+
+function getSpaceSources(space, membership) {
+  const availableCollections = MODULE_DEFINITIONS.filter(({ id }) =>
+    isModuleAvailable(id, { space, membership }),
+  ).flatMap(({ collections }) => collections);
+  const definitions = COLLECTION_DEFINITIONS.filter(
+    ({ collection, cacheName }) =>
+      !cacheName && SYNCHRONIZED_COLLECTIONS.includes(collection) && availableCollections.includes(collection),
+  );
+  return [membershipDefinition, ...definitions].map((definition) => ({ spaceId: space.id, definition }));
+}
+
+/**
+ * The body of the one background task: drains the queue, synchronizes the spaces, then refreshes every session task,
+ * also while offline. Resolves to whether all of that succeeded.
+ */
+export async function runBackgroundSync({ waitForSession }, sessionTasks = SESSION_TASKS) {
+  const session = await waitForSession();
+  if (!session) return true;
+
+  const state = session.documentStore.getState();
+  const unsubscribers = selectSpaces(state)
+    .flatMap((space) => getSpaceSources(space, selectOwnMembership(state, space.id)))
+    .map((source) => subscribeToSource(session, source));
+  await reconnectSession(session);
+  const isSynced = await waitUntilSynced(session, { timeoutMs: SYNC_TIMEOUT_MS });
+  if ((await waitForSession()) !== session) return true;
+
+  const results = await Promise.allSettled(sessionTasks.map(async (task) => task.refresh?.(session)));
+  unsubscribers.forEach((unsubscribe) => unsubscribe());
+  const failures = results.filter(({ status }) => status === 'rejected');
+  failures.forEach(({ reason }) => session.services.crashReporter.reportError(reason));
+  return isSynced && failures.length === 0;
+}

@@ -1,0 +1,46 @@
+import { expandOccurrences } from '@porchlight/common/calendar';
+import { MINUTE_MS } from '@porchlight/common/limits';
+import { addDaysToDate, getLocalDate } from '@porchlight/common/time';
+import hashString from 'string-hash';
+import { i18n } from '../../i18n/index.js';
+import { getReminderTime } from './getReminderTime.js';
+
+export const MIRRORED_FUTURE_DAYS = 366;
+const MIRRORED_PAST_DAYS = 30;
+const MAX_UPCOMING_EVENTS = 1500;
+const MAX_PAST_EVENTS = 300;
+
+const FINGERPRINT_PATTERN = /\[porchlight:([\w.-]+)\]\s*$/;
+
+/** Returns the fingerprint at the end of a mirrored event's notes, or undefined for any other event. */
+export function parseFingerprint(notes) {
+  return notes.match(FINGERPRINT_PATTERN)?.[1];
+}
+
+function buildMirrorEvent(occurrence, reader) {
+  const { key, event, title, start, end, allDay, startMs } = occurrence;
+  const { location, note, timeZone } = event;
+  const fireAt = getReminderTime(occurrence, reader);
+  const alarmMinutes = fireAt === null ? null : (startMs - fireAt) / MINUTE_MS;
+  const fields = { title, start, end, allDay, timeZone, location, alarmMinutes };
+  const fingerprint = [hashString(key), hashString(JSON.stringify([fields, note]))]
+    .map((hash) => hash.toString(36))
+    .join('.');
+  const footer = `${i18n.t('reminders.mirrorNote')} [porchlight:${fingerprint}]`;
+  return { ...fields, notes: note ? `${note}\n\n${footer}` : footer };
+}
+
+/** Returns one device event for each occurrence, so that the phone's own recurrence logic never decides a date. */
+export function planMirrorEvents({ events, memberships }, { userId, now, timeZone }) {
+  const today = getLocalDate(now, timeZone);
+  const occurrences = expandOccurrences(events, {
+    startDate: addDaysToDate(today, -MIRRORED_PAST_DAYS),
+    endDate: addDaysToDate(today, MIRRORED_FUTURE_DAYS),
+    timeZone,
+  });
+  // Upcoming events come first, so that an interrupted refresh has written the most useful ones.
+  return [
+    ...occurrences.filter(({ endDate }) => endDate >= today).slice(0, MAX_UPCOMING_EVENTS),
+    ...occurrences.filter(({ endDate }) => endDate < today).slice(-MAX_PAST_EVENTS),
+  ].map((occurrence) => buildMirrorEvent(occurrence, { userId, memberships, timeZone }));
+}
