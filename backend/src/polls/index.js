@@ -1,1 +1,3 @@
-export {};
+export { closePoll } from './closePoll.js';
+export { handlePollWrite } from './handlePollWrite.js';
+export { handleVoteWrite } from './handleVoteWrite.js';

@@ -1,1 +1,3 @@
-export {};
+export * from './dishes.js';
+export * from './mealSlots.js';
+export * from './planIngredientAdditions.js';

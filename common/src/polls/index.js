@@ -1,1 +1,2 @@
-export {};
+export * from './createPollFormSchema.js';
+export * from './polls.js';

@@ -1,1 +1,5 @@
-export {};
+export * from './getItemKey.js';
+export * from './parseItemLine.js';
+export * from './planListAdditions.js';
+export * from './quantities.js';
+export * from './suggestions.js';

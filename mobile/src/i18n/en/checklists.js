@@ -1,1 +1,18 @@
-export default {};
+export default {
+  'checklists.quickAdd': 'Checklist',
+  'checklists.create': 'New checklist',
+  'checklists.edit': 'Edit checklist',
+  'checklists.name': 'Name',
+  'checklists.namePlaceholder': 'Packing for the weekend',
+  'checklists.progress': '{{checkedCount}} of {{itemCount}} done',
+  'checklists.noItems': 'No items yet',
+  'checklists.uncheckAll': 'Untick all',
+  'checklists.unchecked_one': 'Unticked {{count}} item',
+  'checklists.unchecked_other': 'Unticked {{count}} items',
+  'checklists.emptyTitle': 'No checklists yet',
+  'checklists.emptyMessage': 'Write a list once, tick it off together, and use it again next time.',
+  'checklists.emptyAction': 'Start a checklist',
+  'checklists.missingTitle': 'This checklist isn’t here',
+  'checklists.missingMessage': 'The person who made it may have deleted it.',
+  'checklists.showAll': 'See all checklists',
+};

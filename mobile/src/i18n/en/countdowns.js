@@ -1,1 +1,17 @@
-export default {};
+export default {
+  'countdowns.quickAdd': 'Countdown',
+  'countdowns.create': 'New countdown',
+  'countdowns.edit': 'Edit countdown',
+  'countdowns.title': 'Title',
+  'countdowns.titlePlaceholder': 'Summer holiday',
+  'countdowns.targetDate': 'Date',
+  'countdowns.date': '{{weekday}}, {{date}}',
+  'countdowns.daysToGo_one': 'day',
+  'countdowns.daysToGo_other': 'days',
+  'countdowns.daysAgo_one': 'day ago',
+  'countdowns.daysAgo_other': 'days ago',
+  'countdowns.nearest': 'Counting down',
+  'countdowns.emptyTitle': 'Nothing to count down to yet',
+  'countdowns.emptyMessage': 'A birthday, a trip, the end of term. The nearest one shows on everyone’s home screen.',
+  'countdowns.emptyAction': 'Start a countdown',
+};

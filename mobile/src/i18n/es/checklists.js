@@ -1,1 +1,18 @@
-export default {};
+export default {
+  'checklists.quickAdd': 'Lista',
+  'checklists.create': 'Nueva lista',
+  'checklists.edit': 'Editar lista',
+  'checklists.name': 'Nombre',
+  'checklists.namePlaceholder': 'Equipaje del viaje',
+  'checklists.progress': 'Hecho: {{checkedCount}} de {{itemCount}}',
+  'checklists.noItems': 'Aún no hay artículos',
+  'checklists.uncheckAll': 'Desmarcar todo',
+  'checklists.unchecked_one': 'Se desmarcó {{count}} artículo',
+  'checklists.unchecked_other': 'Se desmarcaron {{count}} artículos',
+  'checklists.emptyTitle': 'Aún no hay listas',
+  'checklists.emptyMessage': 'Escriban una lista una vez, complétenla juntos y vuelvan a usarla.',
+  'checklists.emptyAction': 'Empezar una lista',
+  'checklists.missingTitle': 'Esta lista no está aquí',
+  'checklists.missingMessage': 'Puede que quien la creó la haya eliminado.',
+  'checklists.showAll': 'Ver todas las listas',
+};

@@ -1,1 +1,17 @@
-export default {};
+export default {
+  'countdowns.quickAdd': 'Cuenta atrás',
+  'countdowns.create': 'Nueva cuenta atrás',
+  'countdowns.edit': 'Editar cuenta atrás',
+  'countdowns.title': 'Título',
+  'countdowns.titlePlaceholder': 'Vacaciones de verano',
+  'countdowns.targetDate': 'Fecha',
+  'countdowns.date': '{{weekday}}, {{date}}',
+  'countdowns.daysToGo_one': 'día',
+  'countdowns.daysToGo_other': 'días',
+  'countdowns.daysAgo_one': 'día atrás',
+  'countdowns.daysAgo_other': 'días atrás',
+  'countdowns.nearest': 'Ya falta menos',
+  'countdowns.emptyTitle': 'Aún no hay cuentas atrás',
+  'countdowns.emptyMessage': 'Un cumpleaños, un viaje, el fin de curso. La más cercana aparece en el inicio de todos.',
+  'countdowns.emptyAction': 'Empezar una cuenta atrás',
+};

@@ -1,44 +1,43 @@
-import { listItemDefinition } from '@porchlight/common/collections';
-import { compareListItems, SHOPPING_LIST_ID } from '@porchlight/common/lists';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { SHOPPING_LIST_ID } from '@porchlight/common/lists';
 import { useTranslation } from 'react-i18next';
-import Divider from '../../components/Divider.js';
 import EmptyState from '../../components/EmptyState.js';
 import ScreenLayout from '../../components/layout/ScreenLayout.js';
-import { useCollection } from '../../hooks/useCollection.js';
-import { useContentPadding } from '../../hooks/useContentPadding.js';
-import { useSpace } from '../../hooks/useSpace.js';
-import { canWriteDocument } from '../../store/documents.js';
-import ListItemComposer from './ListItemComposer.js';
-import ListItemRow from './ListItemRow.js';
+import { useOverlays } from '../../hooks/useOverlays.js';
+import { useSession } from '../../hooks/useSession.js';
+import { clearCheckedItems } from '../../store/shopping.js';
+import ItemList from './ItemList.js';
+import { useListItems } from './useListItems.js';
 
 export default function ShoppingListScreen({ route }) {
   const { t } = useTranslation();
-  const { spaceId, membership } = useSpace();
-  const contentPadding = useContentPadding();
-  const { documents, loadState } = useCollection(spaceId, listItemDefinition);
-  const items = useMemo(
-    () => documents.filter(({ listId }) => listId === SHOPPING_LIST_ID).sort(compareListItems),
-    [documents],
-  );
-  const canEdit = canWriteDocument(listItemDefinition, membership);
+  const session = useSession();
+  const { showUndoToast } = useOverlays();
+  const { list, items, checkedItems, loadState } = useListItems(SHOPPING_LIST_ID);
+  const remainingCount = items.length - checkedItems.length;
+  const summary = remainingCount > 0 ? t('shopping.remaining', { count: remainingCount }) : t('shopping.allBought');
+
+  function handleClear() {
+    const undoClear = clearCheckedItems(session, list, checkedItems);
+    showUndoToast(t('shopping.cleared', { count: checkedItems.length }), undoClear);
+  }
 
   return (
-    <ScreenLayout title={t('shopping.title')} loadState={loadState}>
-      <FlashList
-        data={items}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item }) => <ListItemRow item={item} canEdit={canEdit} />}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <EmptyState iconName="cart-outline" title={t('shopping.emptyTitle')} message={t('shopping.emptyMessage')} />
+    <ScreenLayout title={t('shopping.title')} subtitle={items.length > 0 && summary} loadState={loadState}>
+      <ItemList
+        list={list}
+        items={items}
+        checkedActionLabel={t('shopping.clearChecked')}
+        onCheckedAction={handleClear}
+        isAdding={Boolean(route.params.isAdding)}
+        emptyState={
+          <EmptyState
+            iconName="cart-outline"
+            tone="success"
+            title={t('shopping.emptyTitle')}
+            message={t('shopping.emptyMessage')}
+          />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={contentPadding}
       />
-      {canEdit && <ListItemComposer listId={SHOPPING_LIST_ID} autoFocus={Boolean(route.params.isAdding)} />}
     </ScreenLayout>
   );
 }
