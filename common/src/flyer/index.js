@@ -1,1 +1,3 @@
-export {};
+export * from './matchDrafts.js';
+export * from './parseFlyerText.js';
+export * from './scanDrafts.js';

@@ -1,0 +1,112 @@
+import { isNonEventText } from './excludeDates.js';
+import { isSharedTimeLine, listTimes, selectTimes } from './selectTimes.js';
+import { findBest, isContentPhrase, joinStackedTitle, selectPhrase } from './selectTitle.js';
+import { foldText } from './text.js';
+
+const ARRIVAL_HEADER_PATTERN = /\b(bus|meet|arrive|arrival|warm.?up)\b/;
+const END_HEADER_PATTERN = /\b(ends?|finish)\b/;
+const MAXIMUM_SITTING_COUNT = 6;
+
+function hasColumnHeader(lines, pattern) {
+  const isHeader = ({ phrases, timeTokens }) =>
+    timeTokens.length === 0 && phrases.length > 0 && !phrases.some(isContentPhrase);
+  return lines.some((line) => isHeader(line) && pattern.test(line.foldedText));
+}
+
+function findFallbackPhrase(lines) {
+  const phrases = lines.flatMap((line) => line.phrases).filter(isContentPhrase);
+  return findBest(phrases, ({ score, kind }) => (kind === 'heading' ? 0.5 : score));
+}
+
+function getTitle({ dateLine, titleLine, linesAbove, layout }, page) {
+  const phrase = titleLine && selectPhrase(titleLine);
+  if (phrase && layout !== 'poster' && layout !== 'stack') return phrase.text;
+  const counter = dateLine.phrases.find(({ kind }) => kind === 'counter');
+  if (!phrase || (phrase.kind === 'organizer' && layout === 'poster')) {
+    const isHeadline = ({ isSentence, text }) => !isSentence && !/^dear\b|[.,]$/i.test(text);
+    const ownLines = layout === 'sentence' ? linesAbove.filter(isHeadline).slice(-1) : [titleLine ?? dateLine];
+    const ownPhrase = findFallbackPhrase(phrase ? [] : ownLines);
+    return (ownPhrase ?? counter ?? page.headingPhrase ?? phrase)?.text ?? '';
+  }
+  const title = layout === 'poster' ? joinStackedTitle(page.lines, titleLine) : phrase.text;
+  return counter && phrase.kind === 'name' && titleLine !== dateLine ? `${title}: ${counter.text}` : title;
+}
+
+function findLocation(lines, title) {
+  const listPlaces = ({ phrases }) => phrases.filter(({ kind, text }) => kind === 'location' && text !== title);
+  const places = lines.map(listPlaces).find(({ length }) => length > 0);
+  return places?.map(({ text }) => text).join(', ') ?? null;
+}
+
+/** Returns the rows of a day's program: several named times under a date that has no time of its own. */
+function findProgramLines({ dateLine, detailLines, layout }) {
+  const timedLines = detailLines.filter(({ index, timeTokens }) => index > dateLine.index && timeTokens.length > 0);
+  const programLines = timedLines.filter(
+    (line) => !line.isSentence && listTimes(line).some(({ isNamed }) => isNamed) && !isSharedTimeLine(line),
+  );
+  const isProgram = dateLine.timeTokens.length === 0 && programLines[0] === timedLines[0];
+  return isProgram && programLines.length >= (layout === 'poster' ? 3 : 2) ? programLines : [];
+}
+
+/** A table prints a date once, and starts that day's further rows with their time. */
+function findSameDayRows({ dateLine, detailLines, layout }) {
+  if (layout !== 'row' || dateLine.timeTokens.length === 0) return [];
+  return detailLines.filter((line) => {
+    const [time] = listTimes(line);
+    return time?.isNamed && time.role === 'plain' && time.startIndex === 0 && !line.isSentence;
+  });
+}
+
+/** Returns the lines whose time applies to each group that prints none. */
+function findSharedTimeLines(groups, lines) {
+  const markedLines = lines.filter(isSharedTimeLine);
+  if (markedLines.length > 0) return markedLines;
+  const timedLines = lines.filter(({ timeTokens }) => timeTokens.length > 0);
+  const [firstGroup, lastGroup] = [groups[0], groups.at(-1)];
+  const isFooter = (line) =>
+    line.index > lastGroup.dateLine.index &&
+    line !== lastGroup.titleLine &&
+    (firstGroup.titleLine === lastGroup.titleLine ||
+      (lastGroup.layout !== 'sentence' &&
+        listTimes(line).some(
+          ({ role }) => role === 'start' || (lastGroup.layout === 'row' && /^times?\b/.test(line.foldedText)),
+        )));
+  const firstLine = (firstGroup.layout === 'stack' && firstGroup.titleLine) || firstGroup.dateLine;
+  const isHeader = ({ index }) => index < Math.min(firstLine.index, firstGroup.dateLine.index);
+  return timedLines.filter((line) => isFooter(line) || (isHeader(line) && firstGroup.layout !== 'sentence'));
+}
+
+function describeGroup(group, page) {
+  const { dateLine, titleLine, detailLines, layout } = group;
+  const options = {
+    hasArrivalColumn: page.hasArrivalColumn || (layout === 'columns' && !page.hasEndColumn),
+    hasEndTime: page.hasEndColumn || dateLine.spans.some(({ endDate }) => endDate),
+  };
+  const describe = (title, lines, titleScore) => {
+    const times = selectTimes(lines, options);
+    const location = findLocation(lines, title) ?? (layout === 'poster' ? page.location : null);
+    const sittings = (times.length > 0 ? times : page.sharedTimes).slice(0, MAXIMUM_SITTING_COUNT);
+    return { title, titleScore, location, layout, spans: dateLine.spans, times: sittings };
+  };
+  const describeProgramLine = (line) => describe(selectPhrase(line).text, [line], selectPhrase(line).score);
+  const programLines = findProgramLines(group);
+  if (programLines.length > 0) return programLines.map(describeProgramLine);
+  const lines = [...new Set([dateLine, titleLine ?? dateLine, ...detailLines])];
+  const titleScore = (titleLine && selectPhrase(titleLine)?.score) ?? 0;
+  return [describe(getTitle(group, page), lines, titleScore), ...findSameDayRows(group).map(describeProgramLine)];
+}
+
+/** Returns `{ title, titleScore, location, layout, spans, times }` for each event of groups. */
+export function describeGroups(groups, lines) {
+  if (groups.length === 0) return [];
+  const headerLines = lines.slice(0, groups[0].dateLine.index);
+  const page = {
+    lines,
+    headingPhrase: findFallbackPhrase(headerLines),
+    location: findLocation(lines.filter(({ spans }) => spans.length === 0)),
+    sharedTimes: selectTimes(findSharedTimeLines(groups, lines), {}),
+    hasArrivalColumn: hasColumnHeader(lines, ARRIVAL_HEADER_PATTERN),
+    hasEndColumn: hasColumnHeader(lines, END_HEADER_PATTERN),
+  };
+  return groups.flatMap((group) => describeGroup(group, page)).filter(({ title }) => !isNonEventText(foldText(title)));
+}
