@@ -1,3 +1,15 @@
+import { eventDefinition } from '@porchlight/common/collections';
+import FlyerScanScreen from '../../screens/flyer/FlyerScanScreen.js';
+import { canWriteDocument } from '../../store/documents.js';
 import { defineFeature } from './defineFeature.js';
 
-export const flyerFeature = defineFeature({ id: 'flyer', moduleId: 'calendar', iconName: 'scan', tone: 'accent' });
+const isAllowed = ({ membership }) => canWriteDocument(eventDefinition, membership);
+
+export const flyerFeature = defineFeature({
+  id: 'flyer',
+  moduleId: 'calendar',
+  iconName: 'scan',
+  tone: 'accent',
+  routes: [{ name: 'FlyerScan', path: 'scan', component: FlyerScanScreen, scope: 'space', isAllowed }],
+  quickAddActions: [{ labelKey: 'flyer.title', isAllowed, onPress: ({ openRoute }) => openRoute('FlyerScan') }],
+});
