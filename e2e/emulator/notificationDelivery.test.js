@@ -91,6 +91,15 @@ test('mails the unread notifications of the chosen modules once, in one batch', 
   );
 });
 
+test('mails nothing when the module is turned off while a notification waits', async () => {
+  const { backend, spaceId, sendNotification, runMailJobAfter } = await createDeliveryFixture({
+    emailModuleIds: ['chat'],
+  });
+  await sendNotification('message');
+  await backend.firestore.doc(`spaces/${spaceId}`).update({ enabledModules: [] });
+  assert.deepEqual(await runMailJobAfter(MAIL_DELAY_MS), []);
+});
+
 test('mails nothing to an unverified address', async () => {
   const { sendNotification, runMailJobAfter } = await createDeliveryFixture(
     { emailModuleIds: ['chat'] },

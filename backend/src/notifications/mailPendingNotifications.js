@@ -30,15 +30,23 @@ function clearMailDueAt(firestore, notifications) {
   });
 }
 
-/** Preferences, membership and the address are read now, because each can change while a notification waits. */
+async function getSpacesById(firestore, notifications) {
+  const spaceIds = [...new Set(notifications.map(({ spaceId }) => spaceId))];
+  const snapshots = await firestore.getAll(...spaceIds.map((spaceId) => firestore.doc(`spaces/${spaceId}`)));
+  return new Map(snapshots.map((snapshot) => [snapshot.id, snapshot.data()]));
+}
+
+/** Preferences, membership, modules and the address are read now, because each can change while a notification waits. */
 async function sendMail(context, userId, notifications) {
   const { firestore, auth, mailTransport } = context;
   const user = (await firestore.doc(`users/${userId}`).get()).data();
+  const spacesById = await getSpacesById(firestore, notifications);
   const mailedNotifications = notifications.filter(
     (notification) =>
       notification.readAt === null &&
       notification.mailAttemptCount < MAX_MAIL_ATTEMPTS &&
       acceptsNotification(user, notification) &&
+      spacesById.get(notification.spaceId)?.enabledModules.includes(notification.moduleId) &&
       user.emailModuleIds.includes(notification.moduleId),
   );
   if (mailedNotifications.length === 0) return;

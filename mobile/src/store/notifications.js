@@ -1,7 +1,8 @@
 import { notificationDefinition } from '@porchlight/common/collections';
 import { writeNotificationReadAt } from '../api/notifications.js';
 import { getDeviceValue, setDeviceValue } from './deviceValues.js';
-import { getView, selectView } from './views.js';
+import { selectSpace } from './spaces.js';
+import { selectView } from './views.js';
 
 export const INBOX_LINK_PATH = 'notifications';
 export const NOTIFICATION_SOURCE = { spaceId: null, definition: notificationDefinition };
@@ -17,14 +18,24 @@ export function filterUnreadNotifications(notifications, readIds = []) {
   return notifications.filter(({ id, readAt }) => readAt === null && !readIdSet.has(id));
 }
 
+/** A notification is hidden while its module is off. `space` is undefined until it has loaded. */
+export function isNotificationHidden({ moduleId }, space) {
+  return Boolean(moduleId && space) && !space.enabledModules.includes(moduleId);
+}
+
 export function getUnreadNotifications(session) {
-  const { documents } = getView(session, NOTIFICATION_SOURCE);
-  return filterUnreadNotifications(documents, getDeviceValue(session, READ_NOTIFICATION_IDS_KEY));
+  const state = session.documentStore.getState();
+  const notifications = selectView(state, NOTIFICATION_SOURCE).documents.filter(
+    (notification) => !isNotificationHidden(notification, selectSpace(state, notification.spaceId)),
+  );
+  return filterUnreadNotifications(notifications, getDeviceValue(session, READ_NOTIFICATION_IDS_KEY));
 }
 
 export function listenToNotifications({ documentStore }, onChange) {
   return documentStore.subscribe((state, previousState) => {
-    if (selectView(state, NOTIFICATION_SOURCE) !== selectView(previousState, NOTIFICATION_SOURCE)) onChange();
+    const view = selectView(state, NOTIFICATION_SOURCE);
+    const hasSpaceChanged = ({ spaceId }) => selectSpace(state, spaceId) !== selectSpace(previousState, spaceId);
+    if (view !== selectView(previousState, NOTIFICATION_SOURCE) || view.documents.some(hasSpaceChanged)) onChange();
   });
 }
 

@@ -2,7 +2,11 @@ import { notificationDefinition } from '@porchlight/common/collections';
 import { useMemo } from 'react';
 import { useCollection } from '../../hooks/useCollection.js';
 import { useDeviceValue, useDocumentList } from '../../hooks/useSession.js';
-import { filterUnreadNotifications, READ_NOTIFICATION_IDS_KEY } from '../../store/notifications.js';
+import {
+  filterUnreadNotifications,
+  isNotificationHidden,
+  READ_NOTIFICATION_IDS_KEY,
+} from '../../store/notifications.js';
 import { selectSpaces } from '../../store/spaces.js';
 
 /** Returns the notifications of the user's current spaces, newest first, and the ids of the unread ones. */
@@ -14,6 +18,7 @@ export function useInbox() {
     const spacesById = new Map(spaces.map((space) => [space.id, space]));
     const notifications = documents
       .filter(({ spaceId }) => spacesById.has(spaceId))
+      .filter((notification) => !isNotificationHidden(notification, spacesById.get(notification.spaceId)))
       .sort((left, right) => right.createdAt - left.createdAt);
     const unreadIds = new Set(filterUnreadNotifications(notifications, readIds).map(({ id }) => id));
     return { notifications, unreadIds, spacesById };

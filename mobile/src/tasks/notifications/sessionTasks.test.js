@@ -68,6 +68,15 @@ test('displays nothing that predates the sign-in, is already read or belongs to 
   assert.deepEqual(displayedIds, ['new']);
 });
 
+test('dismisses and withholds the notifications of a module that is turned off', async (context) => {
+  const device = await createInboxDevice(context);
+  const inbox = ['before', 'after'].map((id, index) => buildNotification(id, index, { moduleId: 'calendar' }));
+  await device.receiveInbox([inbox[0]]);
+  device.setSpace('home', { enabledModules: [] });
+  assert.deepEqual(await device.receiveInbox(inbox), ['before']);
+  assert.deepEqual(await device.localNotifications.listDisplayed(), []);
+});
+
 test('displays the newest five of a burst and one summary', async (context) => {
   const device = await createInboxDevice(context);
   const burst = Array.from({ length: 40 }, (_, index) => buildNotification(`id${index}`, index));
