@@ -1,3 +1,5 @@
+import { attachmentFiles } from './attachmentFiles.js';
+
 export function createAttachmentServices() {
-  return {};
+  return { attachmentFiles };
 }

@@ -1,1 +1,1 @@
-export {};
+export { fileCleanupTask } from './fileCleanupTask.js';

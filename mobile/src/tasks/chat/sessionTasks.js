@@ -1,1 +1,2 @@
-export {};
+export { outboxTask } from './outboxTask.js';
+export { readMarkTask } from './readMarkTask.js';

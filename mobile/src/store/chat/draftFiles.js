@@ -1,0 +1,98 @@
+import {
+  getJpegFileName,
+  getStoredFileIds,
+  getThumbnailId,
+  normalizeMime,
+  sanitizeFileName,
+} from '@porchlight/common/chat';
+import { LIMITS, MEGABYTE_BYTES } from '@porchlight/common/limits';
+import { AppError } from '../../api/AppError.js';
+import { discardAttachments } from '../../api/attachments.js';
+import { getDraft, updateDraft } from './drafts.js';
+import { getUnsentFilePath } from './filePaths.js';
+
+const PHOTO_DIMENSION = 2560;
+const THUMBNAIL_DIMENSION = 640;
+
+/** Cameras record a position in these formats, so they are re-encoded even when they are picked as files. */
+const CAMERA_FORMAT_PATTERN = /[./](jpe?g|hei[cf])$/i;
+
+async function encodePhoto({ pickers, clock }, pickedFile) {
+  const name = getJpegFileName(pickedFile.name ?? `IMG_${clock.now()}`);
+  try {
+    const photo = await pickers.encodeJpeg(pickedFile, { maxDimension: PHOTO_DIMENSION });
+    const thumbnail = await pickers.encodeJpeg(photo, { maxDimension: THUMBNAIL_DIMENSION });
+    const aspectRatio = photo.width / photo.height;
+    return { uri: photo.uri, thumbnailUri: thumbnail.uri, name, mime: 'image/jpeg', aspectRatio };
+  } catch (error) {
+    throw new AppError('photo-unreadable', { params: { name: pickedFile.name ?? name }, cause: error });
+  }
+}
+
+function prepareDocument(services, { uri, name, mime }) {
+  const file = { uri, name: sanitizeFileName(name), mime: normalizeMime(mime), aspectRatio: null };
+  const isCameraFormat = CAMERA_FORMAT_PATTERN.test(file.mime) || CAMERA_FORMAT_PATTERN.test(file.name);
+  return isCameraFormat ? encodePhoto(services, file) : file;
+}
+
+async function addDraftFile(session, threadAddress, { uri, thumbnailUri, ...fields }) {
+  const { files, attachmentFiles, createId } = session.services;
+  const sizeBytes = await files.getFileSize(uri);
+  if (sizeBytes > LIMITS.attachmentSizeBytes) {
+    const params = { name: fields.name, limit: LIMITS.attachmentSizeBytes / MEGABYTE_BYTES };
+    throw new AppError('attachment-too-large', { params });
+  }
+  const { spaceId } = threadAddress;
+  const id = createId();
+  await attachmentFiles.importFile(uri, getUnsentFilePath(spaceId, id));
+  if (thumbnailUri) await attachmentFiles.importFile(thumbnailUri, getUnsentFilePath(spaceId, getThumbnailId(id)));
+  updateDraft(session, threadAddress, {
+    files: [...getDraft(session, threadAddress).files, { ...fields, id, sizeBytes }],
+  });
+}
+
+function validateFileCount(fileCount) {
+  if (fileCount > LIMITS.attachmentsPerMessage)
+    throw new AppError('too-many-attachments', { params: { limit: LIMITS.attachmentsPerMessage } });
+}
+
+/** `source` is 'camera', 'gallery' or 'file'. Adds every valid file, then throws the first file's error, if any. */
+export async function pickDraftFiles(session, threadAddress, source) {
+  const { services } = session;
+  const countFiles = () => getDraft(session, threadAddress).files.length;
+  validateFileCount(countFiles() + 1);
+  const pickedFiles = await (source === 'file'
+    ? services.pickers.pickFiles({ isMultiple: true })
+    : services.pickers.pickImages({ source, maxCount: LIMITS.attachmentsPerMessage - countFiles() }));
+  const prepareFile = source === 'file' ? prepareDocument : encodePhoto;
+  const errors = [];
+  for (const pickedFile of pickedFiles) {
+    try {
+      validateFileCount(countFiles() + 1);
+      await addDraftFile(session, threadAddress, await prepareFile(services, pickedFile));
+    } catch (error) {
+      errors.push(error);
+    }
+  }
+  if (errors.length > 0) throw errors[0];
+}
+
+export async function removeUnsentFiles({ services }, spaceId, files) {
+  for (const fileId of files.flatMap(getStoredFileIds)) {
+    await services.attachmentFiles.removePath(getUnsentFilePath(spaceId, fileId));
+  }
+}
+
+export async function removeDraftFile(session, threadAddress, file) {
+  const { spaceId } = threadAddress;
+  const files = getDraft(session, threadAddress).files.filter(({ id }) => id !== file.id);
+  updateDraft(session, threadAddress, { files });
+  await removeUnsentFiles(session, spaceId, [file]);
+  if (!file.wasSubmitted) return;
+  try {
+    await discardAttachments(session.firebase, { spaceId, attachmentIds: getStoredFileIds(file) });
+  } catch (error) {
+    // The server's purge job releases the quota instead.
+    if (error.errorCode !== 'network') throw error;
+  }
+}
