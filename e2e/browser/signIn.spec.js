@@ -1,6 +1,6 @@
 import { createClient } from '../support/emulators.js';
 import { expect, test } from '../support/fixtures.js';
-import { getHeading, requestCodeMail } from '../support/memberSteps.js';
+import { requestCodeMail } from '../support/memberSteps.js';
 import { getButton, getField, setOffline, waitUntilSynced } from '../support/steps.js';
 
 test('explains an offline and a refused sign-in, and resets the password by code', async ({ backend, openDevice }) => {

@@ -2,10 +2,13 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { MINUTE_MS } from '@porchlight/common/limits';
-import { createIsolatedBackend, matchRejection } from '../support/emulators.js';
+import { signInWithCustomToken } from 'firebase/auth';
+import { terminate } from 'firebase/firestore';
+import { createBackendDriver } from '../../dev/server/createBackendDriver.js';
+import { createSyncTransport } from '../../mobile/src/api/createSyncTransport.js';
+import { createClient, createIsolatedBackend, matchRejection } from '../support/emulators.js';
 
-async function createChildFixture() {
-  const backend = createIsolatedBackend();
+async function createChildFixture(backend = createIsolatedBackend()) {
   const [owner, adult] = await Promise.all(['Owner', 'Adult'].map((name) => backend.createUser(name)));
   const spaceId = await backend.createSpace(owner, { members: { adult } });
   const userId = randomUUID();
@@ -96,4 +99,22 @@ test('rejects a valid pairing code from an IP address with 50 failed attempts', 
   const code = await createCode();
   await assert.rejects(redeemCode(code, options), matchRejection('too-many-attempts'));
   assert.ok((await redeemCode(code)).customToken);
+});
+
+test('the rules let a child profile write its language but not its displayName', async () => {
+  const { userId, createCode, redeemCode } = await createChildFixture(createBackendDriver());
+  const client = await createClient();
+  await signInWithCustomToken(client.auth, (await redeemCode(await createCode())).customToken);
+  const mutation = {
+    id: 'mutation',
+    spaceId: null,
+    collection: 'users',
+    documentId: userId,
+    operation: 'update',
+    editedAt: Date.now(),
+  };
+  const writeFields = (fields) => createSyncTransport(client, userId).writeOwnDocument({ ...mutation, fields });
+  assert.equal((await writeFields({ language: 'es' })).status, 'applied');
+  assert.equal(await writeFields({ displayName: 'Dinosaur' }), null);
+  await terminate(client.firestore);
 });

@@ -15,7 +15,7 @@ export default function AuthenticationLayout({ title, footer, onBack, children }
   const hasPendingInvite = useAppState((state) => Boolean(state.pendingInviteCode));
   return (
     <PageBackground maxWidth={SIZES.formWidth}>
-      <ScreenScrollView gap={SPACING.lg} contentContainerStyle={styles.content}>
+      <ScreenScrollView gap={SPACING.lg} contentContainerStyle={!onBack && styles.centeredContent}>
         <View style={styles.hero}>
           <Logo />
           <Typography role="heading" aria-level={1} variant="hero" maxScale={1.15}>
@@ -46,7 +46,7 @@ export default function AuthenticationLayout({ title, footer, onBack, children }
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center' },
+  centeredContent: { flexGrow: 1, justifyContent: 'center' },
   hero: { alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.sm },
   backButton: { position: 'absolute', top: 0, left: -SPACING.sm },
   card: { gap: SPACING.lg, padding: SPACING.xl, borderRadius: RADII.xl },
