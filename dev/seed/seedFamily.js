@@ -5,6 +5,7 @@ import { seedCalendar } from './seedCalendar.js';
 import { seedChat } from './seedChat.js';
 import { seedChildProfile } from './seedChildProfile.js';
 import { seedChores } from './seedChores.js';
+import { seedInvites } from './seedInvites.js';
 import { seedLocation } from './seedLocation.js';
 import { seedMeals } from './seedMeals.js';
 import { seedShopping } from './seedShopping.js';
@@ -25,7 +26,16 @@ export const TEST_LOGINS = {
   },
 };
 
-const MODULE_SEEDS = [seedCalendar, seedChat, seedShopping, seedMeals, seedChores, seedLocation, seedAddOns];
+const MODULE_SEEDS = [
+  seedCalendar,
+  seedChat,
+  seedShopping,
+  seedMeals,
+  seedChores,
+  seedLocation,
+  seedAddOns,
+  seedInvites,
+];
 
 /** Creates a sample household and team, dated from today. emailPrefix lets a test seed its own copy. */
 export async function seedFamily(

@@ -47,5 +47,6 @@ export const LIMITS = Object.freeze({
   emailCodeLifetimeMs: 15 * MINUTE_MS,
   failedAttemptsPerEmailCode: 5,
   emailCodesPerAddressHour: 5,
+  emailCodesPerIpAddressHour: 100,
   mutedThreadsPerUser: 1000,
 });
