@@ -46,7 +46,9 @@ function createShards(sourceKey, documents, storedShards, shardCount = storedSha
 }
 
 export function createCacheStorage(storage) {
-  const removeSource = (sourceKey) => storage.removeRowsByPrefix(`${CACHE_PREFIX}${sourceKey}/`);
+  // An index row that outlived its shards would read as a corrupt cache.
+  const removeSources = (prefix) => storage.removeRowsByPrefix(prefix, (key) => key.endsWith('/index'));
+  const removeSource = (sourceKey) => removeSources(`${CACHE_PREFIX}${sourceKey}/`);
 
   return {
     /**
@@ -82,7 +84,7 @@ export function createCacheStorage(storage) {
     },
 
     removeSource,
-    removeSpace: (spaceId) => storage.removeRowsByPrefix(`${CACHE_PREFIX}${spaceId}/`),
-    removeAll: () => storage.removeRowsByPrefix(CACHE_PREFIX),
+    removeSpace: (spaceId) => removeSources(`${CACHE_PREFIX}${spaceId}/`),
+    removeAll: () => removeSources(CACHE_PREFIX),
   };
 }

@@ -59,7 +59,14 @@ export function createScopedStorage(asyncStorage, keyPrefix) {
     },
 
     removeRows: (keys) => runInOrder(() => removeKeys(keys.map((key) => keyPrefix + key))),
-    removeRowsByPrefix: (prefix) => runInOrder(async () => removeKeys(await findKeys(prefix))),
+
+    /** multiRemove is not atomic on every platform, so the keys that satisfy isRemovedFirst go in a call of their own. */
+    removeRowsByPrefix: (prefix, isRemovedFirst = () => false) =>
+      runInOrder(async () => {
+        const fullKeys = await findKeys(prefix);
+        await removeKeys(fullKeys.filter(isRemovedFirst));
+        await removeKeys(fullKeys.filter((key) => !isRemovedFirst(key)));
+      }),
 
     /** Ignores later writes, so that a response that arrives after sign-out stores nothing. */
     close() {

@@ -31,7 +31,7 @@ export default function SyncSheet() {
         iconName={SYNC_ICON_NAMES[phase]}
         iconTone={PHASE_TONES[phase]}
         title={t(`sync.phase.${phase}`)}
-        subtitle={details || t('sync.nothingUnsent')}
+        subtitle={details || (problems.length === 0 ? t('sync.nothingUnsent') : undefined)}
       />
       {phase === 'offline' && (
         <>
