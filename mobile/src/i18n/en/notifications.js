@@ -28,12 +28,12 @@ export default {
   'notifications.moduleSection': 'Notify me about',
   'notifications.module.calendar': 'New, moved and cancelled events. Reminders always ring.',
   'notifications.module.chat': 'New messages, except in threads you’ve muted',
-  'notifications.module.chores': 'Chores that involve you',
+  'notifications.module.chores': 'Chores that are given to you',
   'notifications.module.rewards': 'Requests and decisions',
   'notifications.module.map': 'Safe-zone arrivals and departures',
-  'notifications.module.polls': 'New polls and results',
+  'notifications.module.polls': 'New polls to vote in',
   'notifications.delayExplanation':
-    'To keep your family’s life private, Porchlight uses no push service. While the app is closed, notifications arrive only when your phone next wakes it, which can take hours. Event reminders are always on time.',
+    'To keep your family’s life private, Porchlight uses no push service. While the app is closed, notifications arrive only when your phone next wakes it, which can take hours. Reminders that are already set still ring on time.',
   'notifications.mailSection': 'Also e-mail me about',
   'notifications.mailExplanation':
     'What stays unread for a while is gathered into one e-mail to {{email}}. Safe-zone alerts go at once. The text of messages is never included.',

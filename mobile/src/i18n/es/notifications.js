@@ -29,12 +29,12 @@ export default {
   'notifications.moduleSection': 'Avisarme de',
   'notifications.module.calendar': 'Eventos nuevos, movidos y cancelados. Los recordatorios suenan siempre.',
   'notifications.module.chat': 'Mensajes nuevos, salvo en las conversaciones silenciadas',
-  'notifications.module.chores': 'Tareas que te afectan',
+  'notifications.module.chores': 'Tareas que te asignan',
   'notifications.module.rewards': 'Solicitudes y decisiones',
   'notifications.module.map': 'Llegadas y salidas de zonas seguras',
-  'notifications.module.polls': 'Encuestas nuevas y resultados',
+  'notifications.module.polls': 'Encuestas nuevas',
   'notifications.delayExplanation':
-    'Para proteger la intimidad de tu familia, Porchlight no usa ningún servicio push. Con la app cerrada, las notificaciones llegan cuando el teléfono vuelve a activarla, lo que puede tardar horas. Los recordatorios de eventos siempre son puntuales.',
+    'Para proteger la intimidad de tu familia, Porchlight no usa ningún servicio push. Con la app cerrada, las notificaciones llegan cuando el teléfono vuelve a activarla, lo que puede tardar horas. Los recordatorios ya programados suenan a su hora.',
   'notifications.mailSection': 'Avisarme también por correo de',
   'notifications.mailExplanation':
     'Lo que siga sin leer al cabo de un rato se reúne en un solo correo a {{email}}. Los avisos de zonas seguras salen al momento. Nunca se incluye el texto de los mensajes.',

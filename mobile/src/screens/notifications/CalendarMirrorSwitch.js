@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Notice from '../../components/Notice.js';
+import RowGroup from '../../components/RowGroup.js';
 import SwitchRow from '../../components/SwitchRow.js';
+import Typography from '../../components/Typography.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useOverlays } from '../../hooks/useOverlays.js';
 import { useDeviceValue, useSession } from '../../hooks/useSession.js';
@@ -10,6 +14,7 @@ import {
   FAILED_MIRROR_SPACE_IDS_KEY,
   getMirrorEnabledKey,
 } from '../../store/calendarMirror.js';
+import { SPACING } from '../../theme/index.js';
 
 export default function CalendarMirrorSwitch() {
   const { t } = useTranslation();
@@ -31,13 +36,25 @@ export default function CalendarMirrorSwitch() {
   });
 
   return (
-    <SwitchRow
-      iconName={hasFailed ? 'warning' : 'phone-portrait-outline'}
-      iconTone={hasFailed ? 'warning' : 'accent'}
-      label={t('reminders.mirror')}
-      subtitle={t(hasFailed ? 'reminders.mirrorFailed' : 'reminders.mirrorDescription')}
-      value={isEnabled}
-      onChange={handleChange}
-    />
+    <View style={styles.container}>
+      <RowGroup>
+        <SwitchRow
+          iconName="phone-portrait-outline"
+          iconTone="success"
+          label={t('reminders.mirror')}
+          value={isEnabled}
+          onChange={handleChange}
+        />
+      </RowGroup>
+      {hasFailed && <Notice tone="warning" message={t('reminders.mirrorFailed')} />}
+      <Typography variant="secondary" tone="muted" style={styles.description}>
+        {t('reminders.mirrorDescription')}
+      </Typography>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm },
+  description: { paddingHorizontal: SPACING.xs },
+});

@@ -1,5 +1,7 @@
 import { Platform } from 'react-native';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+
 class ExpoCalendar {}
 Object.assign(ExpoCalendar.prototype, { createEvent: jest.fn(async () => ({})), listEvents: jest.fn() });
 class ExpoCalendarEvent {}

@@ -2,6 +2,7 @@ import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'ex
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('./deviceCalendar.js', () => ({}));
 jest.mock('../../tasks/notifications/createInboxPushGateway.js', () => ({}));
 jest.mock('../../tasks/notifications/runBackgroundSync.js', () => ({
@@ -15,7 +16,9 @@ jest.mock('expo-background-task', () => ({
 }));
 
 const nativeModule = {
+  removeListeners: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   getPresentedNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -24,6 +27,8 @@ const nativeModule = {
 
 // Only the native modules are replaced, so the calls pass through the JavaScript of expo-notifications.
 Object.assign(globalThis.expo.modules, {
+  ExpoNotificationChannelGroupManager: nativeModule,
+  ExpoNotificationChannelManager: nativeModule,
   ExpoNotificationScheduler: nativeModule,
   ExpoNotificationPermissionsModule: nativeModule,
   ExpoNotificationPresenter: nativeModule,
@@ -42,6 +47,16 @@ test('displays at once, on the Android channel', async () => {
     { ...CONTENT, sound: true },
     expectedTrigger,
   );
+});
+
+test('creates high-importance channels on Android only', async () => {
+  jest.spyOn(console, 'debug').mockImplementationOnce(() => {});
+  await localNotifications.createChannels({ reminders: 'Event reminders' });
+  const expectedCalls = Platform.select({
+    ios: [],
+    android: [['reminders', { name: 'Event reminders', importance: 6 }]],
+  });
+  expect(nativeModule.setNotificationChannelAsync.mock.calls).toEqual(expectedCalls);
 });
 
 test('schedules with a date trigger at fireAt', async () => {

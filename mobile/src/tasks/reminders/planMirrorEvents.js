@@ -10,6 +10,9 @@ const MIRRORED_PAST_DAYS = 30;
 const MAX_UPCOMING_EVENTS = 1500;
 const MAX_PAST_EVENTS = 300;
 
+/** The search widens only while it has found fewer than MAX_UPCOMING_EVENTS. */
+const SEARCH_DAY_COUNTS = [31, 122, MIRRORED_FUTURE_DAYS];
+
 const FINGERPRINT_PATTERN = /\[porchlight:([\w.-]+)\]\s*$/;
 
 /** Returns the fingerprint at the end of a mirrored event's notes, or undefined for any other event. */
@@ -33,14 +36,20 @@ function buildMirrorEvent(occurrence, reader) {
 /** Returns one device event for each occurrence, so that the phone's own recurrence logic never decides a date. */
 export function planMirrorEvents({ events, memberships }, { userId, now, timeZone }) {
   const today = getLocalDate(now, timeZone);
-  const occurrences = expandOccurrences(events, {
-    startDate: addDaysToDate(today, -MIRRORED_PAST_DAYS),
-    endDate: addDaysToDate(today, MIRRORED_FUTURE_DAYS),
-    timeZone,
-  });
+  const expandDays = (firstDayOffset, endDayOffset) =>
+    expandOccurrences(events, {
+      startDate: addDaysToDate(today, firstDayOffset),
+      endDate: addDaysToDate(today, endDayOffset),
+      timeZone,
+    });
+  let upcomingOccurrences;
+  for (const dayCount of SEARCH_DAY_COUNTS) {
+    upcomingOccurrences = expandDays(0, dayCount);
+    if (upcomingOccurrences.length >= MAX_UPCOMING_EVENTS) break;
+  }
+  const pastOccurrences = expandDays(-MIRRORED_PAST_DAYS, 0).filter(({ endDate }) => endDate < today);
   // Upcoming events come first, so that an interrupted refresh has written the most useful ones.
-  return [
-    ...occurrences.filter(({ endDate }) => endDate >= today).slice(0, MAX_UPCOMING_EVENTS),
-    ...occurrences.filter(({ endDate }) => endDate < today).slice(-MAX_PAST_EVENTS),
-  ].map((occurrence) => buildMirrorEvent(occurrence, { userId, memberships, timeZone }));
+  return [...upcomingOccurrences.slice(0, MAX_UPCOMING_EVENTS), ...pastOccurrences.slice(-MAX_PAST_EVENTS)].map(
+    (occurrence) => buildMirrorEvent(occurrence, { userId, memberships, timeZone }),
+  );
 }
