@@ -1,1 +1,3 @@
-export {};
+export { decideRedemption } from './decideRedemption.js';
+export { handleRedemptionWrite } from './handleRedemptionWrite.js';
+export { requestRewardForChild } from './requestRewardForChild.js';

@@ -1,5 +1,8 @@
-export function createWidgetServices() {
-  return {};
-}
+// Without an extension, Metro resolves widgetHost.ios.js for iOS and widgetHost.js for Android.
+import { createWidgetHost, registerWidgetTask } from './widgetHost';
 
-export function registerWidgetTask() {}
+export { registerWidgetTask };
+
+export function createWidgetServices() {
+  return { widgetHost: createWidgetHost() };
+}

@@ -1,1 +1,6 @@
-export default {};
+export default {
+  'widget.signedOut': 'Sign in to see today’s chores',
+  'widget.empty': 'Nothing to do today',
+  'widget.allDone': 'All done for today!',
+  'widget.streak': 'Streak',
+};

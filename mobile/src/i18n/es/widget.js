@@ -1,1 +1,6 @@
-export default {};
+export default {
+  'widget.signedOut': 'Inicia sesión para ver las tareas de hoy',
+  'widget.empty': 'Hoy no hay nada que hacer',
+  'widget.allDone': '¡Todo hecho por hoy!',
+  'widget.streak': 'Racha',
+};

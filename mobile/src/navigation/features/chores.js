@@ -1,3 +1,22 @@
+import { isAdultRole } from '@porchlight/common/spaces';
+import ChildHome from '../../screens/chores/childHome/ChildHome.js';
+import ChoreFormSheet from '../../screens/chores/ChoreFormSheet.js';
+import ChoreListScreen from '../../screens/chores/ChoreListScreen.js';
+import MyDayChores from '../../screens/chores/MyDayChores.js';
+import SpaceHomeChores from '../../screens/chores/SpaceHomeChores.js';
 import { defineFeature } from './defineFeature.js';
 
-export const choresFeature = defineFeature({ moduleId: 'chores', iconName: 'checkbox', tone: 'information' });
+export const choresFeature = defineFeature({
+  moduleId: 'chores',
+  iconName: 'checkbox',
+  tone: 'information',
+  routes: [{ name: 'ChoreList', path: 'chores', component: ChoreListScreen, scope: 'space' }],
+  quickAddActions: [
+    {
+      labelKey: 'chores.quickAdd',
+      isAllowed: ({ membership }) => isAdultRole(membership.role),
+      onPress: ({ openSheet }) => openSheet(ChoreFormSheet),
+    },
+  ],
+  slots: { spaceHomeTop: ChildHome, spaceHome: SpaceHomeChores, myDay: MyDayChores },
+});

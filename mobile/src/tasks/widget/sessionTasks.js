@@ -1,1 +1,1 @@
-export {};
+export { widgetTask } from './widgetTask.js';

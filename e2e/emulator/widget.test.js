@@ -1,0 +1,135 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY_MS } from '@porchlight/common/limits';
+import { addDaysToDate, getLocalDate } from '@porchlight/common/time';
+import { initializeTranslations } from '@porchlight/mobile/src/i18n/index.js';
+import { selectSpace, updateSpace } from '@porchlight/mobile/src/store/spaces.js';
+import { widgetTask } from '@porchlight/mobile/src/tasks/widget/widgetTask.js';
+import { createBackendDriver } from '../../dev/server/createBackendDriver.js';
+import { getMiddayTimeZone } from '../support/createChoreFixture.js';
+import { loadAndroidWidgetHost } from '../support/loadAndroidWidgetHost.js';
+import { disconnectSession, killSession, openSession, restoreConnection, waitForSync } from '../support/openSession.js';
+
+initializeTranslations({ languageTag: 'en-GB' });
+const backend = createBackendDriver();
+const lifecycle = { onActiveChange: () => () => {} };
+
+/** The child has a daily 10-point chore and a one-step routine, both starting startOffset days from today. */
+async function createFamily({ startOffset = 0 } = {}) {
+  const timeZone = getMiddayTimeZone();
+  const [owner, child] = await Promise.all([backend.createUser('Owner'), backend.createUser('Child')]);
+  const spaceId = await backend.createSpace(owner, { timeZone, members: { child } });
+  const dueDate = addDaysToDate(getLocalDate(Date.now(), timeZone), startOffset);
+  await backend.createDocuments(owner, spaceId, 'chores', [
+    { id: 'chore', title: 'Feed the cat', assigneeId: child.userId, dueDate, points: 10, rrule: 'FREQ=DAILY' },
+    { title: 'Pay the rent', assigneeId: owner.userId, dueDate, points: 0 },
+  ]);
+  const steps = [{ id: 'dress', text: 'Get dressed' }];
+  const fields = { childId: child.userId, name: 'Morning', kind: 'morning', steps, days: [0, 1, 2, 3, 4, 5, 6] };
+  const editedAt = Date.now() + startOffset * DAY_MS;
+  await backend.commitAs(owner.userId, [
+    { spaceId, collection: 'routines', documentId: 'routine', operation: 'create', fields, editedAt },
+  ]);
+  const getField = async (path, fieldName) => (await backend.getDocument(`spaces/${spaceId}/${path}`))[fieldName];
+  const getServerState = async () => ({
+    status: await getField('chores/chore', 'status'),
+    points: await getField(`memberships/${child.userId}`, 'points'),
+    streak: await getField('routines/routine', 'streak'),
+  });
+  return { child, spaceId, getServerState };
+}
+
+async function startDevice(testContext, user, services) {
+  const session = await openSession(user, { lifecycle, ...services });
+  const stopTask = widgetTask.start(session);
+  const killDevice = () => Promise.all([stopTask(), killSession(session)]);
+  testContext.after(killDevice);
+  return { session, killDevice };
+}
+
+const flattenTree = (node) => [node.props, ...node.children.flatMap(flattenTree)];
+
+test('acceptance 8: chore points, through the Android handler, offline and with no UI', async (testContext) => {
+  const { launcher, createWidgetHost, registerWidgetTask } = await loadAndroidWidgetHost();
+  const { child, getServerState } = await createFamily();
+  const getDrawnProps = () => flattenTree(launcher.drawings.at(-1).dark);
+  const getDrawnTexts = () => getDrawnProps().flatMap(({ text }) => text ?? []);
+  const registerSession = (session, { services }) =>
+    registerWidgetTask({ services, waitForSession: async () => session });
+  function createTapEvent(label) {
+    const { clickAction, clickActionData } = getDrawnProps().find((props) => props.accessibilityLabel === label);
+    return { widgetAction: 'WIDGET_CLICK', clickAction, clickActionData: JSON.stringify(clickActionData) };
+  }
+
+  const widgetHost = createWidgetHost();
+  const firstRun = await startDevice(testContext, child, { widgetHost });
+  registerSession(null, firstRun.session);
+  await launcher.runHeadlessTask({ widgetAction: 'WIDGET_ADDED' });
+  assert.deepEqual(getDrawnTexts(), ['Porchlight', 'Sign in to see today’s chores']);
+  await waitForSync(firstRun.session);
+  registerSession(firstRun.session, firstRun.session);
+  await launcher.runHeadlessTask({ widgetAction: 'WIDGET_UPDATE' });
+  assert.deepEqual(getDrawnTexts(), ['Today', '0/2', '🔥 0', 'Get dressed', 'Feed the cat']);
+  await firstRun.killDevice();
+
+  const { asyncStorage } = firstRun.session.services;
+  const { session } = await startDevice(testContext, child, { widgetHost, asyncStorage, isOffline: true });
+  registerSession(session, session);
+  const choreTap = createTapEvent('Feed the cat');
+  await launcher.runHeadlessTask(choreTap);
+  await launcher.runHeadlessTask(choreTap);
+  assert.deepEqual(getDrawnTexts(), ['Today', '1/2', '🔥 0', 'Get dressed', '✓', 'Feed the cat']);
+  assert.deepEqual(await getServerState(), { status: 'open', points: 0, streak: 0 });
+
+  await restoreConnection(session);
+  await launcher.runHeadlessTask(createTapEvent('Get dressed'));
+  assert.deepEqual(getDrawnTexts(), ['Today', '2/2', '🔥 1', 'All done for today!']);
+  await waitForSync(session);
+  assert.deepEqual(await getServerState(), { status: 'done', points: 10, streak: 1 });
+});
+
+test("keeps yesterday's iOS taps in the widget until they are queued, and counts them for that day", async (testContext) => {
+  const { child, spaceId, getServerState } = await createFamily({ startOffset: -1 });
+  const widget = { pendingActions: [], tapsDuringRead: [] };
+  const widgetHost = {
+    async readPendingActions() {
+      const actions = [...widget.pendingActions];
+      widget.pendingActions.push(...widget.tapsDuringRead.splice(0));
+      return actions;
+    },
+    publishTimeline: (timeline) => Object.assign(widget, { timeline, pendingActions: [] }),
+  };
+  const { session } = await startDevice(testContext, child, { widgetHost });
+  await waitForSync(session);
+  await disconnectSession(session);
+  await widgetTask.refresh(session);
+
+  const tap = { userId: child.userId, spaceId, tappedAt: Date.now() - DAY_MS };
+  const choreTap = { ...tap, kind: 'chore', id: 'chore' };
+  const { faults } = session.services.asyncStorage;
+  faults.capacity = 0;
+  widget.pendingActions = [choreTap];
+  await widgetTask.refresh(session);
+  assert.deepEqual(widget.pendingActions, [choreTap], 'a tap that could not be stored stays in the widget');
+
+  faults.capacity = Infinity;
+  widget.tapsDuringRead = [{ ...tap, kind: 'step', routineId: 'routine', stepId: 'dress' }];
+  await widgetTask.refresh(session);
+  assert.deepEqual([widget.pendingActions, session.syncStatusStore.getState().pendingCount], [[], 2]);
+  const getOpenTitles = ({ model }) => model.rows.filter(({ isDone }) => !isDone).map(({ title }) => title);
+  assert.deepEqual(widget.timeline.map(getOpenTitles), Array(8).fill(['Get dressed', 'Feed the cat']));
+  assert.deepEqual(JSON.parse(JSON.stringify(widget.timeline, (_key, value) => value ?? 'nullish')), widget.timeline);
+
+  await restoreConnection(session);
+  assert.deepEqual(await getServerState(), { status: 'done', points: 10, streak: 1 });
+
+  updateSpace(session, selectSpace(session.documentStore.getState(), spaceId), { enabledModules: [] });
+  await widgetTask.refresh(session);
+  assert.deepEqual([widget.timeline[0].model.state, widget.timeline[0].model.hasStreak], ['empty', false]);
+  await widgetTask.erase(session);
+  await widgetTask.refresh(session);
+  assert.deepEqual(
+    widget.timeline.map(({ model }) => model.state),
+    ['signedOut'],
+  );
+});

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import SpaceProvider from '../../context/SpaceProvider.js';
+import { useDocumentList } from '../../hooks/useSession.js';
+import { selectSpaces } from '../../store/spaces.js';
+import OpenChoresSection from './OpenChoresSection.js';
+
+export default function MyDayChores() {
+  const { t } = useTranslation();
+  const spaces = useDocumentList(selectSpaces).filter(({ enabledModules }) => enabledModules.includes('chores'));
+  return spaces.map(({ id, name }) => (
+    <SpaceProvider key={id} spaceId={id}>
+      <OpenChoresSection title={t('chores.inSpace', { spaceName: name })} isTodayOnly />
+    </SpaceProvider>
+  ));
+}

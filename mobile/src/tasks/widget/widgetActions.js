@@ -1,0 +1,57 @@
+import { getLocalDate } from '@porchlight/common/time';
+import { setChoreDone } from '../../store/chores.js';
+import { AppError } from '../../store/errors.js';
+import { setRoutineStep } from '../../store/routines.js';
+import { selectSpace } from '../../store/spaces.js';
+import { reconnectSession, selectSyncPhase, waitUntilSynced } from '../../store/syncStatus.js';
+import { loadView } from '../../store/views.js';
+import { buildSignedOutModel, buildWidgetModel, selectWidgetSources } from './widgetModel.js';
+
+/** Android ends a widget's headless task after 30 seconds. */
+const SYNC_TIMEOUT_MS = 15_000;
+
+export function loadWidgetSources(session) {
+  return Promise.all(selectWidgetSources(session.documentStore.getState()).map((source) => loadView(session, source)));
+}
+
+/**
+ * Queues the `action` of a tapped row, which has `tappedAt` on the device's clock if it is not from just now.
+ * Resolves to false only if the tick could not be stored. A repeated action changes nothing.
+ */
+export async function applyWidgetAction(session, action) {
+  const now = session.services.clock.now();
+  const { kind, userId, spaceId, tappedAt = now } = action;
+  const space = selectSpace(session.documentStore.getState(), spaceId);
+  if (userId !== session.userId || !space) return true;
+  const tick = { isDone: true, tickedAt: Math.round(tappedAt + session.sync.estimateServerTime() - now) };
+  try {
+    if (kind === 'chore') return await setChoreDone(session, action, tick);
+    return await setRoutineStep(session, action, { ...tick, date: getLocalDate(tappedAt, space.timeZone) });
+  } catch (error) {
+    // The chore was deleted after the widget was drawn; the next drawing drops its row.
+    if (error instanceof AppError && error.errorCode === 'document-deleted') return true;
+    throw error;
+  }
+}
+
+/** Handles a tap, or without `action` a request to draw, with no UI mounted: queue, draw, sync, then draw again. */
+export async function handleWidgetEvent(runtime, { action, renderModel }) {
+  async function renderCurrentModel() {
+    const session = await runtime.waitForSession();
+    if (!session) return renderModel(buildSignedOutModel());
+    await loadWidgetSources(session);
+    const now = session.services.clock.now();
+    return renderModel(buildWidgetModel(session.documentStore.getState(), { userId: session.userId, now }));
+  }
+
+  const session = await runtime.waitForSession();
+  if (session && action) {
+    await loadWidgetSources(session);
+    await applyWidgetAction(session, action);
+  }
+  await renderCurrentModel();
+  if (!session) return;
+  if (selectSyncPhase(session.syncStatusStore.getState()) === 'offline') await reconnectSession(session);
+  await waitUntilSynced(session, { timeoutMs: SYNC_TIMEOUT_MS });
+  await renderCurrentModel();
+}

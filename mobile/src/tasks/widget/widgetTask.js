@@ -1,0 +1,116 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import { i18n } from '../../i18n/index.js';
+import { selectSpaces } from '../../store/spaces.js';
+import { waitUntilSynced } from '../../store/syncStatus.js';
+import { selectView, subscribeToSource } from '../../store/views.js';
+import { applyWidgetAction, loadWidgetSources } from './widgetActions.js';
+import { buildSignedOutModel, buildWidgetTimeline, selectWidgetSources } from './widgetModel.js';
+
+// `services.widgetHost` is `{ readPendingActions(), publishTimeline(entries) }`. Pending actions are the taps that the
+// widget stored by itself, as on iOS. Publishing discards them.
+
+/** Keeps the redraw out of the frame that answers a tap, and merges a burst of changes. */
+const UPDATE_DELAY_MS = 300;
+const SEND_TIMEOUT_MS = 5000;
+
+const lastUpdatesBySession = new WeakMap();
+const erasedSessions = new WeakSet();
+
+const buildSignedOutTimeline = ({ clock }) => [{ startsAt: clock.now(), model: buildSignedOutModel() }];
+
+/** Publishes only directly after a read that found no tap outside the stored queue. */
+async function publishAfterPendingActions(session, buildTimeline) {
+  const { widgetHost } = session.services;
+  const queuedActionKeys = new Set();
+  await loadWidgetSources(session);
+  for (;;) {
+    const timeline = buildTimeline();
+    const actions = (await widgetHost.readPendingActions()).filter(
+      (action) => !queuedActionKeys.has(JSON.stringify(action)),
+    );
+    if (actions.length === 0) return widgetHost.publishTimeline(timeline);
+    for (const action of actions) {
+      if (!(await applyWidgetAction(session, action)) && !erasedSessions.has(session)) return undefined;
+      queuedActionKeys.add(JSON.stringify(action));
+    }
+  }
+}
+
+function enqueueUpdate(session, buildTimeline) {
+  const update = Promise.allSettled([lastUpdatesBySession.get(session)]).then(() =>
+    publishAfterPendingActions(session, buildTimeline),
+  );
+  lastUpdatesBySession.set(session, update);
+  return update;
+}
+
+async function refreshWidget(session) {
+  if (erasedSessions.has(session)) return;
+  const { userId, documentStore, services } = session;
+  await enqueueUpdate(session, () =>
+    buildWidgetTimeline(documentStore.getState(), { userId, now: services.clock.now() }),
+  );
+}
+
+function startWidgetUpdates(session) {
+  const { documentStore, services } = session;
+  let inputs = [];
+  let sourceKeys = [];
+  let sourceUnsubscribers = [];
+  let timer = null;
+
+  function runUpdate() {
+    clearTimeout(timer);
+    timer = null;
+    refreshWidget(session).catch(services.crashReporter.reportError);
+  }
+
+  function followSources(sources) {
+    const newKeys = sources.map(({ spaceId, definition }) => `${spaceId}/${definition.collection}`);
+    if (shallow(newKeys, sourceKeys)) return;
+    sourceKeys = newKeys;
+    const previousUnsubscribers = sourceUnsubscribers;
+    sourceUnsubscribers = sources.map((source) => subscribeToSource(session, source));
+    previousUnsubscribers.forEach((unsubscribe) => unsubscribe());
+  }
+
+  function handleDocumentChange(state) {
+    const sources = selectWidgetSources(state);
+    followSources(sources);
+    const newInputs = [session, ...selectSpaces(state), ...sources.map((source) => selectView(state, source))];
+    if (!shallow(newInputs, inputs)) timer ??= setTimeout(runUpdate, UPDATE_DELAY_MS);
+    inputs = newInputs;
+  }
+
+  handleDocumentChange(documentStore.getState());
+  i18n.on('languageChanged', runUpdate);
+  const unsubscribers = [documentStore.subscribe(handleDocumentChange), services.lifecycle.onActiveChange(runUpdate)];
+  return () => {
+    clearTimeout(timer);
+    i18n.off('languageChanged', runUpdate);
+    [...unsubscribers, ...sourceUnsubscribers].forEach((unsubscribe) => unsubscribe());
+  };
+}
+
+export const widgetTask = {
+  start: startWidgetUpdates,
+
+  /** The system suspends the app after the background task, so the taps that this queues are sent first. */
+  async refresh(session) {
+    await refreshWidget(session);
+    await waitUntilSynced(session, { timeoutMs: SEND_TIMEOUT_MS });
+  },
+
+  /** Pending taps are queued first, because the queue survives an expired token. */
+  erase(session) {
+    erasedSessions.add(session);
+    return enqueueUpdate(session, () => buildSignedOutTimeline(session.services));
+  },
+};
+
+/** Gives the widget its first content on a device where nobody has signed in yet. */
+export async function initializeSignedOutWidget({ services, waitForSession }) {
+  const pendingActions = await services.widgetHost.readPendingActions();
+  if (pendingActions.length > 0 || (await waitForSession())) return;
+  await services.widgetHost.publishTimeline(buildSignedOutTimeline(services));
+}
