@@ -1,3 +1,4 @@
+import { notifyUsers } from '@porchlight/backend/src/notifications/notifyUsers.js';
 import { getMealSlotId } from '@porchlight/common/meals';
 import { getLocalDate } from '@porchlight/common/time';
 import { expect, test } from '../support/fixtures.js';
@@ -40,11 +41,19 @@ test('acceptance 2: module off', async ({ backend, openDevice }) => {
     await openTab(ownerPage, 'Home');
   }
 
+  await notifyUsers(backend.context, [users[0].userId], {
+    id: 'meal',
+    type: 'typeOfLaterRelease',
+    moduleId: 'meals',
+    spaceId,
+    linkPath: `spaces/${spaceId}/meals`,
+  });
   await setOffline(adultPage, true);
   await planMeal(adultPage, 'Lunch, Tuesday', 'Soup');
   await getSlot(adultPage, 'Lunch, Friday').click();
   await getButton(ownerPage, 'Back').click();
   await expect(getButton(ownerPage, 'Curry')).toBeVisible();
+  await expect(getButton(ownerPage, 'Notifications, 1 unread')).toBeVisible();
   await toggleMeals();
   await reconnectInOrder([adultPage]);
 
@@ -52,12 +61,14 @@ test('acceptance 2: module off', async ({ backend, openDevice }) => {
     await expect(getTile(page, 'Shopping')).toBeVisible();
     await expect(getTile(page, 'Meals')).toBeHidden();
     await expect(getButton(page, 'Curry')).toBeHidden();
+    await expect(getButton(page, 'Notifications')).toBeVisible();
   }
   await openTab(adultPage, 'Quick add');
   await expect(getButton(adultPage, 'Shopping item')).toBeVisible();
   await expect(getButton(adultPage, 'Meal')).toBeHidden();
 
   await toggleMeals();
+  await expect(getButton(ownerPage, 'Notifications, 1 unread')).toBeVisible();
   await getTile(ownerPage, 'Meals').click();
   await expect(getButton(ownerPage, /^Dinner.*: Curry$/)).toBeVisible();
   await expect(getSlot(ownerPage, 'Lunch, Tuesday'), 'the edit that was queued').toHaveText('Soup');

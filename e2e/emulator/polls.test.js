@@ -97,6 +97,7 @@ test('accepts a queued vote and notifies no one while the module is off', async 
 test('erases the votes of a deleted poll, and rejects further votes with poll-deleted', async () => {
   const { backend, owner, child, spaceId, pollId, castVote, commitEdit, runTrigger } = await createPollFixture();
   await castVote(child, 0);
+  backend.advanceTime(1);
   await commitEdit(owner, { spaceId, collection: 'polls', documentId: pollId, operation: 'delete' });
   await runTrigger('handlePollWrite', { before: { exists: true } });
   assert.equal(await castVote(owner, 0), 'poll-deleted');

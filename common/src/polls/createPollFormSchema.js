@@ -3,7 +3,13 @@ import { LIMITS } from '../limits/index.js';
 import { createTextSchema, isoDateSchema } from '../schemas/index.js';
 import { getInstant } from '../time/index.js';
 
-const optionSchema = v.object({ text: v.pipe(v.string(), v.trim(), v.maxLength(LIMITS.titleLength)) });
+const optionSchema = v.object({
+  text: v.pipe(
+    v.string(),
+    v.transform((text) => text.replace(/\s+/g, ' ').trim()),
+    v.maxLength(LIMITS.titleLength),
+  ),
+});
 
 /** Returns `{ index, message }` for the first option that makes `texts` invalid, or null. Blank options are ignored. */
 function findOptionIssue(texts) {

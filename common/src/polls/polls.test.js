@@ -12,9 +12,9 @@ function parseForm(optionTexts, time = '12:01') {
 }
 
 test('drops blank options and converts the local closing time', () => {
-  assert.deepEqual(parseForm([' Beach', ' ', 'Zoo']), {
+  assert.deepEqual(parseForm([' Beach', ' ', 'The\nzoo']), {
     question: 'Where?',
-    options: ['Beach', 'Zoo'],
+    options: ['Beach', 'The zoo'],
     closesAt: Date.parse('2030-07-20T10:01Z'),
   });
 });

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Icon from '../../components/Icon.js';
@@ -22,7 +22,16 @@ export default function DragHandle({ itemId, dragHandlers }) {
     })
     .onEnd((_event, isSuccessful) => {
       if (touchRef.current.isDragging) (isSuccessful ? finishDrag : cancelDrag)();
+      touchRef.current.isDragging = false;
     });
+
+  // Another member can tick or delete the item during the drag, which unmounts this handle without an onEnd.
+  useEffect(
+    () => () => {
+      if (touchRef.current.isDragging) cancelDrag();
+    },
+    [cancelDrag],
+  );
 
   return (
     <GestureDetector gesture={gesture}>

@@ -9,19 +9,25 @@ import IconButton from '../../components/IconButton.js';
 import { usePalette } from '../../hooks/useAppearance.js';
 import { useDescribeError } from '../../hooks/useDescribeError.js';
 import { useOverlays } from '../../hooks/useOverlays.js';
-import { useDeviceValue, useSession } from '../../hooks/useSession.js';
-import { setDeviceValue } from '../../store/deviceValues.js';
+import { useSession } from '../../hooks/useSession.js';
+import { getDeviceValue, setDeviceValue } from '../../store/deviceValues.js';
 import { addListItems, getItemDraftKey, updateListItem } from '../../store/shopping.js';
 import { SPACING } from '../../theme/index.js';
 import ItemSuggestions from './ItemSuggestions.js';
 
 const MAX_VISIBLE_LINES = 5;
+const MAX_STORED_DRAFT_LENGTH = LIMITS.linesPerPaste * LIMITS.shortTextLength;
 
 /** Like useState, but text that was not added is still there when the user returns to the list. */
 function useDraftText(list) {
   const session = useSession();
   const key = getItemDraftKey(list);
-  return [useDeviceValue(key) ?? '', (text) => setDeviceValue(session, key, text || undefined)];
+  const [text, setText] = useState(() => getDeviceValue(session, key) ?? '');
+  function updateText(newText) {
+    setText(newText);
+    if (newText.length <= MAX_STORED_DRAFT_LENGTH) setDeviceValue(session, key, newText || undefined);
+  }
+  return [text, updateText];
 }
 
 /** Returns a function that tells the user about the result of addListItems, unless it is one new row. */
