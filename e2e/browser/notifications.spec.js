@@ -1,5 +1,6 @@
 import { buildEventTimeFields } from '@porchlight/common/calendar';
 import { addDaysToDate, getLocalDate } from '@porchlight/common/time';
+import { createChatSpace, getMessages, openGeneralThread, sendMessage } from '../support/chatSteps.js';
 import { expect, test } from '../support/fixtures.js';
 import { getButton, openSpace, openTab, restartApp, setOffline, waitUntilSynced } from '../support/steps.js';
 
@@ -24,6 +25,12 @@ function getDeviceState(page) {
 }
 
 const expectDeviceState = (page, expectedState) => expect.poll(() => getDeviceState(page)).toMatchObject(expectedState);
+
+function expectReadStates(backend, { userId }, expectedStates) {
+  const fetchReadStates = async () =>
+    (await backend.getDocuments(`users/${userId}/notifications`)).map(({ readAt }) => readAt !== null);
+  return expect.poll(fetchReadStates).toEqual(expectedStates);
+}
 
 async function createFamily(backend) {
   const [owner, adult] = await Promise.all([
@@ -87,9 +94,7 @@ test('displays a change once, opens its event from a tap and the inbox, and keep
   await getButton(page, 'Back').click();
   await expect(getButton(page, 'Notifications')).toBeVisible();
   await setOffline(page, false);
-  const fetchReadStates = async () =>
-    (await backend.getDocuments(`users/${adult.userId}/notifications`)).map(({ readAt }) => readAt !== null);
-  await expect.poll(fetchReadStates).toEqual([true, true, true]);
+  await expectReadStates(backend, adult, [true, true, true]);
 });
 
 test("moves reminders and the mirror with another member's edit, and erases everything on removal", async ({
@@ -141,4 +146,25 @@ test('requests the permission on Space home, and stores module and mail preferen
   await expect
     .poll(() => backend.getDocument(`users/${adult.userId}`))
     .toMatchObject({ mutedModuleIds: ['calendar'], emailModuleIds: ['chat'] });
+});
+
+test('notifies of a message only while its thread is closed, and opens that thread from the inbox', async ({
+  backend,
+  openDevice,
+}) => {
+  const { owner, adult } = await createChatSpace(backend);
+  const [ownerPage, adultPage] = await Promise.all([owner, adult].map((user) => openGeneralThread(openDevice, user)));
+  await sendMessage(ownerPage, 'Dinner at six');
+  await expectReadStates(backend, adult, [true]);
+  expect(await getDeviceState(adultPage)).toMatchObject({ displayedTitles: [] });
+
+  await getButton(adultPage, 'Back').click();
+  await openTab(adultPage, 'Home');
+  await sendMessage(ownerPage, 'Make that seven');
+  await expectDeviceState(adultPage, { displayedTitles: [expect.stringContaining('Maya')] });
+  await getButton(adultPage, 'Notifications, 1 unread').click();
+  await getButton(adultPage, /^Unread: Maya/).click();
+  await expect(getMessages(adultPage, 'Make that seven')).toBeVisible();
+  await expectReadStates(backend, adult, [true, true]);
+  await expectReadStates(backend, owner, []);
 });
