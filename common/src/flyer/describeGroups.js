@@ -25,7 +25,8 @@ function getTitle({ dateLine, titleLine, linesAbove, layout }, page) {
   if (!phrase || (phrase.kind === 'organizer' && layout === 'poster')) {
     const isHeadline = ({ isSentence, text }) => !isSentence && !/^dear\b|[.,]$/i.test(text);
     const ownLines = layout === 'sentence' ? linesAbove.filter(isHeadline).slice(-1) : [titleLine ?? dateLine];
-    const ownPhrase = findFallbackPhrase(phrase ? [] : ownLines);
+    const rowLabel = layout === 'row' ? dateLine.phrases[0] : undefined;
+    const ownPhrase = findFallbackPhrase(phrase ? [] : ownLines) ?? rowLabel;
     return (ownPhrase ?? counter ?? page.headingPhrase ?? phrase)?.text ?? '';
   }
   const title = layout === 'poster' ? joinStackedTitle(page.lines, titleLine) : phrase.text;
@@ -102,7 +103,7 @@ export function describeGroups(groups, lines) {
   const headerLines = lines.slice(0, groups[0].dateLine.index);
   const page = {
     lines,
-    headingPhrase: findFallbackPhrase(headerLines),
+    headingPhrase: findFallbackPhrase(headerLines.filter(({ phrases }) => phrases[0]?.kind !== 'detail')),
     location: findLocation(lines.filter(({ spans }) => spans.length === 0)),
     sharedTimes: selectTimes(findSharedTimeLines(groups, lines), {}),
     hasArrivalColumn: hasColumnHeader(lines, ARRIVAL_HEADER_PATTERN),

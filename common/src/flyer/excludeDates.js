@@ -5,6 +5,7 @@ const MASTHEAD_LINE_COUNT = 6;
 const DEADLINE_PATTERN = compileTerms(DEADLINE_TERMS);
 const DEADLINE_PREPOSITION_PATTERN =
   /\b(by|before|since|(?<!postponed )(through|thru|until)|except|excluding|not on|last|(moved|postponed|rescheduled) from):? (the |our )?$/;
+const MOVE_PATTERN = /\b(moved|postponed|rescheduled|changed) from $/;
 const PAST_PATTERN = compileTerms(PAST_TERMS);
 const FUTURE_PATTERN = compileTerms('will next is are join now');
 const PUBLICATION_PATTERN = compileTerms(PUBLICATION_TERMS);
@@ -61,6 +62,8 @@ function isMastheadLine({ foldedText }) {
 export function excludeDates(lines, { referenceDate }) {
   const issueDateLine = findIssueDateLine(lines, referenceDate);
   return lines.map((line) => {
+    const newDate = MOVE_PATTERN.test(line.dateToken?.textBefore.slice(-30) ?? '') && line.spans[0]?.endDate;
+    if (newDate) return { ...line, spans: [{ startDate: newDate, endDate: null, doubts: [] }] };
     const isExcluded =
       line.spans.length > 0
         ? line === issueDateLine || isNonEventLine(line)

@@ -22,7 +22,7 @@ function getLayout({ dateLine }, lines) {
   if (followsDescription && lines[dateLine.index - 1]?.spans.length === 0) return 'sentence';
   const isRow = (line) => line?.spans.length > 0 && !line.isSentence && selectPhrase(line);
   const isInList = [lines[dateLine.index - 1], lines[dateLine.index + 1]].some(isRow);
-  return phrase || (isInList && hasText(dateLine)) ? 'row' : 'stack';
+  return phrase || (isInList && dateLine.phrases.some(({ kind }) => kind !== 'counter')) ? 'row' : 'stack';
 }
 
 /** Splits records into runs with one layout. A month heading between two columns of dates also ends a run. */

@@ -11,7 +11,7 @@ const ROW_NUMBER_PATTERN = /DM[DO](?![-~&]T|w)|DMDw/y;
 const MAXIMUM_PART_COUNT = 62;
 
 function readPart({ lexemes, symbols }, index, isMonthFirst) {
-  if (isMonthFirst && matchAt(ROW_NUMBER_PATTERN, symbols, index)) return null;
+  if (isMonthFirst && index === 0 && matchAt(ROW_NUMBER_PATTERN, symbols, index)) return null;
   for (const [form, pattern] of PART_PATTERNS) {
     const match = matchAt(pattern, symbols, index);
     if (!match) continue;

@@ -13,7 +13,10 @@ const LEXEME_RULES = [
   ['w', '[$£€#] ?\\d[\\d,.]{0,9}|\\d[\\d,.]{0,9} ?[%€]|(?:https?:|www\\.)\\S+|[1-9][05]p\\b(?<!10p)'],
   ['N', '\\d{4}[-/]\\d\\d?[-/]\\d\\d?(?!\\d)|\\d\\d?(?:\\.\\d\\d?\\.|-\\d\\d?-)(?:20)?\\d\\d\\b(?![:.]\\d| ?[ap]m)'],
   ['S', '20\\d\\d ?[-/] ?(?:20)?[2-9]\\d\\b(?![:./]\\d| (?:de )?' + MONTH_SOURCE + '\\b)'],
-  ['w', '\\(?\\d{3}\\)?[ .-]?\\d{3}[.-]\\d{4}|\\d{3}-\\d{4}|0\\d{3,4} \\d{3} ?\\d{3,4}|24/7(?!/)'],
+  [
+    'w',
+    '\\(?\\d{3}\\)?[ .-]?\\d{3}[.-]\\d{4}|\\d{3}-\\d{4}|0\\d{3,4} \\d{3} ?\\d{3,4}|(?:open|available|access|support) 24/7',
+  ],
   [
     'w',
     `(?:years?|yrs?|grades?|ages?|aged|stage) \\d\\d?(?:(?:[-/]| to | ?& ?| and )\\d\\d?){1,3}${NOT_DAY_OR_HOUR_SOURCE}`,
@@ -38,7 +41,7 @@ const LEXEME_RULES = [
   ['N', '\\d\\d?/\\d\\d?(?:/(?:\\d{4}|\\d\\d))?(?![\\d/])'],
   ['T', `\\d\\d?(?:[:.h][0-5]\\d(?!\\d)${CLOCK_SUFFIX_SOURCE}?|(?:[0-5]\\d| [03]0)?${CLOCK_SUFFIX_SOURCE})`],
   ['T', '(?:noon|midday|mediodia|midnight(?! [a-z]))\\b'],
-  ['Y', '(?:19|20)\\d\\d\\b'],
+  ['Y', `(?:19|20|'|(?<=\\d-${MONTH_SOURCE}-))\\d\\d\\b`],
   ['O', '(?:3[01]|[12]\\d|0?[1-9])(?:st|nd|rd| ?th)\\b'],
   ['D', `(?:3[01]|[12]\\d|0?[1-9])(?:\\b|(?=${MONTH_SOURCE}\\b))`],
   ['w', 'may (?:be|not|have|also|attend|bring|wear|come)\\b'],
@@ -58,6 +61,7 @@ const LEXEME_PATTERN = new RegExp(LEXEME_RULES.map(([, source]) => `(${source})`
 
 function getValue(symbol, text) {
   const [name] = text.match(/^[a-z]*/);
+  if (symbol === 'Y' && text.length < 4) return 2000 + Number(text.slice(-2));
   if (symbol === 'M') return MONTH_INDEX_BY_NAME.get(name) + 1;
   return symbol === 'W' ? WEEKDAY_INDEX_BY_NAME.get(name) : Number.parseInt(text, 10);
 }

@@ -54,11 +54,11 @@ function planUpdate(event, draft, { timeZone, importId, assigneeIds, reminderMin
     ...buildMovedEventFields(draft, event, timeZone),
     ...(assigneeIds.length > 0 && { assigneeIds }),
     ...(reminderMinutes !== null && { reminderMinutes: getReminderMinutes(draft, reminderMinutes) }),
-    importId,
   };
+  // Undo leaves importId alone: a change of that field is announced as an import.
   const previousFields = Object.fromEntries(Object.keys(fields).map((name) => [name, event[name]]));
   return {
-    edit: buildUpdateEdit(eventDefinition, event, fields),
+    edit: buildUpdateEdit(eventDefinition, event, { ...fields, importId }),
     undoEdit: buildUpdateEdit(eventDefinition, { ...event, ...fields }, previousFields),
   };
 }
