@@ -7,13 +7,14 @@ import {
   buildEventTimeFields,
   createEventTiming,
   eventTimingSchema,
+  getEventStartDate,
   getEventTiming,
   moveEventToDate,
 } from './eventTimes.js';
 import { findRuleDate } from './recurrenceRules.js';
-import { buildEventRule, createEventRepeat, parseEventRepeat } from './repeatOptions.js';
+import { buildEventRule, createEventRepeat, findSeriesRepeat } from './repeatOptions.js';
 
-// A draft is `{ values, timeZone, recurrenceId }`: the form's initial values and what they are relative to.
+// A draft is `{ values, timeZone, series, repeatDate }`: the form's initial values and what they are relative to.
 
 export const EVENT_CONTENT_FIELD_NAMES = ['title', 'location', 'note', 'assigneeIds', 'reminderMinutes'];
 
@@ -36,22 +37,23 @@ export function createEventDraft({ date, time, ...content }, { now, timeZone }) 
     timing: createEventTiming({ start }),
     repeat: createEventRepeat(start.slice(0, 10)),
   };
-  return { values, timeZone, recurrenceId: null };
+  return { values, timeZone, series: null };
 }
 
 /** A timed series is edited in its own time zone, where its weekdays and its time of day are fixed. */
 export function createOccurrenceDraft(occurrence, series, deviceTimeZone) {
   const timeZone = series && !series.allDay ? series.timeZone : deviceTimeZone;
   const timing = getEventTiming(occurrence, timeZone);
-  const recurrenceId = series ? occurrence.recurrenceId : null;
-  const repeat = series ? parseEventRepeat(series, recurrenceId) : createEventRepeat(timing.start.slice(0, 10));
-  return { values: { ...pickEventContent(occurrence.event), timing, repeat }, timeZone, recurrenceId };
+  const { repeat, date } = series
+    ? findSeriesRepeat(series, occurrence.recurrenceId)
+    : { repeat: createEventRepeat(timing.start.slice(0, 10)) };
+  return { values: { ...pickEventContent(occurrence.event), timing, repeat }, timeZone, series, repeatDate: date };
 }
 
-/** Returns the date that the repeat is relative to: an occurrence's original date, until the user picks another. */
+/** Returns the date that the repeat is relative to: for a series, draft.repeatDate until the user picks another. */
 export function getDraftRepeatDate(draft, timing) {
   const date = timing.start.slice(0, 10);
-  return draft.recurrenceId && draft.values.timing.start.startsWith(date) ? draft.recurrenceId : date;
+  return draft.series && draft.values.timing.start.startsWith(date) ? draft.repeatDate : date;
 }
 
 function buildDraftRule(draft, { timing, repeat }) {
@@ -72,8 +74,10 @@ function getRepeatErrorName(draft, values) {
   if (endMode === 'count' && !POSITIVE_INTEGER_PATTERN.test(count)) return 'repeatCount';
   if (endMode !== 'until') return null;
   const anchorDate = getDraftRepeatDate(draft, values.timing);
-  const isEmpty = untilDate < anchorDate || untilDate < findRuleDate(buildDraftRule(draft, values), { anchorDate });
-  return isEmpty ? 'repeatUntil' : null;
+  const firstDate = draft.series
+    ? getEventStartDate(draft.series)
+    : findRuleDate(buildDraftRule(draft, values), { anchorDate });
+  return untilDate >= (firstDate ?? anchorDate) ? null : 'repeatUntil';
 }
 
 export function createEventFormSchema(draft) {
@@ -89,20 +93,19 @@ export function createEventFormSchema(draft) {
   );
 }
 
-/** Returns the time fields and rrule of form values, starting on the first date of the repeat, or null if invalid. */
+/** Returns the time fields and rrule of form values, or null if they are invalid. A new repeat starts on its first date. */
 export function buildEventSchedule(draft, values) {
   if (!v.is(eventTimingSchema, values.timing) || getRepeatErrorName(draft, values)) return null;
   const timeFields = buildEventTimeFields(values.timing, draft.timeZone);
   const rrule = buildDraftRule(draft, values);
-  const firstDate = rrule && findRuleDate(rrule, { anchorDate: values.timing.start.slice(0, 10) });
+  const firstDate = rrule && !draft.series && findRuleDate(rrule, { anchorDate: values.timing.start.slice(0, 10) });
   return { ...(firstDate ? moveEventToDate(timeFields, firstDate) : timeFields), rrule };
 }
 
 /** Returns only the event fields that the user changed, so that saving overwrites no concurrent edit of another. */
 export function getChangedEventFields(draft, values) {
   const changedNames = EVENT_CONTENT_FIELD_NAMES.filter((name) => !dequal(values[name], draft.values[name]));
-  const timeFields = buildEventTimeFields(values.timing, draft.timeZone);
-  const rrule = buildDraftRule(draft, values);
+  const { rrule, ...timeFields } = buildEventSchedule(draft, values);
   return {
     ...Object.fromEntries(changedNames.map((name) => [name, values[name]])),
     ...(!dequal(timeFields, buildEventTimeFields(draft.values.timing, draft.timeZone)) && timeFields),

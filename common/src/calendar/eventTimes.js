@@ -9,12 +9,13 @@ import { addDaysToDate, countDaysBetween, getInstant, getLocalDate, getLocalTime
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
 const DEFAULT_START_TIME = '09:00';
 const DEFAULT_END_TIME = '10:00';
+const MAX_WALL_CLOCK_MS = Date.parse('9999-12-31T23:59Z');
 
 const getDatePart = (localTime) => localTime.slice(0, DATE_LENGTH);
 const parseWallClockMs = (localTime) => Date.parse(`${localTime}Z`);
 const formatIsoInstant = (instant) => new Date(instant).toISOString();
 const addToLocalTime = (localTime, durationMs) =>
-  formatIsoInstant(parseWallClockMs(localTime) + durationMs).slice(0, 16);
+  formatIsoInstant(Math.min(parseWallClockMs(localTime) + durationMs, MAX_WALL_CLOCK_MS)).slice(0, 16);
 
 export const eventTimingSchema = v.pipe(
   v.object({ allDay: v.boolean(), start: v.string(), end: v.string() }),

@@ -1,7 +1,7 @@
 import { DAY_MS } from '../limits/index.js';
-import { addDaysToDate, getDayStartInstant, getLocalDate } from '../time/index.js';
+import { addDaysToDate, countDaysBetween, getDayStartInstant, getLocalDate } from '../time/index.js';
 import { createEventMover } from './eventTimes.js';
-import { compileRecurrence } from './recurrenceRules.js';
+import { compileRecurrence, MAX_DATE } from './recurrenceRules.js';
 
 // Local dates in two time zones differ by at most two days.
 const TIME_ZONE_MARGIN_DAYS = 2;
@@ -13,6 +13,10 @@ const indexesByEventList = new WeakMap();
 
 const joinKey = (...parts) => parts.filter(Boolean).join('_');
 
+function addDaysWithinLimit(date, dayCount) {
+  return addDaysToDate(date, Math.min(dayCount, countDaysBetween(date, MAX_DATE)));
+}
+
 /**
  * startDate and endDate (inclusive) are the days that the occurrence covers in timeZone; startMs and endMs
  * (exclusive) are its instants there. recurrenceId is its original date in its series, or null. Editing one
@@ -21,7 +25,7 @@ const joinKey = (...parts) => parts.filter(Boolean).join('_');
 export function createOccurrence(event, timeZone, { start, end, recurrenceId = null } = event) {
   const { title, allDay } = event;
   const startMs = allDay ? getDayStartInstant(start, timeZone) : Date.parse(start);
-  const endMs = allDay ? getAllDayEndInstant(end, timeZone) : Date.parse(end);
+  const endMs = allDay ? getDayStartInstant(addDaysWithinLimit(end, 1), timeZone) : Date.parse(end);
   return {
     key: joinKey(event.spaceId, event.id, !event.recurrenceId && recurrenceId),
     event,
@@ -35,11 +39,6 @@ export function createOccurrence(event, timeZone, { start, end, recurrenceId = n
     startDate: allDay ? start : getLocalDate(startMs, timeZone),
     endDate: allDay ? end : getLocalDate(Math.max(startMs, endMs - 1), timeZone),
   };
-}
-
-function getAllDayEndInstant(endDate, timeZone) {
-  // The day after 9999-12-31 has no `YYYY-MM-DD` form.
-  return getDayStartInstant(endDate === '9999-12-31' ? endDate : addDaysToDate(endDate, 1), timeZone);
 }
 
 function getEntry(event) {
@@ -83,7 +82,7 @@ function expandEntry({ event, recurrence, durationMs }, { startDate, endDate, ti
   const fromDate = addDaysToDate(startDate, -Math.ceil(durationMs / DAY_MS) - 1 - marginDays);
   const moveEvent = createEventMover(event);
   return recurrence
-    .listDates(fromDate, addDaysToDate(endDate, marginDays))
+    .listDates(fromDate, addDaysWithinLimit(endDate, marginDays))
     .map((date) => createOccurrence(event, timeZone, { ...moveEvent(date), recurrenceId: date }));
 }
 

@@ -1,4 +1,5 @@
 export * from './buildMyDay.js';
+export { buildExceptionFields } from './changeSteps.js';
 export * from './clashes.js';
 export * from './eventForm.js';
 export * from './eventLinks.js';

@@ -1,71 +1,18 @@
-import { dequal } from 'dequal';
-import { addDaysToDate } from '../time/index.js';
-import { EVENT_CONTENT_FIELD_NAMES, pickEventContent } from './eventForm.js';
-import { getEventStartDate, moveEventToDate } from './eventTimes.js';
-import { compileRecurrence, formatRuleParts, parseRuleParts } from './recurrenceRules.js';
-import { rescheduleSeries } from './rescheduleSeries.js';
 import {
-  findShiftedDate,
-  getExceptionId,
-  getOccurrenceSeries,
-  getRemainingSeries,
-  getRuleEndingBefore,
-} from './series.js';
-
-// A plan is a list of changes `{ operation, event, fields }`. For a create, `event` has only the new id.
-
-const planCreate = (id, fields) => ({ operation: 'create', event: { id }, fields });
-const planUpdate = (event, fields) => ({ operation: 'update', event, fields });
-const planDelete = (event) => ({ operation: 'delete', event });
-
-function pickScheduledFields(event) {
-  const { start, end, allDay, timeZone, rrule, source } = event;
-  return { ...pickEventContent(event), start, end, allDay, timeZone, rrule, source };
-}
-
-export function buildExceptionFields(series, recurrenceId) {
-  const timeFields = moveEventToDate(series, recurrenceId);
-  return { ...pickScheduledFields(series), ...timeFields, rrule: null, seriesId: series.id, recurrenceId };
-}
-
-function planExceptionCopy(exception, seriesId, recurrenceId) {
-  const fields = { ...pickScheduledFields(exception), isCancelled: exception.isCancelled, seriesId, recurrenceId };
-  return planCreate(getExceptionId(seriesId, recurrenceId), fields);
-}
-
-function listExceptions(series, eventsById, fromDate = '') {
-  return [...eventsById.values()].filter((event) => event.seriesId === series.id && event.recurrenceId >= fromDate);
-}
-
-function planSeriesEnd(series, recurrenceId) {
-  // An exception can lie after the end of its series, which must not grow to reach it.
-  if (compileRecurrence(series).listDates(recurrenceId, addDaysToDate(recurrenceId, 366)).length === 0) return [];
-  return [planUpdate(series, { rrule: getRuleEndingBefore(series, recurrenceId) })];
-}
-
-/** An exception follows its series in each field in which the two were equal, and moves with its occurrence. */
-function planExceptionUpdates(exceptions, { series, newSeries, move, editedEvent, changedFields }) {
-  const recurrence = compileRecurrence(newSeries);
-  const exceptionDates = new Set(exceptions.map(({ recurrenceId }) => recurrenceId));
-  const isOccurrenceDate = (date) => recurrence.listDates(date, date).length > 0;
-  return exceptions.flatMap((exception) => {
-    const { recurrenceId } = exception;
-    const shiftedDate = findShiftedDate(recurrence, recurrenceId, move);
-    const isShifted = !isOccurrenceDate(recurrenceId) && shiftedDate && !exceptionDates.has(shiftedDate);
-    const newRecurrenceId = isShifted ? shiftedDate : recurrenceId;
-    exceptionDates.add(newRecurrenceId);
-    const inherited = buildExceptionFields(series, recurrenceId);
-    const inheritedNames = EVENT_CONTENT_FIELD_NAMES.filter((name) => dequal(exception[name], inherited[name]));
-    const inheritsTimes = exception.start === inherited.start && exception.end === inherited.end;
-    const fields = {
-      ...Object.fromEntries(inheritedNames.map((name) => [name, newSeries[name]])),
-      ...(inheritsTimes && moveEventToDate(newSeries, newRecurrenceId)),
-      ...(exception.id === editedEvent.id && { ...changedFields, rrule: null }),
-    };
-    if (!isShifted && exception.seriesId === newSeries.id) return [planUpdate(exception, fields)];
-    return [planExceptionCopy({ ...exception, ...fields }, newSeries.id, newRecurrenceId), planDelete(exception)];
-  });
-}
+  buildExceptionFields,
+  listExceptions,
+  pickScheduledFields,
+  planCreate,
+  planDelete,
+  planExceptionCopy,
+  planExceptionUpdates,
+  planSeriesEnd,
+  planUpdate,
+} from './changeSteps.js';
+import { getEventStartDate } from './eventTimes.js';
+import { formatRuleParts, parseRuleParts } from './recurrenceRules.js';
+import { rescheduleSeries } from './rescheduleSeries.js';
+import { getExceptionId, getOccurrenceSeries, getRemainingSeries, listOtherSeriesParts } from './series.js';
 
 function planOccurrenceUpdate({ event, recurrenceId }, changedFields, eventsById) {
   const id = event.seriesId ? event.id : getExceptionId(event.id, recurrenceId);
@@ -82,17 +29,24 @@ function carryOverCount(rrule, series, remainingSeries) {
   return formatRuleParts({ ...parts, COUNT: parseRuleParts(remainingSeries.rrule).COUNT });
 }
 
-/** Plans changedFields (see getChangedEventFields) for an occurrence. newSeriesId is used if the series splits. */
-export function planEventUpdate(eventsById, { occurrence, changedFields, scope, newSeriesId }) {
-  const { event, recurrenceId } = occurrence;
-  const storedSeries = getOccurrenceSeries(occurrence, eventsById);
-  if (!storedSeries)
-    return [
-      planUpdate(event, { ...changedFields, ...(changedFields.rrule && { seriesId: null, recurrenceId: null }) }),
-    ];
-  if (scope === 'this') return planOccurrenceUpdate(occurrence, { ...changedFields, rrule: null }, eventsById);
+function isSplitBy(series, { occurrence, scope }) {
+  return scope === 'following' && occurrence.recurrenceId > getEventStartDate(series);
+}
 
-  const isSplit = scope === 'following';
+/** Another part of a split series takes the changed content and time of day, and keeps its own dates. */
+function planOtherPartUpdate(series, eventsById, { rrule, ...changedFields }) {
+  const date = getEventStartDate(series);
+  const move = { fromDate: date, toDate: date };
+  const newSeries = rescheduleSeries(series, changedFields, move);
+  return [
+    planUpdate(series, pickScheduledFields(newSeries)),
+    ...planExceptionUpdates(listExceptions(series, eventsById), { series, newSeries, move, editedEvent: series }),
+  ];
+}
+
+function planSeriesUpdate(storedSeries, eventsById, { occurrence, changedFields, scope, newSeriesId }) {
+  const { event, recurrenceId } = occurrence;
+  const isSplit = isSplitBy(storedSeries, { occurrence, scope });
   const series = isSplit ? { ...getRemainingSeries(storedSeries, recurrenceId), id: newSeriesId } : storedSeries;
   const exceptions = listExceptions(storedSeries, eventsById, isSplit ? recurrenceId : '');
   const planSeriesWrite = (fields) =>
@@ -121,16 +75,36 @@ export function planEventUpdate(eventsById, { occurrence, changedFields, scope, 
   ];
 }
 
+/**
+ * `edit` is `{ occurrence, changedFields, scope, newSeriesId }`. changedFields comes from getChangedEventFields, and
+ * newSeriesId is used if the series splits.
+ */
+export function planEventUpdate(eventsById, edit) {
+  const { occurrence, changedFields, scope } = edit;
+  const series = getOccurrenceSeries(occurrence, eventsById);
+  if (!series) {
+    const detachedFields = changedFields.rrule && { seriesId: null, recurrenceId: null };
+    return [planUpdate(occurrence.event, { ...changedFields, ...detachedFields })];
+  }
+  if (scope === 'this') return planOccurrenceUpdate(occurrence, { ...changedFields, rrule: null }, eventsById);
+  return [
+    ...planSeriesUpdate(series, eventsById, edit),
+    ...listOtherSeriesParts(series, eventsById, scope).flatMap((part) =>
+      planOtherPartUpdate(part, eventsById, changedFields),
+    ),
+  ];
+}
+
 export function planEventDeletion(eventsById, { occurrence, scope }) {
   const { event, recurrenceId } = occurrence;
   const series = getOccurrenceSeries(occurrence, eventsById);
   if (!series) return [planDelete(event)];
-  if (scope === 'all') return [series, ...listExceptions(series, eventsById)].map(planDelete);
-  if (scope === 'following') {
-    return [
-      ...planSeriesEnd(series, recurrenceId),
-      ...listExceptions(series, eventsById, recurrenceId).map(planDelete),
-    ];
+  if (scope !== 'this') {
+    const planPartDeletion = (part) => [part, ...listExceptions(part, eventsById)].map(planDelete);
+    const changes = isSplitBy(series, { occurrence, scope })
+      ? [...planSeriesEnd(series, recurrenceId), ...listExceptions(series, eventsById, recurrenceId).map(planDelete)]
+      : planPartDeletion(series);
+    return [...changes, ...listOtherSeriesParts(series, eventsById, scope).flatMap(planPartDeletion)];
   }
   const id = event.seriesId ? event.id : getExceptionId(series.id, recurrenceId);
   if (eventsById.has(id)) return [planUpdate(eventsById.get(id), { isCancelled: true })];

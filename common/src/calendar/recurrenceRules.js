@@ -8,7 +8,7 @@ import { getEventStartDate, moveEventToDate } from './eventTimes.js';
 export const RULE_WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 export const RULE_FREQUENCIES = ['DAILY', 'WEEKLY', 'MONTHLY', 'YEARLY'];
 
-const MAX_DATE = '9999-12-31';
+export const MAX_DATE = '9999-12-31';
 const MAX_PERIOD_COUNT = 40_000;
 const WEEKDAY_PATTERN = `(${RULE_WEEKDAY_CODES.join('|')})`;
 
@@ -59,9 +59,13 @@ export function formatRuleUntil(lastDate, { allDay, timeZone }) {
   return new Date(lastInstant).toISOString().replace(/[-:]|\.000/g, '');
 }
 
+export function convertUntilToIso(until) {
+  return until.replace(/^(\d{4})(\d\d)/, '$1-$2-').replace(/T(\d\d)(\d\d)/, 'T$1:$2:');
+}
+
 /** Returns the last date on which the UNTIL value lets an occurrence of the event start. */
 export function getRuleUntilDate(until, event) {
-  const isoUntil = until.replace(/^(\d{4})(\d\d)/, '$1-$2-').replace(/T(\d\d)(\d\d)/, 'T$1:$2:');
+  const isoUntil = convertUntilToIso(until);
   const writtenDate = isoUntil.slice(0, 10);
   if (event.allDay || isoUntil === writtenDate || writtenDate === MAX_DATE) return writtenDate;
   const untilMs = until.endsWith('Z') ? Date.parse(isoUntil) : getInstant(isoUntil, event.timeZone);
@@ -117,14 +121,14 @@ export function compileRecurrence(event) {
   return { frequency: parts.FREQ, firstDate, lastDate, listDates };
 }
 
-/** Returns the first date from fromDate on that matches the rule anchored at anchorDate, ignoring its end, or null. */
-export function findRuleDate(rrule, { anchorDate, fromDate = anchorDate }) {
+/** Returns the first date from anchorDate on which a series with this rule could start, or null if there is none. */
+export function findRuleDate(rrule, { anchorDate }) {
   const { success, output } = v.safeParse(rulePartsSchema, parseRuleParts(rrule));
   if (!success) return null;
-  const dateRule = createDateRule({ ...output, COUNT: null, UNTIL: null }, anchorDate);
+  const dateRule = createDateRule({ ...output, INTERVAL: null, COUNT: null, UNTIL: null }, anchorDate);
   // A given weekday falls on 29 February at least once in 40 years.
   for (const dayCount of [7, 62, 366, 40 * 366]) {
-    const [date] = queryDates(dateRule, fromDate, addDaysToDate(fromDate, dayCount));
+    const [date] = queryDates(dateRule, anchorDate, addDaysToDate(anchorDate, dayCount));
     if (date) return date;
   }
   return null;

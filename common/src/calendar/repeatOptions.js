@@ -1,6 +1,7 @@
 import { dequal } from 'dequal';
 import { addDaysToDate, getWeekdayIndex } from '../time/index.js';
 import {
+  compileRecurrence,
   formatRuleParts,
   formatRuleUntil,
   getRuleUntilDate,
@@ -144,4 +145,18 @@ export function parseEventRepeat(series, date) {
     .map((dayPattern) => ({ ...repeat, dayPattern }))
     .find((candidate) => dequal(buildPatternParts(candidate, date), parts));
   return matchingRepeat ?? { ...repeat, frequency: 'CUSTOM', customParts };
+}
+
+/**
+ * Returns a series' `{ repeat, date }` relative to its occurrence on recurrenceId, or to a later one if that date
+ * does not show the pattern, as 28 February does not show "day 30".
+ */
+export function findSeriesRepeat(series, recurrenceId) {
+  const parseAtDate = (date) => ({ repeat: parseEventRepeat(series, date), date });
+  const isEditable = ({ repeat }) => repeat.frequency !== 'CUSTOM';
+  const result = parseAtDate(recurrenceId);
+  if (isEditable(result)) return result;
+  const { frequency, firstDate, listDates } = compileRecurrence(series);
+  const laterDates = listDates(recurrenceId, addDaysToDate(recurrenceId, (frequency === 'YEARLY' ? 4 : 1) * 366));
+  return [...laterDates, firstDate].map(parseAtDate).find(isEditable) ?? result;
 }

@@ -21,15 +21,12 @@ function getAnchorDate(firstDate, { fromDate, toDate }, { FREQ, BYDAY, BYMONTHDA
   return medianDate;
 }
 
-/** Moves an unchanged end date along with the series, so that its last occurrence is not cut off. */
-function extendRuleEnd(series, newSeries, dayCount) {
-  const [previousUntilDate, untilDate] = [series, newSeries].map((event) => {
-    const { UNTIL } = parseRuleParts(event.rrule);
-    return UNTIL && getRuleUntilDate(UNTIL, event);
-  });
-  if (!untilDate || untilDate !== previousUntilDate || dayCount <= 0) return newSeries.rrule;
-  const UNTIL = formatRuleUntil(addDaysToDate(untilDate, dayCount), newSeries);
-  return formatRuleParts({ ...parseRuleParts(newSeries.rrule), UNTIL });
+/** Keeps the rule's last date whatever the new time of day, unless the series now starts after it. */
+function rewriteRuleEnd(ruleOwner, newSeries) {
+  const parts = parseRuleParts(newSeries.rrule);
+  if (!parts.UNTIL) return newSeries.rrule;
+  const [, lastDate] = [getRuleUntilDate(parts.UNTIL, ruleOwner), getEventStartDate(newSeries)].sort();
+  return formatRuleParts({ ...parts, UNTIL: formatRuleUntil(lastDate, newSeries) });
 }
 
 /** Returns the series after changedFields, which the user applied to its occurrence moved from fromDate to toDate. */
@@ -37,9 +34,9 @@ export function rescheduleSeries(series, changedFields, move) {
   const newSeries = { ...series, ...changedFields };
   if (!changedFields.start && !changedFields.rrule) return newSeries;
   const anchorDate = getAnchorDate(getEventStartDate(series), move, parseRuleParts(newSeries.rrule));
-  return {
+  const movedSeries = {
     ...newSeries,
     ...moveEventToDate(newSeries, findRuleDate(newSeries.rrule, { anchorDate }) ?? anchorDate),
-    rrule: extendRuleEnd(series, newSeries, countDaysBetween(move.fromDate, move.toDate)),
   };
+  return { ...movedSeries, rrule: rewriteRuleEnd(changedFields.rrule ? movedSeries : series, movedSeries) };
 }

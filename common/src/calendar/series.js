@@ -18,7 +18,7 @@ export function getOccurrenceSeries({ event, recurrenceId }, eventsById) {
 /** Returns the scopes in which an occurrence can be changed: 'this', 'following' and 'all'. */
 export function listChangeScopes(occurrence, series, { isRepeatChanged = false } = {}) {
   if (!series) return ['this'];
-  const isFirst = occurrence.recurrenceId <= getEventStartDate(series);
+  const isFirst = !series.previousSeriesId && occurrence.recurrenceId <= getEventStartDate(series);
   return [!isRepeatChanged && 'this', !isFirst && 'following', 'all'].filter(Boolean);
 }
 
@@ -44,4 +44,20 @@ export function findShiftedDate({ frequency, listDates }, date, { fromDate, toDa
   const toleranceDays = ['MONTHLY', 'YEARLY'].includes(frequency) && fromDate !== toDate ? 7 : 0;
   const dates = listDates(addDaysToDate(shiftedDate, -toleranceDays), addDaysToDate(shiftedDate, toleranceDays));
   return dates.includes(shiftedDate) ? shiftedDate : dates[0];
+}
+
+/** Returns the other parts of a series that has been split: with scope='all' every one, else only the later ones. */
+export function listOtherSeriesParts(series, eventsById, scope) {
+  const continuations = [...eventsById.values()].filter(({ previousSeriesId }) => previousSeriesId);
+  const partIds = new Set([series.id]);
+  for (const partId of partIds) {
+    for (const { id, previousSeriesId } of continuations) {
+      if (previousSeriesId === partId) partIds.add(id);
+      if (scope === 'all' && id === partId) partIds.add(previousSeriesId);
+    }
+  }
+  return [...partIds]
+    .slice(1)
+    .map((id) => eventsById.get(id))
+    .filter((part) => part && compileRecurrence(part));
 }

@@ -1,6 +1,7 @@
 import { compileRecurrence, getWeekdayOrdinal, RULE_WEEKDAY_CODES } from '../calendar/index.js';
 import { DAY_MS, MINUTE_MS } from '../limits/index.js';
 import { getOffsetMs, getWeekdayIndex } from '../time/index.js';
+import { buildRuleProperty } from './buildRuleProperty.js';
 
 const SCAN_STEP_MS = 20 * DAY_MS;
 const YEAR_MS = 366 * DAY_MS;
@@ -63,7 +64,7 @@ function buildObservance(transition) {
     ['dtstart', {}, 'date-time', onset],
     ['tzoffsetfrom', {}, 'utc-offset', formatOffset(fromOffsetMs)],
     ['tzoffsetto', {}, 'utc-offset', formatOffset(toOffsetMs)],
-    rrule && ['rrule', {}, 'unknown', rrule],
+    rrule && buildRuleProperty(rrule),
   ];
   return [isDaylight(transition) ? 'daylight' : 'standard', properties.filter(Boolean), []];
 }

@@ -6,6 +6,12 @@ import { findDescribedTimeZone, findNamedTimeZone, REPRESENTATIVE_TIME_ZONES } f
 
 const normalizeZoneId = (zoneId) => zoneId.replace(/["\\]/g, '').trim();
 
+/** Returns the VTIMEZONE that a name such as `GMT+05:30` stands for. */
+function defineFixedOffset(zoneId) {
+  const offset = /^\(?(?:UTC|GMT)? ?([+-][\d:]+)\)?$/i.exec(zoneId)?.[1];
+  return offset && { children: [{ lines: ['DTSTART:19700101', `TZOFFSETTO:${offset}`] }] };
+}
+
 /**
  * Returns `readTimes(component, propertyName, floatingTimeZone?)`, which gives each value of a property as null if it
  * is invalid, as `{ date, time: null }`, or as `{ date, time, instant, timeZone, warning?, periodEnd? }`.
@@ -47,7 +53,8 @@ export function createTimeReader(components, defaultTimeZone) {
 
   function resolveLocalTime(localTime, zoneId, calendarIndex) {
     const key = `${calendarIndex}/${zoneId.toLowerCase()}`;
-    if (!resolversByKey.has(key)) resolversByKey.set(key, createResolver(zoneId, definitionsByKey.get(key)));
+    if (!resolversByKey.has(key))
+      resolversByKey.set(key, createResolver(zoneId, definitionsByKey.get(key) ?? defineFixedOffset(zoneId)));
     return resolversByKey.get(key)(localTime);
   }
 

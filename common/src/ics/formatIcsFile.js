@@ -1,10 +1,14 @@
 import ICAL from 'ical.js';
 import { compileRecurrence } from '../calendar/index.js';
 import { getOffsetMs } from '../time/index.js';
+import { buildRuleProperty } from './buildRuleProperty.js';
 import { buildTimeZoneComponent } from './buildTimeZoneComponent.js';
 import { getEventUid } from './eventIds.js';
 
 // Components and properties are jCal (RFC 7265), which ical.js escapes and folds.
+
+// RFC 5545 allows 75 bytes in a line, and ical.js does not count the space that begins a folded one.
+ICAL.foldLength = 74;
 
 const ALL_DAY_REMINDER_MINUTE = 9 * 60;
 
@@ -63,7 +67,7 @@ function buildSeries({ series, exceptions }, now) {
   const excludedDates = new Set(exceptions.map(({ recurrenceId }) => recurrenceId));
   for (const { recurrenceId } of overrides) excludedDates.delete(recurrenceId);
   const extraProperties = [
-    ['rrule', {}, 'unknown', series.rrule.replace(/[^\w=;,+-]/g, '')],
+    buildRuleProperty(series.rrule),
     ...[...excludedDates].sort().map((date) => buildOriginalStartProperty('exdate', series, date)),
   ];
   return [

@@ -24,6 +24,16 @@ function getChangedFields(storedEvent, event) {
   );
 }
 
+/** Omits empty assignees and reminders, since a create merges into an event that this device has not received yet. */
+function getCreatedFields(event, storedSeries) {
+  const { assigneeIds, reminderMinutes } = storedSeries ?? event;
+  return {
+    ...Object.fromEntries([...FILE_FIELD_NAMES, 'timeZone'].map((name) => [name, event[name]])),
+    ...(assigneeIds.length > 0 && { assigneeIds }),
+    ...(reminderMinutes !== null && { reminderMinutes }),
+  };
+}
+
 /** A series that a member has split keeps its stored end, or it would run beside its own continuation. */
 function keepLocalSplits(events, storedEventsById, fileIds) {
   const splitSeriesById = new Map();
@@ -41,7 +51,7 @@ function keepLocalSplits(events, storedEventsById, fileIds) {
 }
 
 /**
- * Compares the result of parseIcsFile with a space's events. Returns `changes` (see planEventChanges.js) and
+ * Compares the result of parseIcsFile with a space's events. Returns `changes` (see changeSteps.js) and
  * unchangedCount. It deletes only events that the file cancels, and imported exceptions that their series has lost.
  */
 export function planIcsImport(storedEventsById, { events, warnings }) {
@@ -57,8 +67,7 @@ export function planIcsImport(storedEventsById, { events, warnings }) {
       if (Object.keys(changedFields).length === 0) unchangedCount++;
       else changes.push({ operation: 'update', event: storedEvent, fields: changedFields });
     } else if (!fields.isCancelled || storedSeries || fileIds.has(fields.seriesId)) {
-      const { assigneeIds, reminderMinutes } = storedSeries ?? fields;
-      changes.push({ operation: 'create', event: { id }, fields: { ...fields, assigneeIds, reminderMinutes } });
+      changes.push({ operation: 'create', event: { id }, fields: getCreatedFields(fields, storedSeries) });
     }
   }
   for (const event of storedEventsById.values()) {

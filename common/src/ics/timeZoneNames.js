@@ -1,10 +1,19 @@
 import { IANA_ALIAS_MAP, WINDOWS_TO_IANA_MAP } from 'windows-iana';
-import { HOUR_MS } from '../limits/index.js';
 import { isValidTimeZone } from '../time/index.js';
-import { parseOffsetMs } from './timeValues.js';
 
 const WORLD_TERRITORY = '001';
 const MAX_NAME_LENGTH = 200;
+
+/** Leaves out ambiguous abbreviations such as CST and IST. */
+const ZONES_BY_ABBREVIATION = new Map(
+  Object.entries({
+    'America/New_York': ['EST', 'EDT'],
+    'America/Denver': ['MST', 'MDT'],
+    'America/Los_Angeles': ['PST', 'PDT'],
+    'Europe/Berlin': ['CET', 'CEST'],
+    'Europe/Athens': ['EET', 'EEST'],
+  }).flatMap(([zone, abbreviations]) => abbreviations.map((abbreviation) => [abbreviation, zone])),
+);
 
 const zonesByWindowsName = new Map(
   WINDOWS_TO_IANA_MAP.filter(({ territory }) => territory === WORLD_TERRITORY).map(({ windowsName, iana }) => [
@@ -26,7 +35,7 @@ export function findNamedTimeZone(name) {
   return zonesByWindowsName.get(segments.at(-1).toLowerCase()) ?? ianaNames.find(isValidTimeZone);
 }
 
-/** Resolves a display name, such as `(UTC+01:00) Amsterdam, Berlin`, `Eastern Time (US & Canada)` or `GMT+2`. */
+/** Resolves a display name, such as `(UTC+01:00) Amsterdam, Berlin`, `Eastern Time (US & Canada)` or `PST`. */
 export function findDescribedTimeZone(name) {
   const words =
     name
@@ -38,10 +47,10 @@ export function findDescribedTimeZone(name) {
   const isCityNamed = (zone) =>
     /^(A|Europe|Indian|Pacific)\w*\//.test(zone) &&
     `_${words.join('_')}_`.includes(`_${zone.split('/').at(-1).toLowerCase()}_`);
-  const offsetHours = parseOffsetMs(name.replace(/^\(?(UTC|GMT) ?|\)$/gi, '')) / HOUR_MS;
   return [
+    ZONES_BY_ABBREVIATION.get(name.toUpperCase()),
+    IANA_ALIAS_MAP.find(({ alias }) => alias.includes(name))?.alias[0],
     zonesByWindowsName.get(`${region} standard time`),
     IANA_ALIAS_MAP.map(({ alias }) => alias[0]).find(isCityNamed),
-    offsetHours && `Etc/GMT${offsetHours > 0 ? '-' : '+'}${Math.abs(offsetHours)}`,
   ].find((zone) => zone && isValidTimeZone(zone));
 }

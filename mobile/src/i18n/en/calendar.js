@@ -59,6 +59,7 @@ export default {
   'calendar.assigneesHint': 'With no one chosen, it’s for everyone.',
   'calendar.busy': '{{name}} is already busy: {{title}} ({{time}})',
   'calendar.note': 'Note',
+  'calendar.checkSchedule': 'Check the dates and the repeat above.',
   'calendar.reminder': 'Reminder',
   'calendar.reminder.none': 'None',
   'calendar.reminder.atStart': 'At the start',

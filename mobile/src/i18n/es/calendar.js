@@ -59,6 +59,7 @@ export default {
   'calendar.assigneesHint': 'Si no eliges a nadie, es para todos.',
   'calendar.busy': '{{name}} ya tiene un plan: {{title}} ({{time}})',
   'calendar.note': 'Nota',
+  'calendar.checkSchedule': 'Revisa las fechas y la repetición más arriba.',
   'calendar.reminder': 'Recordatorio',
   'calendar.reminder.none': 'Ninguno',
   'calendar.reminder.atStart': 'Al empezar',

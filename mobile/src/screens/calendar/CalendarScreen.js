@@ -74,7 +74,7 @@ export default function CalendarScreen({ route, navigation }) {
   const actions = (
     <>
       {canEdit && (
-        <IconButton iconName="scan-outline" label={t('calendar.scanFlyer')} onPress={() => openRoute('FlyerScan')} />
+        <IconButton iconName="camera-outline" label={t('calendar.scanFlyer')} onPress={() => openRoute('FlyerScan')} />
       )}
       <IconButton
         iconName="ellipsis-horizontal"

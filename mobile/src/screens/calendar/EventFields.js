@@ -1,9 +1,10 @@
 import { buildEventSchedule, getDraftRepeatDate, getEventStartDate } from '@porchlight/common/calendar';
-import { useMemo } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useEffect, useMemo } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import FormField from '../../components/forms/FormField.js';
 import MemberField from '../../components/forms/MemberField.js';
+import Notice from '../../components/Notice.js';
 import { useDeviceTimeZone } from '../../hooks/useClock.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useSpace } from '../../hooks/useSpace.js';
@@ -23,11 +24,18 @@ export default function EventFields({ form, draft, editedEventId }) {
   const [timing, repeat, assigneeIds] = useWatch({ control: form.control, name: ['timing', 'repeat', 'assigneeIds'] });
   const schedule = useMemo(() => buildEventSchedule(draft, { timing, repeat }), [draft, timing, repeat]);
   const repeatDate = getDraftRepeatDate(draft, timing);
+  const { isSubmitted } = useFormState({ control: form.control });
+  const { trigger } = form;
+
+  // The dates are off screen when Save is pressed, so their error shows as soon as it arises.
+  useEffect(() => {
+    trigger('timing');
+  }, [trigger, timing]);
 
   function summarizeRepeat() {
-    const summary = describeRepeat(repeat, repeatDate);
+    const summary = describeRepeat({ repeat, date: repeatDate });
     const firstDate = getEventStartDate(schedule);
-    if (draft.recurrenceId || firstDate === repeatDate) return summary;
+    if (draft.series || firstDate === repeatDate) return summary;
     return t('calendar.repeat.withFirstDate', { summary, date: formatDate(firstDate) });
   }
 
@@ -67,6 +75,7 @@ export default function EventFields({ form, draft, editedEventId }) {
       />
       <FormField form={form} name="reminderMinutes" as={ReminderField} allDay={timing.allDay} />
       <FormField form={form} name="note" label={t('calendar.note')} multiline />
+      {isSubmitted && !schedule && <Notice tone="warning" message={t('calendar.checkSchedule')} />}
     </>
   );
 }

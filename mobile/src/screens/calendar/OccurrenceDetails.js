@@ -1,4 +1,4 @@
-import { parseEventRepeat } from '@porchlight/common/calendar';
+import { findSeriesRepeat } from '@porchlight/common/calendar';
 import { getOffsetMs } from '@porchlight/common/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -59,9 +59,7 @@ export default function OccurrenceDetails({ occurrence, series, timeZone }) {
           text={capitalizeText(describeOccurrenceTime(occurrence, timeZone, isThisYear ? 'short' : 'shortWithYear'))}
           caption={allDay ? t('calendar.allDay') : ownZoneTime}
         />
-        {series && (
-          <DetailRow iconName="repeat" text={describeRepeat(parseEventRepeat(series, recurrenceId), recurrenceId)} />
-        )}
+        {series && <DetailRow iconName="repeat" text={describeRepeat(findSeriesRepeat(series, recurrenceId))} />}
         <DetailRow iconName="people" tone="blue" text={describeAssignees(listAssignees(event, members))} />
         {event.location && <DetailRow iconName="location" tone="success" text={event.location} />}
         {event.reminderMinutes !== null && (

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon.js';
 import ListRow from '../../components/ListRow.js';
-import Pill from '../../components/Pill.js';
+import Typography from '../../components/Typography.js';
 import { usePalette } from '../../hooks/useAppearance.js';
 import { getEventColors, listAssignees } from './assignees.js';
 import ColorStripe from './ColorStripe.js';
@@ -17,8 +17,19 @@ function getLocationName(location) {
   return characters.slice(0, MAX_LOCATION_LENGTH).join('') + (characters.length > MAX_LOCATION_LENGTH ? '…' : '');
 }
 
-function OccurrenceRow({ occurrence, date, timeZone, members, spaceName, hasClash = false, onPress }) {
+function ClashMark() {
   const { t } = useTranslation();
+  return (
+    <View style={styles.clashMark}>
+      <Icon name="warning" size={18} tone="warning" />
+      <Typography variant="badge" tone="warning" maxScale={1.3}>
+        {t('calendar.clash')}
+      </Typography>
+    </View>
+  );
+}
+
+function OccurrenceRow({ occurrence, date, timeZone, members, spaceName, hasClash = false, onPress }) {
   const palette = usePalette();
   const { event, recurrenceId } = occurrence;
   const assignees = listAssignees(event, members);
@@ -33,7 +44,7 @@ function OccurrenceRow({ occurrence, date, timeZone, members, spaceName, hasClas
       title={event.title}
       subtitle={details.filter(Boolean).join(' · ')}
       leading={<ColorStripe colors={getEventColors(event, members, palette)} style={styles.colorBar} />}
-      trailing={hasClash ? <Pill label={t('calendar.clash')} iconName="warning" tone="warning" /> : repeatIcon}
+      trailing={hasClash ? <ClashMark /> : repeatIcon}
       onPress={() => onPress(occurrence)}
     />
   );
@@ -41,4 +52,7 @@ function OccurrenceRow({ occurrence, date, timeZone, members, spaceName, hasClas
 
 export default memo(OccurrenceRow);
 
-const styles = StyleSheet.create({ colorBar: { width: 4, alignSelf: 'stretch', borderRadius: 2 } });
+const styles = StyleSheet.create({
+  clashMark: { alignItems: 'center' },
+  colorBar: { width: 4, alignSelf: 'stretch', borderRadius: 2 },
+});

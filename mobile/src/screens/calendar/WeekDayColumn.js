@@ -60,8 +60,8 @@ export default function WeekDayColumn({ day, width, isToday, timeZone, members, 
   const describeBlock = ({ occurrence }) => `${occurrence.title}, ${describeOccurrenceTime(occurrence, timeZone)}`;
 
   function renderBlock({ occurrence, from, to, laneIndex, laneCount }, groupTop) {
-    const lineCount =
-      width / laneCount < MIN_WRAPPED_TEXT_WIDTH ? 1 : Math.max(1, Math.floor((to - from) / BLOCK_LINE_HEIGHT));
+    const lineCount = Math.max(1, Math.floor((to - from) / BLOCK_LINE_HEIGHT));
+    const isVertical = width / laneCount < Math.min(MIN_WRAPPED_TEXT_WIDTH, to - from);
     const frame = {
       top: from - groupTop,
       height: to - from,
@@ -70,7 +70,12 @@ export default function WeekDayColumn({ day, width, isToday, timeZone, members, 
     };
     return (
       <View key={occurrence.key} style={[styles.block, frame]}>
-        <EventBlock event={occurrence.event} members={members} lineCount={lineCount} />
+        <EventBlock
+          event={occurrence.event}
+          members={members}
+          lineCount={lineCount}
+          verticalLength={isVertical ? to - from : undefined}
+        />
       </View>
     );
   }

@@ -13,6 +13,14 @@ export function formatRange(start, end) {
   return start === end ? start : i18n.t('calendar.range', { start, end });
 }
 
+/** Names a shared half of the day once, as in "4:30 – 5:15 PM". */
+function formatTimeRange(start, end) {
+  const [startText, endText] = [formatTime(start), formatTime(end)];
+  const [clockText, dayPeriod] = startText.split(/ (.+)/);
+  const isPeriodShared = dayPeriod && startText !== endText && endText.endsWith(dayPeriod) && !end.endsWith('00:00');
+  return formatRange(isPeriodShared ? clockText : startText, endText);
+}
+
 export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
@@ -45,7 +53,7 @@ export function describeTimeOnDate(occurrence, date, timeZone) {
   const { allDay, startDate, endDate } = occurrence;
   if (allDay || (date > startDate && date < endDate)) return i18n.t('calendar.allDay');
   const { start, end } = getEventTiming(occurrence, timeZone);
-  if (startDate === endDate) return formatRange(formatTime(start), formatTime(end));
+  if (startDate === endDate) return formatTimeRange(start, end);
   return date === startDate
     ? i18n.t('calendar.fromTime', { time: formatTime(start) })
     : i18n.t('calendar.untilTime', { time: formatTime(end) });
@@ -57,6 +65,6 @@ export function describeOccurrenceTime(occurrence, timeZone, dateStyle = 'short'
   const [startDate, endDate] = [start, end].map((localTime) => formatDate(localTime.slice(0, 10), dateStyle));
   const addTime = (date, time) => i18n.t('date.withTime', { date, time });
   if (allDay) return formatRange(startDate, endDate);
-  if (startDate === endDate) return addTime(startDate, formatRange(formatTime(start), formatTime(end)));
+  if (startDate === endDate) return addTime(startDate, formatTimeRange(start, end));
   return formatRange(addTime(startDate, formatTime(start)), addTime(endDate, formatTime(end)));
 }

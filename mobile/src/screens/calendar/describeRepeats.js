@@ -40,7 +40,7 @@ function describeDays(repeat, date) {
 }
 
 /** Describes a repeat in plain words, such as "Every 2 weeks on Monday and Thursday, 10 times". */
-export function describeRepeat(repeat, date) {
+export function describeRepeat({ repeat, date }) {
   const { frequency, interval, endMode, count, untilDate } = repeat;
   const pattern =
     frequency === 'CUSTOM'
