@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { buildEventTimeFields } from '@porchlight/common/calendar';
 import { getLocalDate } from '@porchlight/common/time';
 import { expect, test } from '../support/fixtures.js';
-import { getButton, getField, openModule, openSpace } from '../support/steps.js';
+import { getButton, getField, openModule, openSpace, setOffline, waitUntilSynced } from '../support/steps.js';
 
 const getRadio = (scope, name) => scope.getByRole('radio', { name, exact: true });
 const getEvents = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}`) });
@@ -82,6 +82,20 @@ test('shows a repeating event, its edits and its deletion live to a member in an
   await expect(getEvents(adultPage, '(Choir|Concert)')).toHaveCount(1);
   await getButton(ownerPage, 'Undo').click();
   await expect(getEvents(adultPage, '(Choir|Concert)')).toContainText(['Choir', 'Concert', 'Choir', 'Choir']);
+
+  await setOffline(adultPage, true);
+  await getRadio(ownerPage, 'Monday, March 1, 1 event').click();
+  for (const page of [adultPage, ownerPage]) {
+    await getEvents(page, 'Choir').last().click();
+    await getButton(page, 'Delete').click();
+    await getButton(page, 'This event only').click();
+  }
+  await waitUntilSynced(ownerPage);
+  await setOffline(adultPage, false);
+  await expect(getEvents(adultPage, '(Choir|Concert)')).toHaveText([/^Concert/, /^Choir/]);
+  await expect(getRadio(ownerPage, 'Monday, March 22, no events')).toBeVisible();
+  await getRadio(ownerPage, 'Monday, March 8, 2 events').click();
+
   await getRadio(adultPage, 'Daniel').click();
   await expect(adultPage.getByRole('heading', { name: 'Nothing coming up' })).toBeVisible();
 

@@ -80,8 +80,8 @@ export function parseProperties(component) {
     hasMalformedLine ||= !PROPERTY_PATTERN.test(line);
     if (!USED_PROPERTY_PATTERN.test(line)) continue;
     try {
-      // Outlook writes a zone's display name, which contains a colon, without the quotes that it needs.
-      const quotedLine = line.replace(/^([\w-]+;TZID=)(\(?(?:UTC|GMT) ?[+-]\d\d:\d\d[^:;"]*):/i, '$1"$2":');
+      // Outlook writes zone names that contain a colon without the quotes that they need.
+      const quotedLine = line.replace(/^([\w-]+;TZID=)([^";]{1,200})(:\d{8}T)/i, '$1"$2"$3');
       const [name, params, , ...values] = ICAL.parse.property(quotedLine, DESIGN_SET);
       properties.push({ name, params, values });
     } catch {
