@@ -15,6 +15,7 @@ const getEnclosingFunction = ({ parent }) => (parent.params ? parent : getEnclos
  */
 function createResolver({ findNodes, findVariable }, selectOption) {
   const activeIdentifiers = new Set();
+  const argumentsByReducer = new Map();
 
   function getElements(node) {
     const array = resolveNode(node);
@@ -34,19 +35,34 @@ function createResolver({ findNodes, findVariable }, selectOption) {
     return spreads.map(({ argument }) => getProperty(argument, name)).findLast(Boolean);
   }
 
-  function getArgument(functionNode, index) {
+  function getArguments(functionNode) {
     const { parent } = functionNode;
+    if (argumentsByReducer.has(functionNode)) return argumentsByReducer.get(functionNode);
     if (ITERATION_METHODS.includes(getMethodName(parent)))
-      return selectOption(parent, getElements(parent.callee.object));
+      return [selectOption(parent, getElements(parent.callee.object))];
     const calls = findNodes('CallExpression').filter(
-      ({ callee }) => callee.name && findFunctions(callee).includes(functionNode),
+      ({ callee }) =>
+        callee.name && callee.name === getFunctionName(functionNode) && findFunctions(callee).includes(functionNode),
     );
-    return selectOption(functionNode, calls).arguments?.[index];
+    return selectOption(functionNode, calls).arguments ?? [];
+  }
+
+  const getCallArguments = (call) => getElements(createArrayNode(call.arguments));
+
+  /** For `list.reduce((result, element) => result.method(...), start)`: the method's arguments for each element. */
+  function getReducerArguments({ callee, arguments: [reducer] }) {
+    return getElements(callee.object).map((element) => {
+      argumentsByReducer.set(reducer, [UNKNOWN_NODE, element]);
+      return getCallArguments(reducer.body).map(resolveNode);
+    });
   }
 
   function getBoundValue(pattern) {
     const { parent } = pattern;
-    if (parent.params) return getArgument(parent, parent.params.indexOf(pattern));
+    if (parent.params) return getArguments(parent)[parent.params.indexOf(pattern)];
+    if (parent.type === 'RestElement' && parent.parent.params) {
+      return createArrayNode(getArguments(parent.parent).slice(parent.parent.params.length - 1));
+    }
     if (parent.type === 'AssignmentPattern') return getBoundValue(parent) ?? parent.right;
     if (parent.type === 'Property') return getProperty(getBoundValue(parent.parent), getKeyName(parent));
     if (parent.type === 'ArrayPattern') return getElements(getBoundValue(parent))[parent.elements.indexOf(pattern)];
@@ -74,7 +90,8 @@ function createResolver({ findNodes, findVariable }, selectOption) {
 
   function findFunctions(callee) {
     const [definition] = findVariable(callee)?.defs ?? [];
-    if (definition?.type === 'ImportBinding') {
+    const isDynamicImport = definition?.node.init?.type === 'AwaitExpression';
+    if (definition?.type === 'ImportBinding' || isDynamicImport) {
       const selector =
         'ExportNamedDeclaration > :function, ExportNamedDeclaration > * > VariableDeclarator > :function';
       return findNodes(selector).filter((node) => getFunctionName(node) === callee.name);
@@ -118,7 +135,7 @@ function createResolver({ findNodes, findVariable }, selectOption) {
     return node;
   }
 
-  return { resolveNode, getElements, getProperty, getResult };
+  return { resolveNode, getElements, getProperty, getResult, getCallArguments, getReducerArguments };
 }
 
 class UndecidedChoice extends Error {

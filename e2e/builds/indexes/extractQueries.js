@@ -7,7 +7,9 @@ const DELTA_FILTER = ['updatedAt', '>'];
 /** This file builds queries from the data form, which is checked where it is written. */
 const QUERY_BUILDER_PATH = 'mobile/src/api/documents.js';
 
-function createQueryReader({ resolveNode, getElements, getProperty, getResult }, location) {
+function createQueryReader(resolver, location) {
+  const { resolveNode, getElements, getProperty, getResult, getCallArguments, getReducerArguments } = resolver;
+
   function readString(node) {
     const resolvedNode = resolveNode(node);
     if (typeof resolvedNode.value === 'string') return resolvedNode.value;
@@ -37,10 +39,22 @@ function createQueryReader({ resolveNode, getElements, getProperty, getResult },
   }
 
   function readChain(node) {
-    const call = resolveNode(node);
+    const isReducerBody = node.parent?.params && getMethodName(node.parent.parent) === 'reduce';
+    const call = resolveNode(isReducerBody ? node.parent.parent : node);
     const name = getMethodName(call);
     if (!name) throw new Error(`Cannot determine the collection of the query at ${location}`);
-    return applyCall(name.startsWith('collection') ? null : readChain(call.callee.object), name, call.arguments);
+    if (name === 'reduce') {
+      const [{ body }, startNode] = call.arguments;
+      return getReducerArguments(call).reduce(
+        (query, args) => applyCall(query, getMethodName(body), args),
+        readChain(startNode),
+      );
+    }
+    return applyCall(
+      name.startsWith('collection') ? null : readChain(call.callee.object),
+      name,
+      getCallArguments(call),
+    );
   }
 
   function readDataForm(definitionNode, queryNode) {

@@ -4,6 +4,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { before, test } from 'node:test';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { COLLECTION_DEFINITIONS } from '@porchlight/common/collections';
+import { createSerialRunner } from '@porchlight/mobile/src/sync/createSerialRunner.js';
 import { setLogLevel } from 'firebase/firestore/lite';
 import { readProductSources } from '../../support/readProductSources.js';
 import { createIsolatedBackend } from '../../support/emulators.js';
@@ -20,15 +21,21 @@ const backend = createIsolatedBackend();
 
 /** Resolves to a description of each cell whose result differs from the expected one. */
 async function findMismatches(permissionCase, cells) {
-  // A denied request changes nothing, so those cells share their fixtures.
+  // A denied request changes nothing, so those cells share a fixture. They run in order, since each write locks it.
   const sharedFixtures = new Map();
-  function getFixture(cell) {
-    if (cell.isExpected) return createFixture(backend, permissionCase, cell);
+  async function runCell(cell) {
+    if (cell.isExpected) return cell.tryRequest(await createFixture(backend, permissionCase, cell));
     const key = `${cell.actor}/${cell.isOwn}/${cell.state}`;
-    if (!sharedFixtures.has(key)) sharedFixtures.set(key, createFixture(backend, permissionCase, cell));
-    return sharedFixtures.get(key);
+    if (!sharedFixtures.has(key)) {
+      sharedFixtures.set(key, {
+        fixture: createFixture(backend, permissionCase, cell),
+        runInOrder: createSerialRunner(),
+      });
+    }
+    const { fixture, runInOrder } = sharedFixtures.get(key);
+    return runInOrder(async () => cell.tryRequest(await fixture));
   }
-  const results = await Promise.all(cells.map(async (cell) => cell.tryRequest(await getFixture(cell))));
+  const results = await Promise.all(cells.map(runCell));
   return cells
     .filter(({ isExpected }, index) => results[index] !== isExpected)
     .map(({ title, actor, isExpected }) => `${title} as ${actor}: expected ${isExpected ? 'allowed' : 'denied'}`);
