@@ -83,7 +83,8 @@ function createResolver({ findNodes, findVariable }, selectOption) {
       )
       .map(({ writeExpr }) => writeExpr);
     activeIdentifiers.add(identifier);
-    const value = resolveNode(selectOption(identifier, [getBoundValue(variable.defs[0].name), ...earlierAssignments]));
+    const values = [getBoundValue(variable.defs[0].name), ...earlierAssignments];
+    const value = resolveNode(values.length === 1 ? values[0] : selectOption(identifier, values));
     activeIdentifiers.delete(identifier);
     return value;
   }

@@ -89,12 +89,19 @@ const SELECTORS_BY_READER_NAME = {
   readSourceCopy: 'ObjectExpression > Property[key.name="cacheName"]',
 };
 
+/** A query in a variable that is only ever extended is not sent as it is. */
+function isIntermediateQuery({ parent }, { findVariable }) {
+  if (parent.type !== 'VariableDeclarator' || !parent.id.name) return false;
+  const isExtension = (node) => ['where', 'orderBy'].includes(node.property?.name) || getMethodName(node) === 'reduce';
+  return findVariable(parent.id).references.every(({ init, identifier }) => init || isExtension(identifier.parent));
+}
+
 /** Returns every query that is written in `sources`. Throws if one cannot be determined without running the code. */
 export function extractQueries(sources) {
   return Object.entries(SELECTORS_BY_READER_NAME).flatMap(([readerName, selector]) =>
     sources.findNodes(selector).flatMap((node) => {
       const location = sources.getLocation(node);
-      if (location.startsWith(QUERY_BUILDER_PATH)) return [];
+      if (location.startsWith(QUERY_BUILDER_PATH) || isIntermediateQuery(node, sources)) return [];
       return enumerateResolutions(sources, (resolver) => createQueryReader(resolver, location)[readerName](node));
     }),
   );

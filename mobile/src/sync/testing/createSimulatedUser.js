@@ -1,6 +1,7 @@
 import { createSimulatedDevice } from './createSimulatedDevice.js';
 
 const FIELD_NAMES = ['text', 'qty'];
+const RESTART_DURATION_MS = 400;
 const selectElement = (elements, index) => elements[index % elements.length];
 
 /**
@@ -76,6 +77,7 @@ export function createSimulatedUser({ server, timers, userId, edits, flickers })
       server.commitMutation(delivery.userId, delivery.mutation);
     },
     killApp({ index }) {
+      timers.tick(RESTART_DURATION_MS);
       // Another member's edit may not have reached the stored cache, but this user's stored edits must stay visible.
       const storedUpdates = edits.filter(
         (edit) => edit.device === device && edit.isStored && edit.operation === 'update',
