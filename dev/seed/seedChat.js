@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { storeAttachment } from '@porchlight/backend/src/attachments/storeAttachment.js';
 import { rebuildThreadSummary } from '@porchlight/backend/src/chat/threadSummaries.js';
+import { addUpdatedAt } from '@porchlight/backend/src/firestore/documents.js';
 import { GENERAL_THREAD_ID } from '@porchlight/common/chat';
 import { MINUTE_MS } from '@porchlight/common/limits';
 import { writeBackdatedMessages } from '../server/writeBackdatedMessages.js';
@@ -29,6 +30,12 @@ async function uploadBooking(backend, spaceId, { userId }) {
   return { ...(await storeAttachment(backend, { ...file, spaceId, uploaderId: userId })), name };
 }
 
+function markEarlierMessagesRead({ firestore, clock }, spaceId, { userId }) {
+  const threadIds = [GENERAL_THREAD_ID, CAMPING_THREAD_ID, BIRTHDAY_THREAD_ID];
+  const readUntil = Object.fromEntries(threadIds.map((threadId) => [threadId, clock.now() - MINUTE_MS]));
+  return firestore.doc(`spaces/${spaceId}/readReceipts/${userId}`).set(addUpdatedAt({ userId, spaceId, readUntil }));
+}
+
 export async function seedChat(backend, { users, homeSpaceId: spaceId, teamSpaceId }) {
   const { owner, adult, child, guest, coach } = users;
   await backend.createDocuments(owner, spaceId, 'threads', [
@@ -38,6 +45,7 @@ export async function seedChat(backend, { users, homeSpaceId: spaceId, teamSpace
   const booking = await uploadBooking(backend, spaceId, adult);
   const questionId = randomUUID();
   await Promise.all([
+    ...[owner, adult, child].map((user) => markEarlierMessagesRead(backend, spaceId, user)),
     seedThread(backend, { spaceId, threadId: GENERAL_THREAD_ID }, [
       [1500, guest, 'Thank you for a lovely lunch. I think I left my reading glasses on your sofa!'],
       [1490, owner, 'Found them. Zoe will bring them round.'],

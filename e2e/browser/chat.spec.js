@@ -93,7 +93,9 @@ test('replies to a message, copies it, converts it, and manages a named thread',
   await expect.poll(() => getStored('listItems')).toMatchObject([{ text: 'Flour' }]);
   await chooseMessageAction(page, message, 'Create event');
   await getButton(page, 'Save').click();
-  await expect.poll(() => getStored('events')).toMatchObject([{ title: expect.stringMatching(/^Bake sale/) }]);
+  await expect
+    .poll(() => getStored('events'))
+    .toMatchObject([{ title: 'Bake sale', start: expect.stringMatching(/-10-04T15:00/) }]);
 
   await getField(page, 'Message').fill('x'.repeat(4001));
   await expect(page.getByText('A message can have up to 4000 characters. This one has 4001.')).toBeVisible();

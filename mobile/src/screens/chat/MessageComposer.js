@@ -1,5 +1,5 @@
 import { LIMITS, MEGABYTE_BYTES } from '@porchlight/common/limits';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
 import ActionGradient from '../../components/ActionGradient.js';
@@ -16,7 +16,7 @@ import { useOverlays } from '../../hooks/useOverlays.js';
 import { useDocumentState, useSession } from '../../hooks/useSession.js';
 import { useSpace } from '../../hooks/useSpace.js';
 import { describeErrorCode } from '../../i18n/describeErrors.js';
-import { pickDraftFiles, removeDraftFile } from '../../store/chat/draftFiles.js';
+import { pickDraftFiles, removeDraftFile, resumeInterruptedPick } from '../../store/chat/draftFiles.js';
 import { hasDraftContent, updateDraft } from '../../store/chat/drafts.js';
 import { getDraftProblem, getMessageSource, sendDraft } from '../../store/chat/messages.js';
 import { selectView } from '../../store/views.js';
@@ -64,6 +64,12 @@ export default function MessageComposer({ threadId, inputRef, autoFocus, onSent 
   });
   const changeDraft = (fields) => updateDraft(session, threadAddress, fields);
   const problem = getDraftProblem(draft);
+
+  const [resumePick] = useAction(() => resumeInterruptedPick(session, threadAddress));
+  const handleThreadOpen = useEffectEvent(resumePick);
+  useEffect(() => {
+    handleThreadOpen();
+  }, [threadId]);
 
   function openFileSourceMenu() {
     const limit = LIMITS.attachmentSizeBytes / MEGABYTE_BYTES;

@@ -11,7 +11,7 @@ import { useCloseSheet, useOverlays } from '../../hooks/useOverlays.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSpace } from '../../hooks/useSpace.js';
-import { addListItem } from '../../store/shopping.js';
+import { addListItems } from '../../store/shopping.js';
 
 const itemLinesSchema = v.object({ text: createTextSchema(LIMITS.longTextLength) });
 
@@ -28,7 +28,7 @@ export default function ShoppingItemsSheet({ text: messageText }) {
     schema: itemLinesSchema,
     defaultValues: { text: messageText },
     onSubmit({ text }) {
-      addListItem(session, { spaceId, listId: SHOPPING_LIST_ID, text });
+      addListItems(session, { spaceId, listId: SHOPPING_LIST_ID, text });
       closeSheet();
       showToast(t('chat.addedToShoppingList'));
     },

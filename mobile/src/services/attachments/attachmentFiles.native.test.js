@@ -88,8 +88,8 @@ test('saves beside an existing file of the same name', async () => {
   new File(directory, 'plan.txt').write('existing');
   jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(directory);
   expect(await attachmentFiles.saveFile(UNSENT_PATH, { name: 'plan.txt', mime: 'text/plain' })).toBe(true);
-  const texts = await Promise.all(directory.list().map((file) => file.text()));
-  expect(texts.sort()).toEqual(['content', 'existing']);
+  const texts = await Promise.all(['plan.txt', 'plan (2).txt'].map((name) => new File(directory, name).text()));
+  expect(texts).toEqual(['existing', 'content']);
 });
 
 test.each(['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'])('saves nothing after %s', async (code) => {

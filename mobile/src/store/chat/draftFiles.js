@@ -8,6 +8,7 @@ import {
 import { LIMITS, MEGABYTE_BYTES } from '@porchlight/common/limits';
 import { AppError } from '../../api/AppError.js';
 import { discardAttachments } from '../../api/attachments.js';
+import { getDeviceValue, setDeviceValue } from '../deviceValues.js';
 import { getDraft, updateDraft } from './drafts.js';
 import { getUnsentFilePath } from './filePaths.js';
 
@@ -16,6 +17,9 @@ const THUMBNAIL_DIMENSION = 640;
 
 /** Cameras record a position in these formats, so they are re-encoded even when they are picked as files. */
 const CAMERA_FORMAT_PATTERN = /[./](jpe?g|hei[cf])$/i;
+
+/** The value is the id of the thread for which the image picker is open. */
+const getOpenPickKey = ({ spaceId }) => ({ spaceId, name: 'chatOpenPick' });
 
 async function encodePhoto({ pickers, clock }, pickedFile) {
   const name = getJpegFileName(pickedFile.name ?? `IMG_${clock.now()}`);
@@ -51,30 +55,48 @@ async function addDraftFile(session, threadAddress, { uri, thumbnailUri, ...fiel
   });
 }
 
-function validateFileCount(fileCount) {
-  if (fileCount > LIMITS.attachmentsPerMessage)
-    throw new AppError('too-many-attachments', { params: { limit: LIMITS.attachmentsPerMessage } });
+/** Returns how many more files the draft can take, and throws if it can take none. */
+function getRemainingFileCount(session, threadAddress) {
+  const limit = LIMITS.attachmentsPerMessage;
+  const remainingCount = limit - getDraft(session, threadAddress).files.length;
+  if (remainingCount <= 0) throw new AppError('too-many-attachments', { params: { limit } });
+  return remainingCount;
 }
 
-/** `source` is 'camera', 'gallery' or 'file'. Adds every valid file, then throws the first file's error, if any. */
-export async function pickDraftFiles(session, threadAddress, source) {
-  const { services } = session;
-  const countFiles = () => getDraft(session, threadAddress).files.length;
-  validateFileCount(countFiles() + 1);
-  const pickedFiles = await (source === 'file'
-    ? services.pickers.pickFiles({ isMultiple: true })
-    : services.pickers.pickImages({ source, maxCount: LIMITS.attachmentsPerMessage - countFiles() }));
-  const prepareFile = source === 'file' ? prepareDocument : encodePhoto;
+/** Adds every valid file, then throws the first file's error, if any. */
+async function addPickedFiles(session, threadAddress, pickedFiles, prepareFile) {
   const errors = [];
   for (const pickedFile of pickedFiles) {
     try {
-      validateFileCount(countFiles() + 1);
-      await addDraftFile(session, threadAddress, await prepareFile(services, pickedFile));
+      getRemainingFileCount(session, threadAddress);
+      await addDraftFile(session, threadAddress, await prepareFile(session.services, pickedFile));
     } catch (error) {
       errors.push(error);
     }
   }
   if (errors.length > 0) throw errors[0];
+}
+
+/** `source` is 'camera', 'gallery' or 'file'. */
+export async function pickDraftFiles(session, threadAddress, source) {
+  const { pickers } = session.services;
+  const maxCount = getRemainingFileCount(session, threadAddress);
+  if (source === 'file')
+    return addPickedFiles(session, threadAddress, await pickers.pickFiles({ isMultiple: true }), prepareDocument);
+  const pickKey = getOpenPickKey(threadAddress);
+  setDeviceValue(session, pickKey, threadAddress.threadId);
+  const images = await pickers
+    .pickImages({ source, maxCount })
+    .finally(() => setDeviceValue(session, pickKey, undefined));
+  return addPickedFiles(session, threadAddress, images, encodePhoto);
+}
+
+/** Adds the photos of a pick for this thread during which Android destroyed the app's activity. */
+export async function resumeInterruptedPick(session, threadAddress) {
+  const pickKey = getOpenPickKey(threadAddress);
+  if (getDeviceValue(session, pickKey) !== threadAddress.threadId) return;
+  setDeviceValue(session, pickKey, undefined);
+  await addPickedFiles(session, threadAddress, await session.services.pickers.getInterruptedImages(), encodePhoto);
 }
 
 export async function removeUnsentFiles({ services }, spaceId, files) {
