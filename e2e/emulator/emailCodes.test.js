@@ -28,7 +28,7 @@ test('mails a code and its link in the requested language, and stores neither th
   assert.deepEqual(parseAppLink(link), { action: 'email-code', email, purpose: 'signIn', code });
 
   const records = [...(await backend.getDocuments('emailCodes')), ...(await backend.getDocuments('rateLimits'))];
-  assert.equal(records.length, 2);
+  assert.equal(records.length, 3);
   assert.doesNotMatch(JSON.stringify(records), new RegExp(`${code}|${email}`));
 });
 
@@ -86,6 +86,15 @@ test('sends 5 mails an hour to one address, in any letter case', async () => {
   assert.equal((await fetchMails(email)).length, 6);
 });
 
+test('rejects a new address after 100 requests in an hour from one IP address', async () => {
+  const { backend, email } = createCodeFixture();
+  const requestMail = (address) =>
+    backend.callAs(null, 'requestEmailCode', { email: address, purpose: 'signIn' }, { ipAddress: 'shared' });
+  for (let index = 0; index < 99; index += 1) await requestMail(email).catch(matchRejection('too-many-attempts'));
+  await requestMail(`second-${email}`);
+  await assert.rejects(requestMail(`third-${email}`), matchRejection('too-many-attempts'));
+});
+
 test('rejects an address that contains a second recipient or a header', async () => {
   const { email, requestMail } = createCodeFixture();
   for (const suffix of [', b@porchlight.test', '\r\nBcc: b@porchlight.test']) {
@@ -103,7 +112,7 @@ test('rejects with mail-not-sent, without the address, when the SMTP server refu
   );
 });
 
-test('purgeExpiredCodes deletes a code and its rate limit record once each has expired', async () => {
+test('purgeExpiredCodes deletes a code and its rate limit records once each has expired', async () => {
   const { backend, requestMail } = createCodeFixture();
   async function countRecordsAfter(durationMs) {
     backend.advanceTime(durationMs);
@@ -111,7 +120,7 @@ test('purgeExpiredCodes deletes a code and its rate limit record once each has e
     return [(await backend.getDocuments('emailCodes')).length, (await backend.getDocuments('rateLimits')).length];
   }
   await requestMail();
-  assert.deepEqual(await countRecordsAfter(0), [1, 1]);
-  assert.deepEqual(await countRecordsAfter(15 * MINUTE_MS), [0, 1]);
+  assert.deepEqual(await countRecordsAfter(0), [1, 2]);
+  assert.deepEqual(await countRecordsAfter(15 * MINUTE_MS), [0, 2]);
   assert.deepEqual(await countRecordsAfter(HOUR_MS), [0, 0]);
 });

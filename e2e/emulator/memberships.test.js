@@ -112,3 +112,14 @@ test('removes the member when the clean-up fails, and completes it in retryAcces
   assert.deepEqual(await getCreatorIds(ADULT_COLLECTIONS), new Set([owner.userId]));
   assert.deepEqual(await backend.getDocuments('accessChanges'), []);
 });
+
+test("deletes a removed member's notifications for that space only", async () => {
+  const { backend, owner, adult, spaceId, callOnMember } = await createSpaceFixture();
+  await backend.pushGateway.send(adult.userId, { id: 'removedSpace', spaceId });
+  await backend.pushGateway.send(adult.userId, { id: 'otherSpace', spaceId: await backend.createSpace(adult) });
+  await callOnMember(owner, 'removeMember', adult);
+  assert.deepEqual(
+    (await backend.getDocuments(`users/${adult.userId}/notifications`)).map(({ id }) => id),
+    ['otherSpace'],
+  );
+});

@@ -28,8 +28,15 @@ async function buildMail({ email, purpose, language }, { code, appLinkUrl }) {
 export const requestEmailCode = defineCallable(
   { argumentSchema, access: 'public', sendsMail: true },
   async (request, context) => {
-    const { mailTransport, appLinkUrl } = context;
-    await reserveAttempt(context, { key: `emailCode/${request.email}`, hourlyLimit: LIMITS.emailCodesPerAddressHour });
+    const { mailTransport, appLinkUrl, caller } = context;
+    await reserveAttempt(context, {
+      key: `emailCode/ip/${caller.ipAddress}`,
+      hourlyLimit: LIMITS.emailCodesPerIpAddressHour,
+    });
+    await reserveAttempt(context, {
+      key: `emailCode/address/${request.email}`,
+      hourlyLimit: LIMITS.emailCodesPerAddressHour,
+    });
     const mail = await buildMail(request, { code: await createEmailCode(context, request.email), appLinkUrl });
     try {
       await mailTransport.sendMail(mail);

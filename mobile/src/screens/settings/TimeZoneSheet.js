@@ -2,6 +2,7 @@ import { getLocalTime } from '@porchlight/common/time';
 import { describeTimeZone, searchTimeZones } from '@porchlight/common/timeZoneSearch';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 import RadioListField from '../../components/forms/RadioListField.js';
 import TextField from '../../components/forms/TextField.js';
 import Notice from '../../components/Notice.js';
@@ -14,6 +15,9 @@ import { useSpace } from '../../hooks/useSpace.js';
 import { formatTime } from '../../i18n/formatDates.js';
 import { updateSpace } from '../../store/spaces.js';
 
+/** Reserved for the results, so that the search field does not move as their number changes. */
+const RESULTS_HEIGHT_RATIO = 0.6;
+
 export default function TimeZoneSheet() {
   const { t } = useTranslation();
   const session = useSession();
@@ -21,6 +25,7 @@ export default function TimeZoneSheet() {
   const closeSheet = useCloseSheet();
   const deviceTimeZone = useDeviceTimeZone();
   const now = useCurrentMinute();
+  const { height } = useWindowDimensions();
   const [query, setQuery] = useState('');
   const timeZones = query.trim() ? searchTimeZones(query) : [...new Set([space.timeZone, deviceTimeZone])];
   const options = timeZones.map((timeZone) => ({
@@ -44,17 +49,19 @@ export default function TimeZoneSheet() {
         value={query}
         onChange={setQuery}
       />
-      {options.length > 0 ? (
-        <RadioListField
-          isLabelHidden
-          label={t('spaceSettings.timeZone')}
-          options={options}
-          value={space.timeZone}
-          onChange={handleSelect}
-        />
-      ) : (
-        <Notice message={t('spaceSettings.noTimeZone')} />
-      )}
+      <View style={{ minHeight: height * RESULTS_HEIGHT_RATIO }}>
+        {options.length > 0 ? (
+          <RadioListField
+            isLabelHidden
+            label={t('spaceSettings.timeZone')}
+            options={options}
+            value={space.timeZone}
+            onChange={handleSelect}
+          />
+        ) : (
+          <Notice message={t('spaceSettings.noTimeZone')} />
+        )}
+      </View>
     </Sheet>
   );
 }
