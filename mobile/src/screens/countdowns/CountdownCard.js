@@ -4,7 +4,7 @@ import ActionGradient from '../../components/ActionGradient.js';
 import Card from '../../components/Card.js';
 import Icon from '../../components/Icon.js';
 import Typography from '../../components/Typography.js';
-import { usePalette } from '../../hooks/useAppearance.js';
+import { usePalette, useTextScale } from '../../hooks/useAppearance.js';
 import { formatDate } from '../../i18n/formatDates.js';
 import { RADII, SPACING } from '../../theme/index.js';
 
@@ -35,6 +35,7 @@ function DayCountTile({ dayCount, isNearest }) {
 
 export default function CountdownCard({ countdown: { title, targetDate }, dayCount, isNearest, onPress }) {
   const { t } = useTranslation();
+  const showsChevron = useTextScale() <= 1 && Boolean(onPress);
   return (
     <Card onPress={onPress} style={styles.card}>
       <DayCountTile dayCount={dayCount} isNearest={isNearest} />
@@ -47,7 +48,7 @@ export default function CountdownCard({ countdown: { title, targetDate }, dayCou
           })}
         </Typography>
       </View>
-      {onPress && <Icon name="chevron-forward" size={18} tone="muted" />}
+      {showsChevron && <Icon name="chevron-forward" size={18} tone="muted" />}
     </Card>
   );
 }
