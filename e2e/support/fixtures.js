@@ -14,6 +14,8 @@ function isExpectedNetworkMessage(message) {
   );
   return (
     (isEmulatorUrl && message.text().startsWith('Failed to load resource')) ||
+    // Chromium requests the favicon again after each navigation, also while offline.
+    (message.location().url.endsWith('/favicon.ico') && message.text().includes('ERR_INTERNET_DISCONNECTED')) ||
     (message.text().includes(BLOCKED_PROBE_URL) && message.text().includes('Content Security Policy')) ||
     message.text().includes('Could not reach Cloud Firestore backend')
   );
@@ -23,7 +25,7 @@ function recordProblems(context, problems) {
   context.on('weberror', (webError) => problems.push(`Uncaught error: ${webError.error().stack}`));
   context.on('console', (message) => {
     if (message.type() === 'error' && !isExpectedNetworkMessage(message))
-      problems.push(`Console error: ${message.text()}`);
+      problems.push(`Console error: ${message.text()} (${message.location().url})`);
   });
   context.on('request', (request) => {
     const { hostname } = new URL(request.url());
