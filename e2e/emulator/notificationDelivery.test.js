@@ -125,7 +125,7 @@ test("mails an alert at once in the user's language, and keeps it out of the bat
     language: 'es',
   });
   await sendNotification('message');
-  const alert = { type: 'zoneArrived', moduleId: 'map', params: { zoneName: 'Colegio' } };
+  const alert = { type: 'zoneArrived', moduleId: 'map', params: { zoneName: 'Colegio', changedAt: 0 } };
   await sendNotification('alert', alert, notifyAndMailUsers);
   await sendNotification('alert', alert, notifyAndMailUsers);
   const getSubjects = (mails) => mails.map(({ subject }) => subject.replace(/ \(.+\)$/, ''));

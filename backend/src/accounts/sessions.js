@@ -15,7 +15,11 @@ export async function revokeSessions({ firestore, auth, clock }, userId) {
   await firestore.runTransaction(async (transaction) => {
     const { user, userRef, membershipSnapshots } = await getUserMemberships(firestore, transaction, userId);
     if (user) transaction.update(userRef, addUpdatedAt({ tokensValidAfter }));
-    for (const { ref } of membershipSnapshots) transaction.update(ref, addUpdatedAt({ tokensValidAfter }));
+    for (const { ref } of membershipSnapshots) {
+      transaction.update(ref, addUpdatedAt({ tokensValidAfter }));
+      // The reporting device is signed out too, and may never come online to delete its point.
+      transaction.delete(ref.parent.parent.collection('locationPoints').doc(userId));
+    }
   });
   await auth.revokeRefreshTokens(userId);
 }

@@ -27,8 +27,8 @@ export const MAIL_TEXTS = {
     'line.rewardApproved': 'Your reward “{{title}}” was approved',
     'line.rewardDeclined': 'Your reward “{{title}}” was declined',
     'line.pollCreated': '{{actorName}} started the poll “{{question}}”',
-    'line.zoneArrived': '{{actorName}} arrived at {{zoneName}} ({{createdAt}})',
-    'line.zoneLeft': '{{actorName}} left {{zoneName}} ({{createdAt}})',
+    'line.zoneArrived': '{{actorName}} arrived at {{zoneName}} ({{changedAt}})',
+    'line.zoneLeft': '{{actorName}} left {{zoneName}} ({{changedAt}})',
   },
   es: {
     locale: 'es-ES',
@@ -57,7 +57,7 @@ export const MAIL_TEXTS = {
     'line.rewardApproved': 'Se ha aprobado tu premio «{{title}}»',
     'line.rewardDeclined': 'Se ha rechazado tu premio «{{title}}»',
     'line.pollCreated': '{{actorName}} ha creado la encuesta «{{question}}»',
-    'line.zoneArrived': '{{actorName}} ha llegado a {{zoneName}} ({{createdAt}})',
-    'line.zoneLeft': '{{actorName}} ha salido de {{zoneName}} ({{createdAt}})',
+    'line.zoneArrived': '{{actorName}} ha llegado a {{zoneName}} ({{changedAt}})',
+    'line.zoneLeft': '{{actorName}} ha salido de {{zoneName}} ({{changedAt}})',
   },
 };

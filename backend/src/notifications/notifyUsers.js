@@ -15,14 +15,15 @@ export function getNotificationDocumentId({ spaceId, id }) {
 /**
  * Sends a notification (see notificationDefinition) to each of userIds who is not actorId, is still a member and has
  * not muted it. `id` must be derived from the cause, so that a repeated trigger sends nothing twice.
+ * With includesActor, actorId is a recipient like any other.
  */
 export async function notifyUsers(
   { firestore, pushGateway, clock },
   userIds,
-  { params = {}, actorId = null, ...fields },
+  { params = {}, actorId = null, includesActor = false, ...fields },
 ) {
   const payload = { ...fields, id: getNotificationDocumentId(fields), params, actorId };
-  const recipientIds = [...new Set(userIds)].filter((userId) => userId !== actorId);
+  const recipientIds = [...new Set(userIds)].filter((userId) => includesActor || userId !== actorId);
   if (recipientIds.length === 0) return;
   const snapshots = await firestore.getAll(...recipientIds.map((userId) => firestore.doc(`users/${userId}`)));
   const recipients = snapshots.filter((snapshot) => acceptsNotification(snapshot.data(), payload));
