@@ -131,6 +131,16 @@ test('reports a split of a series as one move, or not at all if no time changes'
   ]);
 });
 
+test('reports a move and a deletion of all parts of a split series', async () => {
+  const { createEvent, updateOccurrence, deleteOccurrence } = await createCalendarFixture();
+  await createEvent('swim', WEEKLY_FIELDS);
+  await updateOccurrence('2027-02-23', 'following', { title: 'Diving' });
+  assert.deepEqual(await updateOccurrence('2027-03-02', 'all', buildTimes('2027-03-02T16:00')), [
+    'eventMoved 2027-03-02T17:00 2027-03-02T16:00 series',
+  ]);
+  assert.deepEqual(await deleteOccurrence('2027-03-02', 'all'), ['eventCancelled 2027-03-02T16:00 series']);
+});
+
 test('notifies once for an import, with no send after its first event, and not for an unchanged reimport', async (context) => {
   const { backend, commitPlan, updateOccurrence } = await createCalendarFixture();
   const importEvents = (importId) =>

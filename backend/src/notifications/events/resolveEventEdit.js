@@ -2,10 +2,12 @@ import { compileRecurrence, moveEventToDate } from '@porchlight/common/calendar'
 import { isTombstone } from '@porchlight/common/collections';
 
 // One edit of a series writes several documents, all with the same editedAt. Exactly one of those writes notifies for
-// the edit: that of the series, or of its earlier part when "this and following" splits it.
+// the edit: that of the series, or of its earlier part when "this and following" splits it. When an edit reaches several
+// parts of a series that was split before, each part notifies for its own occurrences.
 
 const readEvent = (snapshot) => (snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null);
 const isWrittenBy = (event, { editedAt }) => Object.values(event?.fieldEditedAt ?? {}).includes(editedAt);
+const isSplitOffBy = (event, { editedAt }) => event?.fieldEditedAt.previousSeriesId === editedAt;
 const selectScheduled = (events) => events.filter((event) => event && !isTombstone(event) && !event.isCancelled);
 
 function buildEdit(oldEvents, newEvents, exceptions = []) {
@@ -30,9 +32,10 @@ async function resolveExceptionEdit(eventCollection, write) {
 async function resolveSeriesEdit(eventCollection, write) {
   const { oldEvent, newEvent } = write;
   const { id, previousSeriesId } = oldEvent ?? newEvent;
-  if (previousSeriesId && isWrittenBy(readEvent(await eventCollection.doc(previousSeriesId).get()), write)) return null;
+  const isNewPart = previousSeriesId && isSplitOffBy(newEvent, write);
+  if (isNewPart && isWrittenBy(readEvent(await eventCollection.doc(previousSeriesId).get()), write)) return null;
   const findEvents = async (...filter) => (await eventCollection.where(...filter).get()).docs.map(readEvent);
-  const successors = (await findEvents('previousSeriesId', '==', id)).filter((event) => isWrittenBy(event, write));
+  const successors = (await findEvents('previousSeriesId', '==', id)).filter((event) => isSplitOffBy(event, write));
   const exceptions = await findEvents('seriesId', 'in', [id, ...successors.map((successor) => successor.id)]);
   return buildEdit(
     [oldEvent],
