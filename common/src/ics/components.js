@@ -4,6 +4,8 @@ import { checkEventCount, IcsFileError } from './IcsFileError.js';
 // ICAL.parse rejects a whole file for one bad line, so ical.js parses each line here on its own.
 
 const TOP_LEVEL_NAMES = new Set(['VEVENT', 'VTODO', 'VJOURNAL', 'VFREEBUSY', 'VTIMEZONE']);
+const MAX_PARAMETER_COUNT = 100;
+const MAX_TEXT_LINE_LENGTH = 20_000;
 const BOUNDARY_PATTERN = /^(BEGIN|END):\s*([\w-]+)$/i;
 const PROPERTY_PATTERN = /^[\w.-]+[:;]/;
 const USED_PROPERTY_PATTERN =
@@ -72,6 +74,14 @@ export function splitComponents(text) {
   return { components, truncatedLineNumber: isCalendarOpen ? lines.at(-1).lineNumber : null };
 }
 
+function prepareLine(line) {
+  // ical.js takes quadratic time in the number of parameters. The cut is far past the limit of any text field.
+  const boundedLine =
+    line.split(';', MAX_PARAMETER_COUNT).length < MAX_PARAMETER_COUNT ? line : line.slice(0, MAX_TEXT_LINE_LENGTH);
+  // Outlook writes zone names that contain a colon without the quotes that they need.
+  return boundedLine.replace(/^([\w-]+;TZID=)([^";]{1,200})(:\d{8}T)/i, '$1"$2"$3');
+}
+
 /** Adds the component's `properties`, each `{ name, params, values }`, and whether a line could not be parsed. */
 export function parseProperties(component) {
   const properties = [];
@@ -80,9 +90,7 @@ export function parseProperties(component) {
     hasMalformedLine ||= !PROPERTY_PATTERN.test(line);
     if (!USED_PROPERTY_PATTERN.test(line)) continue;
     try {
-      // Outlook writes zone names that contain a colon without the quotes that they need.
-      const quotedLine = line.replace(/^([\w-]+;TZID=)([^";]{1,200})(:\d{8}T)/i, '$1"$2"$3');
-      const [name, params, , ...values] = ICAL.parse.property(quotedLine, DESIGN_SET);
+      const [name, params, , ...values] = ICAL.parse.property(prepareLine(line), DESIGN_SET);
       properties.push({ name, params, values });
     } catch {
       hasMalformedLine = true;

@@ -4,6 +4,7 @@ import { getOffsetMs } from '../time/index.js';
 import { buildRuleProperty } from './buildRuleProperty.js';
 import { buildTimeZoneComponent } from './buildTimeZoneComponent.js';
 import { getEventUid } from './eventIds.js';
+import { replaceControlCharacters } from './replaceControlCharacters.js';
 
 // Components and properties are jCal (RFC 7265), which ical.js escapes and folds.
 
@@ -15,9 +16,8 @@ const ALL_DAY_REMINDER_MINUTE = 9 * 60;
 const formatUtcTime = (instant) => `${new Date(instant).toISOString().slice(0, 19)}Z`;
 const formatLocalTime = (instant, timeZone) => formatUtcTime(instant + getOffsetMs(instant, timeZone)).slice(0, -1);
 
-/** ical.js escapes only a line feed, and RFC 5545 allows no other control character but a tab. */
 function buildTextProperty(name, text) {
-  return text && [name, {}, 'text', text.replace(/\r\n?/g, '\n').replace(/[^\t\n -~\u00A0-\uFFFF]/g, ' ')];
+  return text && [name, {}, 'text', replaceControlCharacters(text)];
 }
 
 /** `value` is a date or an ISO instant. An instant is written in UTC unless timeZone is given. */

@@ -19,6 +19,7 @@ test('reads the same event with any line ends, a byte-order mark, blank lines or
     ...['\n', '\r', '\r\r\n'].map((lineEnd) => text.replaceAll('\r\n', lineEnd)),
     `\uFEFF${text}`,
     text.trimEnd(),
+    text.replace('SUMMARY:Swim', 'SUMMARY: Swim\0'),
     text.replace(/^[A-Z]+:(V[A-Z]+)?/gm, (name) => name.toLowerCase()),
   ];
   for (const variant of variants) assert.deepEqual(readCalendar(variant), readCalendar(text));

@@ -3,6 +3,7 @@ import { MINUTES_PER_DAY } from '../calendar/index.js';
 import { DAY_MS, LIMITS } from '../limits/index.js';
 import { addDaysToDate, getDayStartInstant, getInstant } from '../time/index.js';
 import { getKeyword, getProperty, getText, parseProperties } from './components.js';
+import { replaceControlCharacters } from './replaceControlCharacters.js';
 
 const MIDNIGHT = '00:00:00';
 const REPLACEMENT_CHARACTER = '\uFFFD';
@@ -22,7 +23,9 @@ function parseDuration(text) {
 
 /** A title or location that is too long is kept in full at the top of the note. */
 function readTextFields(component, { defaultTitle, addWarning }) {
-  const [title, location, description] = ['summary', 'location', 'description'].map((name) => getText(component, name));
+  const [title, location, description] = ['summary', 'location', 'description'].map((name) =>
+    replaceControlCharacters(getText(component, name)).trim(),
+  );
   const longTexts = [
     title.length > LIMITS.titleLength && title,
     location.length > LIMITS.shortTextLength && location,
