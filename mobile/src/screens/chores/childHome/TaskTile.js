@@ -26,7 +26,7 @@ export default function TaskTile({ task: { text, iconName, isDone, points }, ton
         <CheckMark isChecked={isDone} size={22} />
       </View>
       <Icon name={iconName} size={42} tone={tone} />
-      <Typography variant="bodyStrong" align="center" numberOfLines={4} style={styles.text}>
+      <Typography variant="bodyStrong" align="center" style={styles.text}>
         {text}
       </Typography>
       {points > 0 && <Pill iconName="star" tone="warning" label={`+${points}`} />}
