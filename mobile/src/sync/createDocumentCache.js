@@ -138,7 +138,7 @@ export function createDocumentCache({ storage, clock, onChange, onStorageError, 
       if (hasChanged || hasCursorChanged) storeEntry(entry);
     },
 
-    /** Merges the results of this device's writes, without calling onChange, and resolves once they are stored. */
+    /** Merges the results of this device's writes, and resolves once they are stored. */
     async applyAcknowledgements(source, documents) {
       const entry = getEntry(source);
       await loadSource(source);
@@ -147,6 +147,8 @@ export function createDocumentCache({ storage, clock, onChange, onStorageError, 
         const isOutdated = entry.documentsById.get(fields.id)?.updatedAt > updatedAt;
         if (document && !isOutdated) entry.documentsById.set(document.id, document);
       }
+      // Other changes are published when their rows leave the queue, but a deleted document must not stay editable.
+      if (documents.some(isTombstone)) onChange(source);
       await storeEntry(entry);
     },
 
