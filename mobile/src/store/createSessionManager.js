@@ -58,6 +58,7 @@ export function createSessionManager({ services, appStore, sessionTasks }) {
     if (userId) await openSession(userId);
   }
 
+  const eraseAndSignOut = () => closeSession({ keepsUnsentEdits: false }).finally(() => signOutUser(firebase));
   const syncWithAuthState = () => runTransition(matchSignedInUser).catch(crashReporter.reportError);
 
   return {
@@ -82,6 +83,9 @@ export function createSessionManager({ services, appStore, sessionTasks }) {
     retrySession: syncWithAuthState,
 
     /** Erases everything that this device holds for the user, unsent edits included. */
-    signOut: () => runTransition(() => closeSession({ keepsUnsentEdits: false }).finally(() => signOutUser(firebase))),
+    signOut: () => runTransition(eraseAndSignOut),
+
+    /** Like signOut, if sendRequest() succeeds. A revocation that it causes waits, and so cannot keep unsent edits. */
+    signOutAfterRequest: (sendRequest) => runTransition(() => sendRequest().then(eraseAndSignOut)),
   };
 }

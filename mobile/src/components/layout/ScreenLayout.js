@@ -16,7 +16,7 @@ import Typography from '../Typography.js';
 import PageBackground from './PageBackground.js';
 
 /**
- * The frame of every signed-in screen. `leading` replaces the back arrow (null removes it), `actions` are the
+ * The frame of a screen with a header. `leading` replaces the back arrow (null removes it), `actions` are the
  * header's IconButtons, and loadState comes from useCollection.
  */
 export default function ScreenLayout({ title, subtitle, leading, actions, loadState = 'ready', children }) {
@@ -50,11 +50,11 @@ export default function ScreenLayout({ title, subtitle, leading, actions, loadSt
             </Typography>
           )}
         </View>
-        <SyncIndicator />
+        {session && <SyncIndicator />}
         {actions}
       </View>
       <Divider />
-      <SyncBanner isMissingData={loadState === 'offline'} />
+      {session && <SyncBanner isMissingData={loadState === 'offline'} />}
       {loadState === 'loading' && <LoadingState />}
       {loadState === 'failed' && (
         <ErrorState message={t('state.loadFailed')} onRetry={() => reconnectSession(session)} />
