@@ -88,7 +88,7 @@ export function* parseIcsFileInSteps(text, { timeZone, defaultTitle = '(No title
     else if (component.name === 'VEVENT') eventComponents.push(component);
   }
   if (truncatedLineNumber) addWarning({ properties: [], lineNumber: truncatedLineNumber }, 'file-truncated');
-  checkEventCount(eventComponents.reduce((count, component) => count + 1 + countListedDates(component), 0));
+  checkEventCount(eventComponents.reduce((count, component) => count + countListedDates(component), 0));
 
   const context = { timeZone, defaultTitle, addWarning, readTimes: createTimeReader(components, timeZone) };
   const eventLists = yield* mapInSteps(

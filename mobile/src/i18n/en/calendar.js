@@ -25,7 +25,6 @@ export default {
   'calendar.dayWithEvents_one': '{{date}}, {{count}} event',
   'calendar.dayWithEvents_other': '{{date}}, {{count}} events',
   'calendar.overflowCount': '+{{count}}',
-  'calendar.moreOnDate': '{{count}} more on {{date}}',
   'calendar.showMore': 'Show {{count}} more',
   'calendar.emptyDay': 'Nothing planned',
   'calendar.emptyToday': 'Nothing planned today',

@@ -54,6 +54,6 @@ export default {
     'This file is saved as UTF-16. Save it as UTF-8, or export it again from the other calendar.',
   'error.calendar-file-too-large': 'This file is too large. The limit is {{limit}} MB.',
   'error.calendar-file-too-many-events':
-    'This file has too many events. The limit is {{limit, number}}, counting the changed and cancelled dates of repeats.',
+    'This file has too many events. The limit is {{limit, number}}, and as many added or cancelled dates of repeats.',
   'error.calendar-empty': 'There are no events to export yet.',
 };

@@ -58,6 +58,6 @@ export default {
     'Este archivo está guardado como UTF-16. Guárdalo como UTF-8 o expórtalo de nuevo desde el otro calendario.',
   'error.calendar-file-too-large': 'Este archivo es demasiado grande. El límite es de {{limit}} MB.',
   'error.calendar-file-too-many-events':
-    'Este archivo tiene demasiados eventos. El límite es de {{limit, number}}, contando las fechas cambiadas o canceladas de las repeticiones.',
+    'Este archivo tiene demasiados eventos. El límite es de {{limit, number}}, y otras tantas fechas añadidas o canceladas en las repeticiones.',
   'error.calendar-empty': 'Todavía no hay eventos que exportar.',
 };

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import PressableArea from '../../components/PressableArea.js';
+import Typography from '../../components/Typography.js';
 import { usePalette } from '../../hooks/useAppearance.js';
 import { useCurrentMinute } from '../../hooks/useClock.js';
 import { formatDate } from '../../i18n/formatDates.js';
@@ -16,6 +17,9 @@ import { isHeaderOccurrence } from './WeekHeader.js';
 export const HOUR_HEIGHT = 60;
 const LAYOUT_OPTIONS = { minimumBlockMinutes: 15, minimumGroupMinutes: SIZES.touchTarget };
 const MIN_WRAPPED_TEXT_WIDTH = 40;
+const MAX_LANE_COUNT = 4;
+
+const isDrawn = ({ laneIndex }) => laneIndex < MAX_LANE_COUNT;
 
 export function formatHour(hour) {
   return `${String(hour).padStart(2, '0')}:00`;
@@ -28,6 +32,17 @@ function CurrentTimeLine({ date, timeZone }) {
     <View style={[styles.timeLine, { top, backgroundColor: palette.error }]}>
       <View style={[styles.timeDot, { backgroundColor: palette.error }]} />
     </View>
+  );
+}
+
+function OverflowCount({ count }) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  if (count === 0) return null;
+  return (
+    <Typography variant="badge" style={[styles.overflowCount, { backgroundColor: palette.card }]}>
+      {t('calendar.overflowCount', { count })}
+    </Typography>
   );
 }
 
@@ -59,7 +74,8 @@ export default function WeekDayColumn({ day, width, isToday, timeZone, members, 
   const groups = layOutDayColumn({ date, occurrences }, { timeZone, ...LAYOUT_OPTIONS });
   const describeBlock = ({ occurrence }) => `${occurrence.title}, ${describeOccurrenceTime(occurrence, timeZone)}`;
 
-  function renderBlock({ occurrence, from, to, laneIndex, laneCount }, groupTop) {
+  function renderBlock({ occurrence, from, to, laneIndex, laneCount: neededLaneCount }, groupTop) {
+    const laneCount = Math.min(neededLaneCount, MAX_LANE_COUNT);
     const lineCount = Math.max(1, Math.floor((to - from) / BLOCK_LINE_HEIGHT));
     const isVertical = width / laneCount < Math.min(MIN_WRAPPED_TEXT_WIDTH, to - from);
     const frame = {
@@ -90,7 +106,8 @@ export default function WeekDayColumn({ day, width, isToday, timeZone, members, 
           onPress={() => (blocks.length === 1 ? openOccurrence(blocks[0].occurrence) : onOpenDay(date))}
           style={[styles.group, { top: from, height: to - from }]}
         >
-          {blocks.map((block) => renderBlock(block, from))}
+          {blocks.filter(isDrawn).map((block) => renderBlock(block, from))}
+          <OverflowCount count={blocks.filter((block) => !isDrawn(block)).length} />
         </PressableArea>
       ))}
       {isToday && <CurrentTimeLine date={date} timeZone={timeZone} />}
@@ -102,6 +119,7 @@ const styles = StyleSheet.create({
   column: { flex: 1, borderLeftWidth: StyleSheet.hairlineWidth },
   group: { position: 'absolute', left: 0, right: 0 },
   block: { position: 'absolute', paddingRight: 1, paddingBottom: 1 },
+  overflowCount: { position: 'absolute', right: 1, top: 0, paddingHorizontal: 3, borderRadius: 4 },
   timeLine: { position: 'absolute', left: 0, right: 0, height: 2, pointerEvents: 'none' },
   timeDot: { width: 8, height: 8, marginTop: -3, marginLeft: -4, borderRadius: 4 },
 });
