@@ -12,6 +12,7 @@ export async function readBlob(uri) {
 export const files = {
   getFileSize: async (uri) => (await readBlob(uri)).size,
   readBytes: async (uri) => new Uint8Array(await (await readBlob(uri)).arrayBuffer()),
+  deleteTemporaryFile: (uri) => URL.revokeObjectURL(uri),
   shareTextFile: async ({ name, mime, text }) => downloadBlob(new Blob([text], { type: mime }), name),
   eraseExports() {},
 };

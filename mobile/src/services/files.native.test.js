@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { files } from './files.js';
 
@@ -13,4 +13,12 @@ test('shares a file with the given text, and erases it on request', async () => 
 
   files.eraseExports();
   expect(new File(uri).exists).toBe(false);
+});
+
+test('deletes a temporary file, and accepts one that no longer exists', () => {
+  const file = new File(Paths.cache, 'photo.jpg');
+  file.create();
+  files.deleteTemporaryFile(file.uri);
+  expect(file.exists).toBe(false);
+  expect(() => files.deleteTemporaryFile(file.uri)).not.toThrow();
 });
