@@ -28,6 +28,8 @@ const baseServices = {
   files,
   links,
   DateTimeInput: HtmlDateTimeInput,
+  // The benchmarks replace asyncStorage, because their data exceeds localStorage.
+  ...globalThis.porchlightServices,
 };
 const runtime = createRuntime({
   ...baseServices,

@@ -15,6 +15,7 @@ const firstPort = 12_000 + (process.pid % 1000) * 20;
 const findFreePort = () => getPort({ host: LOOPBACK_HOST, port: portNumbers(firstPort, firstPort + 500) });
 
 const config = readFirebaseConfig(DEV_CONFIG_PATH);
+config.functions.source = process.env.PORCHLIGHT_FUNCTIONS_SOURCE ?? config.functions.source;
 for (const emulator of Object.values(config.emulators)) {
   for (const key of ['port', 'websocketPort'].filter((name) => emulator[name])) emulator[key] = await findFreePort();
 }
