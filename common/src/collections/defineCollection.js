@@ -18,7 +18,10 @@ export function defineCollection(options) {
     isSpaceScoped: true,
     /** Without 'restore', nothing revives a tombstone. */
     operations: ['create', 'update', 'delete', 'restore'],
-    /** `{ [operation]: { schema, getChangedFields(document, mutation) } }`; the result is the optimistic view. */
+    /**
+     * `{ [operation]: { schema, getChangedFields(document, mutation), isIgnoredTombstone?(document) } }`. The changed
+     * fields are the optimistic view. An ignored tombstone counts as a missing document, which the server will create.
+     */
     commands: {},
     /** Lists of dependent fields, which are always written together. */
     fieldGroups: [],

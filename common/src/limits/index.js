@@ -35,6 +35,7 @@ export const LIMITS = Object.freeze({
   stepsPerRoutine: 15,
   pausesPerRoutine: 30,
   tickDelayMs: 72 * HOUR_MS,
+  widgetTapDelayMs: 30 * DAY_MS,
   linesPerPaste: 200,
   ingredientsPerMeal: 50,
   mealSlotsPerListItem: 100,

@@ -95,9 +95,10 @@ function applyCreateOrRestore(definition, currentDocument, fields, context) {
   return result.status === 'applied' ? result : keepDocument(currentDocument);
 }
 
-function applyCommand(definition, currentDocument, mutation) {
-  const { schema, getChangedFields } = definition.commands[mutation.operation];
+function applyCommand(definition, storedDocument, mutation) {
+  const { schema, getChangedFields, isIgnoredTombstone } = definition.commands[mutation.operation];
   if (!v.is(schema, mutation.fields)) return rejectMutation('invalid-document');
+  const currentDocument = isIgnoredTombstone?.(storedDocument) ? null : storedDocument;
   if (isTombstone(currentDocument)) return rejectMutation('document-deleted');
   const changedFields = getChangedFields(currentDocument, mutation);
   if (!changedFields) return keepDocument(currentDocument);
