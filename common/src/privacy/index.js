@@ -1,0 +1,2 @@
+export * from './personalData.js';
+export * from './spaceSuccession.js';
