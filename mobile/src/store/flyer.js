@@ -19,6 +19,8 @@ export async function recognizeFlyer({ services }, image) {
     throw photo
       ? new AppError('flyer-recognition-failed', { cause })
       : new AppError('flyer-photo-unreadable', { cause });
+  } finally {
+    if (photo) services.files.deleteTemporaryFile(photo.uri);
   }
 }
 

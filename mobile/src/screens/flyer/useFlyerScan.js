@@ -11,10 +11,14 @@ const INITIAL_SCAN = { phase: 'idle' };
 export function useFlyerScan() {
   const { t } = useTranslation();
   const session = useSession();
-  const { pickers } = session.services;
+  const { files, pickers } = session.services;
   const describeError = useDescribeError();
   const [scan, setScan] = useState(INITIAL_SCAN);
   const scanCountRef = useRef(0);
+
+  // The picker's copy can hold GPS tags. It is needed only while the screen shows it.
+  const imageUri = scan.image?.uri;
+  useEffect(() => imageUri && (() => files.deleteTemporaryFile(imageUri)), [files, imageUri]);
 
   async function runScan({ image, text }) {
     const scanNumber = (scanCountRef.current += 1);
