@@ -86,6 +86,16 @@ export function matchScanDrafts(drafts, events, { timeZone, today }) {
   return matches;
 }
 
+/**
+ * Returns `{ selected, updatedEvent }`. `choice` is 'skip', 'select', 'add', 'update', or undefined before the user
+ * chooses. 'select' moves the matched event only if that move would start selected.
+ */
+export function applyDraftChoice(match, choice) {
+  const selected = choice ? choice !== 'skip' : (match?.isSelected ?? true);
+  const isUpdate = choice === 'update' || (selected && choice !== 'add' && match?.isSelected);
+  return { selected, updatedEvent: match?.kind === 'moved' && isUpdate ? match.event : undefined };
+}
+
 /** Returns the fields that move `event` to the draft's time. It keeps its duration unless the draft has an end. */
 export function buildMovedEventFields({ timing, hasEnd, location }, event, timeZone) {
   const keepsDuration = !hasEnd && !event.allDay && !timing.allDay;

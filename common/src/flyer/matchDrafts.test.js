@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildEventTimeFields } from '../calendar/eventTimes.js';
-import { buildMovedEventFields, matchScanDrafts } from './matchDrafts.js';
+import { applyDraftChoice, buildMovedEventFields, matchScanDrafts } from './matchDrafts.js';
 import { parseFlyerText } from './parseFlyerText.js';
 import { createScanDrafts } from './scanDrafts.js';
 
@@ -74,3 +74,18 @@ test('keeps the duration and location of a moved event when the flyer prints nei
     timeZone: OPTIONS.timeZone,
   });
 });
+
+for (const [isSelected, choice, selected, isUpdate] of [
+  [true, undefined, true, true],
+  [true, 'select', true, true],
+  [true, 'add', true, false],
+  [true, 'skip', false, false],
+  [false, undefined, false, false],
+  [false, 'select', true, false],
+  [false, 'update', true, true],
+]) {
+  test(`choice=${choice} on a move with isSelected=${isSelected} gives isUpdate=${isUpdate}`, () => {
+    const match = { kind: 'moved', event: { id: 'meeting' }, isSelected };
+    assert.deepEqual(applyDraftChoice(match, choice), { selected, updatedEvent: isUpdate ? match.event : undefined });
+  });
+}

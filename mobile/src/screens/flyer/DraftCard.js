@@ -72,7 +72,7 @@ function DraftCard({ draft, match, selected, updatedEvent, today, timeZone, onCh
           titleTone={selected ? 'text' : 'muted'}
           subtitle={[describeDraftTime(draft, today), draft.location].filter(Boolean).join('\n')}
           leading={<CheckMark isChecked={selected} />}
-          onPress={() => handleChoose(selected ? 'skip' : 'update')}
+          onPress={() => handleChoose(selected ? 'skip' : 'select')}
           style={styles.checkbox}
         />
         <IconButton

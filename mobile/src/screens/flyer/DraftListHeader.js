@@ -15,7 +15,7 @@ export default function DraftListHeader({ image, rows, today, onChoose, onReplac
 
   function handleToggleAll() {
     const listIds = (chosenRows) => chosenRows.map(({ draft }) => draft.id);
-    if (unselectedRows.length > 0) onChoose(listIds(unselectedRows), 'update');
+    if (unselectedRows.length > 0) onChoose(listIds(unselectedRows), 'select');
     else onChoose(listIds(rows), 'skip');
   }
 

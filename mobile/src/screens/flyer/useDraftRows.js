@@ -1,10 +1,7 @@
-import { matchScanDrafts } from '@porchlight/common/flyer';
+import { applyDraftChoice, matchScanDrafts } from '@porchlight/common/flyer';
 import { useCallback, useMemo, useState } from 'react';
 
-/**
- * Returns a row `{ draft, match, selected, updatedEvent }` for each draft. A choice is 'skip', 'add' or 'update'; until
- * the user makes one, it follows the draft's match with the live calendar.
- */
+/** Returns a row `{ draft, match, selected, updatedEvent }` for each draft, matched against the live calendar. */
 export function useDraftRows(initialDrafts, events, { timeZone, today }) {
   const [drafts, setDrafts] = useState(initialDrafts);
   const [choicesById, setChoicesById] = useState({});
@@ -16,9 +13,7 @@ export function useDraftRows(initialDrafts, events, { timeZone, today }) {
     () =>
       drafts.map((draft) => {
         const match = matches.get(draft.id);
-        const choice = choicesById[draft.id] ?? (match?.isSelected === false ? 'skip' : 'update');
-        const updatedEvent = match?.kind === 'moved' && choice === 'update' ? match.event : undefined;
-        return { draft, match, selected: choice !== 'skip', updatedEvent };
+        return { draft, match, ...applyDraftChoice(match, choicesById[draft.id]) };
       }),
     [drafts, matches, choicesById],
   );
