@@ -1,3 +1,5 @@
+import { getWeekdayIndex } from '../time/index.js';
+import { WEEKDAY_INDEX_BY_NAME, WEEKDAY_SOURCE } from './calendarNames.js';
 import { isNonEventText } from './excludeDates.js';
 import { isSharedTimeLine, listTimes, selectTimes } from './selectTimes.js';
 import { findBest, isContentPhrase, joinStackedTitle, selectPhrase } from './selectTitle.js';
@@ -5,6 +7,7 @@ import { foldText } from './text.js';
 
 const ARRIVAL_HEADER_PATTERN = /\b(bus|meet|arrive|arrival|warm.?up)\b/;
 const END_HEADER_PATTERN = /\b(ends?|finish)\b/;
+const WEEKDAY_PATTERN = new RegExp(`\\b${WEEKDAY_SOURCE}(?=s?\\b)`, 'g');
 const MAXIMUM_SITTING_COUNT = 6;
 
 function hasColumnHeader(lines, pattern) {
@@ -13,9 +16,13 @@ function hasColumnHeader(lines, pattern) {
   return lines.some((line) => isHeader(line) && pattern.test(line.foldedText));
 }
 
+/** Of two names of organizations, the first is the host and the second its course or camp. */
 function findFallbackPhrase(lines) {
   const phrases = lines.flatMap((line) => line.phrases).filter(isContentPhrase);
-  return findBest(phrases, ({ score, kind }) => (kind === 'heading' ? 0.5 : score));
+  return findBest(
+    phrases,
+    ({ score, kind }, index) => ({ heading: 0.5, organizer: index > 0 ? 0.2 : 0.1 })[kind] ?? score,
+  );
 }
 
 function getTitle({ dateLine, titleLine, linesAbove, layout }, page) {
@@ -42,11 +49,14 @@ function findLocation(lines, title) {
 /** Returns the rows of a day's program: several named times under a date that has no time of its own. */
 function findProgramLines({ dateLine, detailLines, layout }) {
   const timedLines = detailLines.filter(({ index, timeTokens }) => index > dateLine.index && timeTokens.length > 0);
-  const programLines = timedLines.filter(
-    (line) => !line.isSentence && listTimes(line).some(({ isNamed }) => isNamed) && !isSharedTimeLine(line),
-  );
+  const hasNamedRow = timedLines.some((line) => selectPhrase(line) && line.timeTokens[0].startIndex === 0);
+  // Next to a named row, text that reads like a place is a name too.
+  const isNamed = (line) =>
+    selectPhrase(line) || (hasNamedRow && line.timeTokens[0].startIndex === 0 && line.phrases[0]?.kind === 'location');
+  const programLines = timedLines.filter((line) => !line.isSentence && isNamed(line) && !isSharedTimeLine(line));
   const isProgram = dateLine.timeTokens.length === 0 && programLines[0] === timedLines[0];
-  return isProgram && programLines.length >= (layout === 'poster' ? 3 : 2) ? programLines : [];
+  const isDayHeading = layout === 'row' && selectPhrase(dateLine)?.kind === 'day';
+  return isProgram && (isDayHeading || programLines.length >= (layout === 'poster' ? 3 : 2)) ? programLines : [];
 }
 
 /** A table prints a date once, and starts that day's further rows with their time. */
@@ -58,10 +68,21 @@ function findSameDayRows({ dateLine, detailLines, layout }) {
   });
 }
 
+/** A routine such as `Choir every Tuesday at 4pm` gives no time to rows on other weekdays or beside timed rows. */
+function filterApplicableLines(sharedTimeLines, groups) {
+  const hasTimedRow = groups.some(({ dateLine }) => dateLine.timeTokens.length > 0);
+  const rowWeekdays = [...new Set(groups.map(({ dateLine }) => getWeekdayIndex(dateLine.spans[0].startDate)))];
+  return sharedTimeLines.filter(({ foldedText }) => {
+    if (/\b(all|unless)\b/.test(foldedText)) return true;
+    const weekdays = (foldedText.match(WEEKDAY_PATTERN) ?? []).map((name) => WEEKDAY_INDEX_BY_NAME.get(name));
+    return weekdays.length > 0 ? rowWeekdays.every((weekday) => weekdays.includes(weekday)) : !hasTimedRow;
+  });
+}
+
 /** Returns the lines whose time applies to each group that prints none. */
 function findSharedTimeLines(groups, lines) {
   const markedLines = lines.filter(isSharedTimeLine);
-  if (markedLines.length > 0) return markedLines;
+  if (markedLines.length > 0) return filterApplicableLines(markedLines, groups);
   const timedLines = lines.filter(({ timeTokens }) => timeTokens.length > 0);
   const [firstGroup, lastGroup] = [groups[0], groups.at(-1)];
   const isFooter = (line) =>
@@ -89,7 +110,10 @@ function describeGroup(group, page) {
     const sittings = (times.length > 0 ? times : page.sharedTimes).slice(0, MAXIMUM_SITTING_COUNT);
     return { title, titleScore, location, layout, spans: dateLine.spans, times: sittings };
   };
-  const describeProgramLine = (line) => describe(selectPhrase(line).text, [line], selectPhrase(line).score);
+  const describeProgramLine = (line) => {
+    const { text, score } = selectPhrase(line) ?? line.phrases[0];
+    return describe(text, [line], score);
+  };
   const programLines = findProgramLines(group);
   if (programLines.length > 0) return programLines.map(describeProgramLine);
   const lines = [...new Set([dateLine, titleLine ?? dateLine, ...detailLines])];

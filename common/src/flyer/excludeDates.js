@@ -1,15 +1,16 @@
 import { compileTerms } from './text.js';
-import { DEADLINE_TERMS, OPENING_HOURS_TERMS, PAST_TERMS, PUBLICATION_TERMS } from './vocabulary.js';
+import { DEADLINE_TERMS, ERRAND_NOUNS, OPENING_HOURS_TERMS, PAST_TERMS, PUBLICATION_TERMS } from './vocabulary.js';
 
 const MASTHEAD_LINE_COUNT = 6;
 const DEADLINE_PATTERN = compileTerms(DEADLINE_TERMS);
 const DEADLINE_PREPOSITION_PATTERN =
-  /\b(by|before|since|(?<!postponed )(through|thru|until)|except|excluding|not on|last|(moved|postponed|rescheduled) from):? (the |our )?$/;
+  /\b(by|before|since|dated|(?<!postponed )(through|thru|until)|except|excluding|not on|last|(moved|postponed|rescheduled) from):? (the |our )?$/;
+const ERRAND_PATTERN = compileTerms(ERRAND_NOUNS);
 const MOVE_PATTERN = /\b(moved|postponed|rescheduled|changed) from $/;
 const PAST_PATTERN = compileTerms(PAST_TERMS);
 const FUTURE_PATTERN = compileTerms('will next is are join now');
 const PUBLICATION_PATTERN = compileTerms(PUBLICATION_TERMS);
-const MASTHEAD_PATTERN = compileTerms(`${PUBLICATION_TERMS} news term_\\d,?_week`);
+const MASTHEAD_PATTERN = compileTerms(`${PUBLICATION_TERMS} news sheet weekly sunday_(?:after|in|of) \\d,?_week`);
 const OPENING_HOURS_PATTERN = compileTerms(OPENING_HOURS_TERMS);
 const SALUTATION_PATTERN = /^(dear|hi|hello|to all|estimad[oa]s?|querid[oa]s?)\b|^(re|subject):/;
 const NO_FIXTURE_PATTERN = compileTerms(`
@@ -22,13 +23,14 @@ export function isNonEventText(foldedText) {
 }
 
 /** A cue counts in the text that introduces the date, or else in the first phrase after it. */
-function isNonEventLine({ dateToken, timeTokens, foldedText, isSentence }) {
+function isNonEventLine({ dateToken, timeTokens, foldedText, isSentence, phrases }) {
   const { textBefore = '', textAfter = '' } = dateToken ?? {};
   const precedingTimes = timeTokens.filter(({ startIndex }) => startIndex < dateToken?.startIndex);
   const introduction = precedingTimes.map((time) => time.textBefore).join('') + textBefore;
   if (DEADLINE_PREPOSITION_PATTERN.test(introduction.slice(-40).replace(/ +(on )?$/, ' '))) return true;
   if (isSentence && /\b(return|pay|order|register|book|sign up)\b.{0,80}\b(by|before)\b/.test(introduction))
     return true;
+  if (isSentence && ERRAND_PATTERN.test(introduction) && phrases.every(({ score }) => score < 2)) return true;
   if (PAST_PATTERN.test(foldedText) && !FUTURE_PATTERN.test(foldedText)) return true;
   const isWeekRow = /^(w\/c|week)\b/.test(introduction) && /[a-z]{3}/.test(textAfter);
   if (!isSentence && !isWeekRow && PUBLICATION_PATTERN.test(introduction)) return true;
@@ -54,6 +56,12 @@ function findIssueDateLine(lines, referenceDate) {
   return (hasMasthead && (hasYear || !isUpcoming)) || (isOnlyYear && !isUpcoming) ? line : undefined;
 }
 
+/** True for a name that contains a date, such as `4th of July Parade`, above a line that prints only that date. */
+function isDatedName(line, nextLine) {
+  const isRepeated = line.spans.length === 1 && line.spans[0].startDate === nextLine?.spans[0]?.startDate;
+  return isRepeated && line.phrases.length === 1 && line.timeTokens.length + nextLine.phrases.length === 0;
+}
+
 function isMastheadLine({ foldedText }) {
   return MASTHEAD_PATTERN.test(foldedText);
 }
@@ -64,6 +72,9 @@ export function excludeDates(lines, { referenceDate }) {
   return lines.map((line) => {
     const newDate = MOVE_PATTERN.test(line.dateToken?.textBefore.slice(-30) ?? '') && line.spans[0]?.endDate;
     if (newDate) return { ...line, spans: [{ startDate: newDate, endDate: null, doubts: [] }] };
+    if (line !== issueDateLine && isDatedName(line, lines[line.index + 1])) {
+      return { ...line, spans: [], phrases: [{ ...line.phrases[0], text: line.text }] };
+    }
     const isExcluded =
       line.spans.length > 0
         ? line === issueDateLine || isNonEventLine(line)

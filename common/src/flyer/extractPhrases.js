@@ -17,7 +17,7 @@ const PLACE_PREPOSITION_PATTERN = /(?:^| )(?:at|in|on|@|en) (?:the |el |la )?/i;
 const NAME_LINK_PATTERN = /^(?:of|of the|the|and|with|in the|de|del|de la)$/;
 const DESTINATION_LINK_PATTERN = /\b(?:trip|visit|visiting|excursion|outing|visita|back) (?:to|to the|the|al|a|a la)$/;
 const SCHEDULING_PATTERN =
-  /\b(?:is|are|be|held|place|scheduled|planned|booked|moved|starts?|begins?|runs?|meets?|visits?)(?: (?:on|for|to|from|at|this))? ?$/;
+  /\b(?:is|are|be|held|place|scheduled|planned|booked|moved|taken|set|returns?|happening|starts?|begins?|runs?|meets?|visits?)(?: (?:on|for|to|from|at|this))? ?$/;
 /** The events that a clause names, and not a noun phrase. */
 const STATEMENT_PATTERN =
   /\b(?:\w{2,20} is turning \w+|no school|(?:term(?: \d)?|school|classes) (?:will |is )?(?:be )?(?:start|begin|end|close|finish|re-?open|resume)(?:e?s|d)?)\b/i;
@@ -25,6 +25,7 @@ const GENERIC_NOUN_PATTERN =
   /^(?:(?:school|whole|fun|great|special|busy) )?(?:morning|day|evening|night|week|class)s?$/;
 const ANNOUNCING_LINK_PATTERN =
   /\b(?:(?:hold|host|hav|attend|organi[sz]|run)(?:e|ed|n?ing)?|has|is|be|(?:you|invited) to|us for) (?:an?|our|the|their|its)(?: annual| next)?$|\b(?:booked|arranged|scheduled)(?: an?)?$/;
+const CREDIT_PATTERN = /^(?:[Bb]y|[Ff]eaturing|[Ss]tarring|[Ll]ed by) [A-Z]/;
 const FIELD_KINDS = [
   [/^(?:where|venue|location|place|address|lugar|donde)$/i, { kind: 'location', score: -2 }],
   [/^(?:what|event|re|subject|title|occasion|asunto|evento)$/i, { kind: 'name', score: 6 }],
@@ -111,8 +112,8 @@ function readSentence(text, { followsToken }) {
       capitalCount > 0 && /\b(at|in|en)( the| el| la)?$/.test(link) && !/part$/.test(chunks[index - 1]?.words.at(-1));
     if (isPlace && (followsToken ? index === 0 || phrase.score <= 2 : phrase.score <= 2))
       return { ...phrase, kind: 'location', score: -1 };
-    const subjectBonus =
-      index === chunks.length - 1 && words.length > 1 && SCHEDULING_PATTERN.test(text.slice(-40)) ? 1.5 : 0;
+    const isSubject = index === chunks.length - 1 && SCHEDULING_PATTERN.test(text.slice(-40));
+    const subjectBonus = isSubject && (words.length > 1 || (isFirst && !followsToken)) ? 1.5 : 0;
     const nounScore = phrase.score > 2 ? phrase.score - (words.length === 1 ? 2.5 : 1) : 0;
     const objectBonus = words.length > 1 && ANNOUNCING_LINK_PATTERN.test(link) ? 1.3 : 0;
     const adjunctPenalty = followsToken && /\b(at|in|with|by)( the)?$/.test(link) ? 1.5 : 0;
@@ -142,9 +143,13 @@ function readGap(gap, options) {
     const field = separator.startsWith(':') && FIELD_KINDS.find(([label]) => label.test(pieces[index - 2].trim()));
     const isFragment =
       options.isSentence &&
-      (startsInLowerCase(text) || /[a-z] on $/.test(pieces[index]) || hasSentenceWord(pieces[index].trim()));
+      (startsInLowerCase(text) ||
+        /[a-z] on $| the [a-z]{1,20} at $/.test(pieces[index]) ||
+        hasSentenceWord(pieces[index].trim()));
     if (field) {
       phrases.push({ text, ...field[1] });
+    } else if (CREDIT_PATTERN.test(pieces[index])) {
+      phrases.push({ text, kind: 'detail', score: -2 });
     } else if (isFragment || countWords(text) > MAXIMUM_NAME_WORD_COUNT) {
       for (const phrase of readSentence(pieces[index], options)) phrases.push(phrase);
     } else {

@@ -1,5 +1,6 @@
 import { findTimeColumn, pairColumns } from './pairColumns.js';
 import { findBest, hasText, selectPhrase, selectTitleLine } from './selectTitle.js';
+import { startsInLowerCase } from './text.js';
 
 const MAXIMUM_TITLE_DISTANCE = 12;
 const DESCRIPTION_PATTERN = /[a-z]{2}\.$|(?: [a-z]{1,20},?){5}/;
@@ -20,9 +21,14 @@ function getLayout({ dateLine }, lines) {
   if (dateLine.isSentence && (!phrase || phrase.isInSentence)) return 'sentence';
   const followsDescription = /\w{2}\. $/.test(dateLine.dateToken?.textBefore.slice(-4) ?? '') && phrase?.score < 2;
   if (followsDescription && lines[dateLine.index - 1]?.spans.length === 0) return 'sentence';
+  const endsParagraph = !phrase && /\w{2}\.$/.test(dateLine.text) && lines[dateLine.index - 1]?.isSentence;
+  if (endsParagraph) return 'sentence';
   const isRow = (line) => line?.spans.length > 0 && !line.isSentence && selectPhrase(line);
   const isInList = [lines[dateLine.index - 1], lines[dateLine.index + 1]].some(isRow);
-  return phrase || (isInList && dateLine.phrases.some(({ kind }) => kind !== 'counter')) ? 'row' : 'stack';
+  const isTrailingNote = phrase?.score < 1 && startsInLowerCase(phrase.text) && dateLine.text.endsWith('.');
+  return (phrase && !isTrailingNote) || (isInList && dateLine.phrases.some(({ kind }) => kind !== 'counter'))
+    ? 'row'
+    : 'stack';
 }
 
 /** Splits records into runs with one layout. A month heading between two columns of dates also ends a run. */
@@ -57,6 +63,18 @@ function findNearbyTitle(nearbyLines, dateLine) {
   return findBest(candidates, ({ rank }) => rank);
 }
 
+/** Where most titles are at one offset from their dates, the text at that offset is the title in the other records too. */
+function alignTitleLines(records, titles) {
+  const offsets = records.map(({ dateLine }, index) => titles[index] && titles[index].line.index - dateLine.index);
+  const commonOffset = [-1, 1, -2, 2].find(
+    (offset) => offsets.filter((each) => each === offset).length > records.length / 2,
+  );
+  return records.map(({ dateLine, linesAbove, linesBelow }, index) => {
+    const line = [...linesAbove, ...linesBelow].find((each) => each.index === dateLine.index + commonOffset);
+    return titles[index]?.line ?? (line && hasText(line) && !line.isSentence ? line : undefined);
+  });
+}
+
 /** Decides once for the whole run whether titles stand above or below their dates. */
 function groupStacks(records) {
   const titlesAbove = records.map(({ linesAbove, dateLine }) => findNearbyTitle([...linesAbove].reverse(), dateLine));
@@ -70,9 +88,10 @@ function groupStacks(records) {
   const isBelow =
     titlesBelow.filter(Boolean).length > records.length / 2 &&
     sumRanks(titlesBelow) + enclosedTitleCount > sumRanks(titlesAbove) - pageHeadingPenalty;
+  const titleLines = alignTitleLines(records, isBelow ? titlesBelow : titlesAbove);
   let sharedTitleLine;
   return records.map((record, index) => {
-    const titleLine = (isBelow ? titlesBelow : titlesAbove)[index]?.line;
+    const titleLine = titleLines[index];
     if (!isBelow) sharedTitleLine = titleLine ?? sharedTitleLine;
     return { ...record, titleLine: titleLine ?? sharedTitleLine, layout: 'stack' };
   });

@@ -1,8 +1,14 @@
 import { compileTerms } from './text.js';
-import { ENDING_TERMS } from './vocabulary.js';
+import { ARRIVAL_TERMS, ENDING_TERMS } from './vocabulary.js';
 
 const MAXIMUM_LINE_DISTANCE = 3;
-const ENDING_PATTERN = compileTerms(`${ENDING_TERMS} to(?=:)`);
+const ENDING_PATTERN = compileTerms(`${ENDING_TERMS} to(?=:) ^(?:to|through)(?=_$)`);
+const ARRIVAL_PATTERN = compileTerms(ARRIVAL_TERMS);
+const DEPARTURE_PATTERN = compileTerms('departs? departure leaves? check.?out');
+
+function hasLabel({ dateToken, timeTokens }, pattern) {
+  return [dateToken, timeTokens[0]].some((token) => pattern.test(token?.textBefore ?? ''));
+}
 
 /** Makes a date that is labeled only as a return or an end the last day of the date before it. */
 export function joinEndDates(lines) {
@@ -15,7 +21,7 @@ export function joinEndDates(lines) {
       line.index - startLine.index <= MAXIMUM_LINE_DISTANCE &&
       !startLine.spans[0].endDate &&
       startLine.spans[0].startDate < endDate &&
-      [line.dateToken, line.timeTokens[0]].some((token) => ENDING_PATTERN.test(token?.textBefore ?? '')) &&
+      (hasLabel(line, ENDING_PATTERN) || (hasLabel(startLine, ARRIVAL_PATTERN) && hasLabel(line, DEPARTURE_PATTERN))) &&
       !/\b(pupils|students|children) (will )?return (on|to school)/.test(line.foldedText) &&
       line.phrases.every(({ score }) => score <= 0);
     if (isEnd) {

@@ -40,7 +40,11 @@ function canFollow(previousPart, part, connector, symbols) {
   if (symbols[part.firstIndex] !== 'D') return true;
   const followingSymbols = symbols.slice(part.nextIndex, part.nextIndex + 2);
   const isFirstAfterComma = connector === ',' && previousPart.form !== 'dayOnly';
-  return followingSymbols !== '-T' && !(isFirstAfterComma && /^(w|[~&]T)/.test(followingSymbols));
+  return (
+    followingSymbols !== '-T' &&
+    !(/[-~]/.test(connector) && followingSymbols === '-D') &&
+    !(isFirstAfterComma && /^(w|[~&]T)/.test(followingSymbols))
+  );
 }
 
 /** Reads connected parts such as `3, 10 & 17 May`, and gives each the month that the list prints once. */
@@ -69,7 +73,7 @@ function isDate(parts, { symbols }) {
   const [{ month, numericText, weekdayIndex, firstIndex }] = parts;
   const { nextIndex } = parts.at(-1);
   if (month || numericText) return true;
-  if (symbols.startsWith('D-T', nextIndex - 1)) return false;
+  if (/^D[-&]T/.test(symbols.slice(nextIndex - 1, nextIndex + 2)) || /^D~T(?![w~-])/.test(symbols)) return false;
   if (weekdayIndex !== undefined) return true;
   if (firstIndex === 0) return !/[DO]f?M|M[DO]|N|W[DO]/.test(symbols);
   return symbols[firstIndex] === 'O' && !/[wf]/.test(symbols[nextIndex] ?? '');

@@ -1,4 +1,13 @@
-const TIME_PATTERN = /[TD][-~]T|T-D(?!w)|(?<=@)[TD]&T|(?<=[@#],?)D-D(?!w)|(?<=,)D-D$|T|D(?=&T)|(?<=@)D(?![wfM-])/g;
+const TIME_PATTERN =
+  /[TD][-~]T|T-D(?!w)|(?<=@)[TD]&T|(?<=[@#],?)D-D(?!w)|(?<=,|#[-~|]?)D[-~]D$|T|D(?=&T)|(?<=@)D(?![wfM-])/g;
+/** A number before most words is a quantity, but before these it can be an hour. */
+const ADJUNCT_WORD_PATTERN = /^(in|on|each|sharp)$/;
+const HOURS_LABEL_PATTERN = /^(weekdays|daily|nightly|times?|hours)$/;
+
+function getTimeSymbol({ symbol, text }) {
+  if (HOURS_LABEL_PATTERN.test(text)) return '#';
+  return ADJUNCT_WORD_PATTERN.test(text) ? '|' : symbol;
+}
 
 /** `meridiem` is 'am', 'pm', 'none' for a 24-hour time, or undefined if the text leaves it open. */
 function parseClock({ text }) {
@@ -13,8 +22,8 @@ function parseClock({ text }) {
 }
 
 /** Returns `{ startClock, endClock, firstIndex, nextIndex }` for each time or time range outside dateTokens. */
-export function readTimeTokens({ lexemes, symbols }, dateTokens) {
-  const maskedSymbols = [...symbols];
+export function readTimeTokens({ lexemes }, dateTokens) {
+  const maskedSymbols = lexemes.map(getTimeSymbol);
   for (const { firstIndex, nextIndex } of dateTokens) maskedSymbols.fill('#', firstIndex, nextIndex);
   const createToken = (firstIndex, lastIndex) => ({
     startClock: parseClock(lexemes[firstIndex]),

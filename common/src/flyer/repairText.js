@@ -7,10 +7,24 @@ const LETTER_BY_DIGIT = { 0: 'o', 1: 'l', 3: 'e', 4: 'a', 5: 's', 8: 'b' };
 const MINIMUM_FUZZY_NAME_LENGTH = 8;
 
 const NUMBER_PATTERN =
-  /\b([\dOoIlZSB]{1,4}?(?:[:./-][\dOoIlZSB]{1,4}?){0,3})(st|nd|rd|th|ST|ND|RD|TH| ?[ap]m| ?[AP]M)?\b/g;
+  /\b([\dOoIlZSB]{1,4}?(?:[:./-][\dOoIlZSB]{1,4}?){0,3})(st|nd|rd|th|ST|ND|RD|TH| ?[ap]m| ?[AP]M|noon|(?<=:\w\w)[ap])?\b/g;
 const DAY_BY_MONTH_PATTERN = new RegExp(
   `(?<=\\b${MONTH_SOURCE}\\.? )[\\dOIlZSB]{1,2}(?![\\w'])|(?<![\\w'])[\\dOIlZSB]{1,2}(?=(?:th)? ${MONTH_SOURCE}\\b)`,
   'gi',
+);
+
+/** The boundaries between a word and a number at which a recognizer has dropped the space. */
+const LOST_SPACE_PATTERN = new RegExp(
+  [
+    /(?<=[a-z]{2})(?=\d[\dO]?(?:[:.][0-5O][\dO]|-\d| ?[ap]\.?m\b| ?[AP]M\b|st\b|nd\b|rd\b|th\b)|20\d\d\b)/,
+    /(?<=\b\d\d(?:st|nd|rd|th)?)(?=[A-Z]{3})(?![OI]?(?:ST|ND|RD|TH|[AP]M|HRS)\b)/,
+    /(?<=\b(?:at|to|till?|until|from))(?=\d\d?\b)/,
+    /(?<=\b[\dlO]{0,3}\dO?(?:st|nd|rd|th|[ap]m)?|[ap]\.m\.)(?=[A-Z][a-z])(?![OISBZ](?:st|nd|rd|th|[ap](?:m|rn|nn)?|[lo]\w?\w?|hrs)\b)/,
+    /(?<=\b\d\d?(?:st|nd|rd|th|[ap]m)?)(?=(?:at|to|till?|until|from|and|on|in|for|vs?)\b)/,
+  ]
+    .map(({ source }) => source)
+    .join('|'),
+  'g',
 );
 
 /** Maps the glyphs that a recognizer confuses to one representative each. */
@@ -44,7 +58,10 @@ function repairNumber(match, number, suffix = '') {
 }
 
 function splitFusedWords(match, firstWord, secondWord) {
-  const isFused = startsInLowerCase(firstWord) || WORD_BY_GLYPH_KEY.has(getGlyphKey(secondWord));
+  const isFused =
+    startsInLowerCase(firstWord) ||
+    CALENDAR_NAMES.includes(foldText(firstWord)) ||
+    WORD_BY_GLYPH_KEY.has(getGlyphKey(secondWord));
   return isFused ? `${firstWord} ${secondWord}` : match;
 }
 
@@ -58,7 +75,7 @@ function copyCase(word, original) {
 }
 
 function repairWord(word) {
-  if (/^\d+(st|nd|rd|th|[ap]m?|h\d*|hrs|km?|s|noon)?$/i.test(word)) return word;
+  if (/^\d+(st|nd|rd|th|[ap]m?|h\d*|hrs|km?|s|noon|ish)?$/i.test(word)) return word;
   const knownWord = WORD_BY_GLYPH_KEY.get(getGlyphKey(word));
   if (knownWord) return knownWord === foldText(word) ? word : copyCase(knownWord, word);
   const letterRuns = foldText(word).split(/\d+(?:st|nd|rd|th)?/);
@@ -77,9 +94,11 @@ function repairWord(word) {
 export function repairText(text) {
   return text
     .replace(/(?<=[\dOl] ?[ap])(rn|nn)\b/g, 'm')
+    .replace(LOST_SPACE_PATTERN, ' ')
     .replace(/(?<=\b\d\d?)( ?[:;] ?)(?=[0-5][\dO] ?[ap]\.?m)/gi, ':')
     .replace(/\b([A-Za-z][a-z]{1,20}|v)([A-Z][a-z]{2,20})\b/g, splitFusedWords)
     .replace(/\b([A-Z][a-z]{2,8}?)(I[Il]|[Il][O\d]|\d[IlO])\b/g, splitFusedDay)
+    .replace(/(?<![\w'])l(?= ?(?:[ap]\.m|[AP]M|- ?\d))/g, '1')
     .replace(NUMBER_PATTERN, repairNumber)
     .replace(/[\dA-Za-zÀ-ž]{2,24}/g, repairWord)
     .replace(DAY_BY_MONTH_PATTERN, (day) => (/^[Io]$/.test(day) ? day : replaceLetters(day)));

@@ -12,9 +12,21 @@ const DAY_PATTERN = new RegExp(
   'gi',
 );
 const HOUR_PATTERN = new RegExp(
-  `\\b(half past )?(${HOURS.join('|')})([ -]thirty)?(?= o'clock| in the (?:morning|afternoon|evening)| [ap]\\.?m\\b)`,
+  `\\b(${HOURS.join('|')})([ -]thirty)?(?= o'clock| in the (?:morning|afternoon|evening)|(?: (?:to|until) \\w{3,6})? [ap]\\.?m\\b)`,
   'gi',
 );
+
+const MINUTES_BY_FRACTION = { 'half past': 30, 'quarter past': 15, 'quarter to': 45 };
+const FRACTION_PATTERN = new RegExp(
+  `\\b(?:a )?(${Object.keys(MINUTES_BY_FRACTION).join('|')}) (${HOURS.join('|')}|1[0-2]|[1-9])\\b`,
+  'gi',
+);
+
+function formatFraction(_, fraction, hourText) {
+  const hour = Number(hourText) || HOURS.indexOf(hourText.toLowerCase()) + 1;
+  const minute = MINUTES_BY_FRACTION[fraction.toLowerCase()];
+  return `${minute > 30 ? hour - 1 || 12 : hour}:${minute}`;
+}
 
 function parseDay(text) {
   const words = text.toLowerCase().split(/[ -]/);
@@ -25,7 +37,8 @@ function parseDay(text) {
 export function replaceNumberWords(text) {
   return text
     .replace(DAY_PATTERN, (day) => `${parseDay(day)}th`)
-    .replace(HOUR_PATTERN, (_, halfPast, hour, thirty) => {
-      return `${HOURS.indexOf(hour.toLowerCase()) + 1}:${halfPast || thirty ? '30' : '00'}`;
+    .replace(FRACTION_PATTERN, formatFraction)
+    .replace(HOUR_PATTERN, (_, hour, thirty) => {
+      return `${HOURS.indexOf(hour.toLowerCase()) + 1}:${thirty ? '30' : '00'}`;
     });
 }

@@ -86,7 +86,7 @@ function resolveParts(parts, context) {
 function applyHeading({ heading, isSentence }, context) {
   const isNear = (year) => Math.abs(year - context.referenceYear) <= MAXIMUM_HEADING_YEAR_DISTANCE;
   if (isNear(heading.schoolYear)) Object.assign(context, { schoolYear: heading.schoolYear, printedYear: undefined });
-  if (isSentence) return;
+  if (isSentence || (heading.year && !isNear(heading.year))) return;
   if (heading.month && (heading.isCalendarOnly || !context.hasPlainMonthHeading)) {
     Object.assign(context, { headingMonth: heading.month, hasPlainMonthHeading: heading.isCalendarOnly });
   }

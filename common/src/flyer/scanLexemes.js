@@ -1,9 +1,9 @@
 import { MONTH_INDEX_BY_NAME, MONTH_SOURCE, WEEKDAY_INDEX_BY_NAME, WEEKDAY_SOURCE } from './calendarNames.js';
 import { foldText, joinTerms } from './text.js';
-import { NUMBERED_NOUNS, UNIT_NOUNS } from './vocabulary.js';
+import { FEAST_DAYS, NUMBERED_NOUNS, SCRIPTURE_BOOKS, UNIT_NOUNS } from './vocabulary.js';
 
 const MERIDIEM_SOURCE = `(?: ?[ap]\\.? ?m\\b\\.?|[ap]\\b| (?:o'?clock )?(?:in the|de la) (?:morning|afternoon|evening|manana|tarde|noche))`;
-const CLOCK_SUFFIX_SOURCE = `(?:${MERIDIEM_SOURCE}| ?(?:o'?clock|noon|midday|h|hrs|horas)\\b)`;
+const CLOCK_SUFFIX_SOURCE = `(?:${MERIDIEM_SOURCE}| ?(?:o'?clock|noon|midday|h|hrs|horas|ish)\\b)`;
 const NOT_DAY_OR_HOUR_SOURCE = `(?![:./]?\\d|[a-z]|${CLOCK_SUFFIX_SOURCE}|(?: ?- ?\\d\\d?)? (?:de )?${MONTH_SOURCE}\\b(?!\\.? \\d\\d?\\b(?![:.]\\d| ?[ap]m|-\\d\\d? ?[ap:])))`;
 const COMPACT_TIME_SOURCE = '\\b(?:[01]\\d|2[0-3])[0-5][05](?!\\d)';
 const NUMBER_SOURCE = '\\d\\d?(?:st|nd|rd|th)?';
@@ -19,7 +19,7 @@ const LEXEME_RULES = [
   ],
   [
     'w',
-    `(?:years?|yrs?|grades?|ages?|aged|stage) \\d\\d?(?:(?:[-/]| to | ?& ?| and )\\d\\d?){1,3}${NOT_DAY_OR_HOUR_SOURCE}`,
+    `(?:years?|yrs?|grades?|ages?|aged|stages?|levels?|rooms?|chapters?|pages?|sizes?) \\d\\d?(?:(?:[-/]| to | ?& ?| and )\\d\\d?){1,3}${NOT_DAY_OR_HOUR_SOURCE}`,
   ],
   ['w', `${joinTerms(NUMBERED_NOUNS)}\\.? ?\\d\\d?${NOT_DAY_OR_HOUR_SOURCE}(?!-\\d)`],
   [
@@ -31,24 +31,29 @@ const LEXEME_RULES = [
     `(?:unit|flat|suite|shop|apt) \\d{1,3}/\\d+|\\d{1,4} ${MONTH_SOURCE} (?:avenue|ave|street|road|rd|lane|drive)\\b(?! \\d)`,
   ],
   ['w', '\\d\\d?/\\d\\d?(?= (?:[a-z]{3,20} ){1,2}(?:st|street|rd|road|ave|avenue|dr|pde)(?:,|$))'],
+  ['w', `${joinTerms(SCRIPTURE_BOOKS)} \\d{1,3}:\\d\\d?(?:-\\d\\d?)?(?![\\d:-]| ?[ap]\\.?m)`],
   ['w', '(?:girls|boys|mixed|coed) [1-8]/[2-9]$'],
-  ['w', '\\d/\\d (?:cups?|tsp|tbsp|inch|lb|oz|size)\\b(?! [a-z]*(?:final|match|game|round|v\\b))'],
+  [
+    'w',
+    '\\d/\\d (?:cups?|tsp|tbsp|inch|lb|oz|size|ft|feet|miles?|acres?|hours?|length)\\b(?! [a-z]*(?:final|match|game|round|v\\b))',
+  ],
   [
     'T',
-    `${COMPACT_TIME_SOURCE}(?= ?- ?${COMPACT_TIME_SOURCE})|(?<=${COMPACT_TIME_SOURCE} ?- ?)${COMPACT_TIME_SOURCE}(?: ?hrs)?`,
+    `${COMPACT_TIME_SOURCE}(?= ?(?:-|to) ?${COMPACT_TIME_SOURCE})|(?<=${COMPACT_TIME_SOURCE} ?(?:-|to) ?)${COMPACT_TIME_SOURCE}(?: ?hrs)?`,
   ],
-
+  ['T', '\\b0[6-9][0-5][05]\\b(?![ -]?\\d| ?h)'],
   ['N', '\\d\\d?/\\d\\d?(?:/(?:\\d{4}|\\d\\d))?(?![\\d/])'],
   ['T', `\\d\\d?(?:[:.h][0-5]\\d(?!\\d)${CLOCK_SUFFIX_SOURCE}?|(?:[0-5]\\d| [03]0)?${CLOCK_SUFFIX_SOURCE})`],
-  ['T', '(?:noon|midday|mediodia|midnight(?! [a-z]))\\b'],
+  ['T', '(?:noon|midday|mediodia|midnight(?! [a-z])|(?<=(?:-|to|till?|at) ?)midnight)\\b'],
   ['Y', `(?:19|20|'|(?<=\\d-${MONTH_SOURCE}-))\\d\\d\\b`],
-  ['O', '(?:3[01]|[12]\\d|0?[1-9])(?:st|nd|rd| ?th)\\b'],
+  ['O', `(?:3[01]|[12]\\d|0?[1-9])(?:st|nd|rd| ?th)(?:\\b|(?=${MONTH_SOURCE}\\b))`],
   ['D', `(?:3[01]|[12]\\d|0?[1-9])(?:\\b|(?=${MONTH_SOURCE}\\b))`],
+  ['w', `${joinTerms(FEAST_DAYS)}(?! \\d\\w{0,3}\\b(?! ${MONTH_SOURCE}))`],
   ['w', 'may (?:be|not|have|also|attend|bring|wear|come)\\b'],
   ['W', `mar\\.?(?= \\d\\d? (?:de )?${MONTH_SOURCE}\\b(?! \\d\\d?\\b(?![:.])))`],
   ['M', `${MONTH_SOURCE}(?![a-z'])\\.?`],
   ['W', `${WEEKDAY_SOURCE}(?![a-z'])\\.?(?: (?:morning|afternoon|evening|night)(?=,))?`],
-  ['-', '(?<! )-|-(?! )|(?:to|until|till?|through|thru|al|hasta(?: las?)?)\\b'],
+  ['-', "(?<! )-|-(?! )|(?:to|until|'?till?|through|thru|al|hasta(?: las?)?)\\b"],
   ['~', '-|a(?= \\d)'],
   ['&', '[&+/]|(?:and|or|y)\\b'],
   ['f', '(?:of|the|del?|el)\\b'],

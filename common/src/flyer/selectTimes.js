@@ -8,7 +8,7 @@ const HALF_DAY_MINUTES = 12 * 60;
 const ARRIVAL_PATTERN = compileTerms(ARRIVAL_TERMS);
 const ENDING_PATTERN = compileTerms(ENDING_TERMS);
 const START_PATTERN = compileTerms(
-  'starts? starting begins? beginning commences? kick.?off ko leaves? departs? empieza',
+  'starts? starting begins? beginning commences? commencing kick.?off ko leaves? departs? empieza',
 );
 const SHARED_PATTERN = compileTerms(`
   all(?!_welcome|_ages?|_are|.school|_saints) each every both always unless daily nightly ${WEEKDAY_SOURCE}(?<=day)s todos todas cada

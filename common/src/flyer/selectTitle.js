@@ -1,6 +1,7 @@
 import { countWords, isUpperCase, startsInLowerCase } from './text.js';
 
 const MAXIMUM_STACKED_WORD_COUNT = 5;
+const LETTERHEAD_LINE_COUNT = 6;
 const ANNOUNCEMENT_PATTERN =
   /\b(presents?|production of|invited to|invites you to|join us for|presenta)( an?| the| our)?\W{0,3}$/;
 
@@ -67,6 +68,13 @@ function isSubjectLine(lines, line) {
   );
 }
 
+function isLetterhead(lines, line) {
+  const followingLines = lines.slice(1, LETTERHEAD_LINE_COUNT + 1);
+  return (
+    line.index === 0 && followingLines.some(({ foldedText }, index) => index > 0 && foldedText.startsWith('dear '))
+  );
+}
+
 function rankTitleLine(lines, line, dateLine) {
   const phrase = selectPhrase(line);
   if (!phrase) return -Infinity;
@@ -74,6 +82,7 @@ function rankTitleLine(lines, line, dateLine) {
   const adjustments = [
     [isDateLine, 1],
     [line.index > dateLine.index, -1.25],
+    [line.index > dateLine.index && / [a-z]{4}/.test(line.text), -1],
     [!isDateLine && line.timeTokens.length > 0, -2],
     [!isDateLine && !line.isSentence && line.phrases.length > 2, -1.5],
     [!line.isSentence && /, .*(,|&|\band\b)/.test(phrase.text), -1.5],
@@ -81,9 +90,12 @@ function rankTitleLine(lines, line, dateLine) {
     [!phrase.isInSentence && / [a-z]{4}/.test(phrase.text), -0.75],
     [!phrase.isInSentence && / [a-z]{4}/.test(phrase.text) && countWords(line.text) > 5 && !isDateLine, -1.25],
     [dateLine.isSentence && isNameOnly(line) && lines[line.index + 1]?.isSentence, 0.75],
+    [!line.isSentence && /^An? [a-z]/.test(line.text), -1.5],
     [line.index === 0 && phrase.score < 2, -0.2],
+    [isLetterhead(lines, line), -2],
     [dateLine.isSentence && isSubjectLine(lines, line), 2],
     [phrase.isInSentence && !isDateLine && startsInLowerCase(phrase.text), -1],
+    [phrase.isInSentence && isDateLine && startsInLowerCase(phrase.text) && isNameOnly(lines[line.index - 1]), -1.25],
     [/[!?.]$/.test(line.text) && !isDateLine, -0.5],
     [ANNOUNCEMENT_PATTERN.test(lines[line.index - 1]?.foldedText.slice(-40) ?? ''), 2],
     [/^(proudly )?presents?\b/.test(lines[line.index + 1]?.foldedText ?? ''), -3],

@@ -1,5 +1,5 @@
 import { extractPhrases } from './extractPhrases.js';
-import { isProse } from './normalizeLines.js';
+import { isListItem, isProse } from './normalizeLines.js';
 import { readDateTokens } from './readDateTokens.js';
 import { readTimeTokens } from './readTimeTokens.js';
 import { scanLexemes } from './scanLexemes.js';
@@ -7,7 +7,7 @@ import { foldText, isUpperCase } from './text.js';
 
 const CLAUSE_SEPARATORS = [/[;(]|[.!] /g, /,? (?:and|but|with|followed by|then|y) /g, /[|\t]| \/ /g, /, /g];
 const TIMED_RANGE_GAP_PATTERN = /^([,@]?T,?[-~]|-)(T[,w]?)?$/;
-const OPPONENT_PATTERN = /(^|\s)(vs?\.?|versus|opponents?|fixtures|varsity|home games)(\s|$)/i;
+const OPPONENT_PATTERN = /(^|\s)(vs?\.?|versus|opponents?|fixtures|varsity|home games|\((home|away)\))(\s|$)/i;
 
 /** Joins `Friday 5 June 5pm to Sunday 7 June 2pm` into one range. */
 function mergeTimedRanges(dateTokens, symbols) {
@@ -68,7 +68,7 @@ function readHeading({ lexemes, symbols }) {
   };
 }
 
-function tokenizeLine({ text, blockIndex }, { isMonthFirst, hasOpponents }) {
+function tokenizeLine({ text, blockIndex }, { isMonthFirst, hasOpponents, isInList }) {
   const scan = scanLexemes(text);
   const dateTokens = mergeTimedRanges(readDateTokens(scan, isMonthFirst), scan.symbols);
   const tokens = [...dateTokens, ...readTimeTokens(scan, dateTokens)]
@@ -78,7 +78,7 @@ function tokenizeLine({ text, blockIndex }, { isMonthFirst, hasOpponents }) {
       startIndex: scan.lexemes[firstIndex].startIndex,
       endIndex: scan.lexemes[nextIndex - 1].endIndex,
     }));
-  const isSentence = isProse(text);
+  const isSentence = !isInList && isProse(text);
   const heading = dateTokens.length === 0 ? readHeading(scan) : {};
 
   return splitClauses(text, tokens, isSentence).map((clause) => {
@@ -116,7 +116,9 @@ function promoteHeadline({ text, phrases }, nextLine) {
 /** Gives each line its `index`, at most one `dateToken`, its `timeTokens` and the `phrases` of the remaining text. */
 export function tokenizeLines(lines, { isMonthFirst }) {
   const hasOpponents = lines.some(({ text }) => OPPONENT_PATTERN.test(text));
+  const itemFlags = lines.map(({ text }) => isListItem(text));
+  const isInList = (index) => itemFlags[index] && (itemFlags[index - 1] || itemFlags[index + 1]);
   return lines
-    .flatMap((line) => tokenizeLine(line, { isMonthFirst, hasOpponents }))
+    .flatMap((line, index) => tokenizeLine(line, { isMonthFirst, hasOpponents, isInList: isInList(index) }))
     .map((line, index, allLines) => ({ ...line, index, phrases: promoteHeadline(line, allLines[index + 1]) }));
 }

@@ -8,7 +8,7 @@ export const EVENT_NOUNS = `
   fair farewell fayre feast fest festival fete final forum fundraiser gala gathering graduation half.term hike holiday hunt
   incursion inset interview invitational jamboree launch lecture lesson lunch luncheon marathon market mass matinee meet
   meeting mitzvah morning movie musical nativity night open_house orientation outing pageant panto pantomime parade party
-  performance photo picnic play playdate potluck practice presentation production prom quiz race rally reception
+  performance photo photograph picnic play playdate potluck practice presentation production prom quiz race rally reception
   recital regatta rehearsal residential retreat reunion ride run sale screening scrimmage seminar service session show
   showcase shower sizzle sleepover social spectacular stall story_?time supper swap talk tea test tour tournament
   training trial trip trivia trunk.or.treat try-?out visit walk wash wedding week workshop [a-z-]{2,12}thon \\d{1,2}k
@@ -30,7 +30,8 @@ export const LEADING_PLACE_NOUNS = `
 
 export const ORGANIZER_NOUNS = `
   academy association boosters college committee council department district elementary friends_of high kindergarten
-  (?:dental|medical)_(?:practice|clinic) juniors infants kindy league middle montessori recreation nursery p_?&_?[cf] parish pre-?school primary ptf?a pto ptsa school society ampa ceip colegio escuela`;
+  (?:dental|medical)_(?:practice|clinic) juniors infants kindy league middle montessori recreation nursery p_?&_?[cf] parish pre-?school primary ptf?a pto ptsa school society
+  foundation orthodontics pa?ediatrics trust ymca ampa ceip colegio escuela`;
 
 /** A number after one of these identifies something, and is no day or hour. */
 export const NUMBERED_NOUNS = `
@@ -39,11 +40,20 @@ export const NUMBERED_NOUNS = `
 
 /** A number before one of these is a quantity. */
 export const UNIT_NOUNS = `
-  anniversary annual birthday cups? days? grades? graders? hours? km miles? mins? minutes months off percent price
+  anniversary annual birthday cups? days? grades? graders? hours? km miles? mins? minutes? months off percent price
   weeks years? yrs anos cumpleanos euros`;
 
+/** A chapter and verse after one of these has the form of a time. */
+export const SCRIPTURE_BOOKS = `
+  acts corinthians ephesians exodus genesis hebrews isaiah jeremiah john luke mark matthew proverbs psalms? romans`;
+
+/** The names of days in which the weekday is part of the name. */
+export const FEAST_DAYS = `
+  ash_wednesday bank_holiday_monday easter_(?:saturday|sunday|monday) good_friday holy_(?:thursday|saturday)
+  maundy_thursday (?:mothering|palm|remembrance)_sunday shrove_tuesday`;
+
 export const LIST_HEADINGS = `
-  agenda at_a_glance bulletin calendars? coming_up dates diary draw events fixtures? highlights itinerary
+  agenda at_a_glance bulletin calendars? coming_up dates diary draw events fixtures? gazette highlights itinerary
   looking_ahead news newsletter notices programme reminders? schedule season(?!_[a-z]) this_(?:week|month|term) timetable
   upcoming what'?s_(?:on|happening) boletin calendario eventos fechas horario`;
 
@@ -57,7 +67,7 @@ export const DETAIL_TERMS = `
   admission all_ages all_welcome available book_now bring call cash contact cost dear details donations? don'?t_miss
   e-?mail entry everyone fees? free_(?:entry|event|for|parking|to) hello hey hi info invited? invites join_us mark_your more_info
   per_(?:child|person|family|adult) phone please presents? prices? prizes proceeds provided questions rain_or_shine
-  refreshments regards required save_the_date sincerely sponsored (?:hosted|directed|written|lyrics|music|organi[sz]ed)_by in_aid_of tb[acd] tel thank_you thanks
+  faithfully best_wishes warmly refreshments regards required save_the_date sincerely (?:sponsored|hosted|directed|written|lyrics|music|organi[sz]ed)_by in_aid_of tb[acd] tel thank_you thanks
   tickets? wear entrada estimadas gratis invitamos precio`;
 
 /** Verbs and pronouns that occur in sentences and seldom in names. */
@@ -85,12 +95,16 @@ export const DEADLINE_TERMS = `
   (?:entries|entry|registrations?|bookings?|applications?|orders?|nominations|sales|enrol+ments?|offer)_(?:close|end|open)s?
   plazo fecha_limite confirmar? antes_del?`;
 
+/** What a reader hands in or buys ahead of an event. */
+export const ERRAND_NOUNS = `
+  applications? balance deposits? donations? entries fees? forms? money orders? payments? slips? tickets?`;
+
 export const PAST_TERMS = `
-  was were took_place raised enjoyed congratulations happy_birthday_to well_done thanks?_(?:you_)?(?:to|for) went came won visited
-  attended last_(?:week|month|year|term|night|meeting) gracias_a fue`;
+  (?:beat|lost|drew)(?=.{1,40}\\d-\\d) was were took_place raised enjoyed congratulations happy_birthday_to well_done thanks?_(?:you_)?(?:to|for) went came won defeated awarded_to visited
+  attended last_(?:week|month|year|term|night|meeting|seen) gracias_a fue`;
 
 export const PUBLICATION_TERMS = `
-  adopted approved effective issue issued edition newsletter bulletin printed published updated revised posted dated vol as_of correct_at
+  adopted approved effective issue issued edition newsletter bulletin printed published updated revised rev(?=\\W*$) posted dated vol as_of correct_at
   week_(?:of|beginning|commencing|ending) w/c born dob date_of_birth boletin circular`;
 
 export const ARRIVAL_TERMS = `
@@ -98,7 +112,7 @@ export const ARRIVAL_TERMS = `
   set.?up sign.?in warm.?ups? apertura llegada puertas`;
 
 export const ENDING_TERMS = `
-  back_(?:at|by|to) carriages closes? collect collected collection concludes? end ending ends finish finishes finishing
+  back_(?:at|by|to) (?:come|arrive|get)_(?:home|back) carriages closes? collect collected collection concludes? concluding end ending ends finish finishes finishing
   pick.?up picked_up return returning returns till until hasta regreso termina`;
 
 export const OPENING_HOURS_TERMS = `
