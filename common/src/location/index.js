@@ -1,1 +1,4 @@
-export {};
+export * from './evaluateZone.js';
+export * from './geometry.js';
+export * from './limits.js';
+export * from './planUpload.js';

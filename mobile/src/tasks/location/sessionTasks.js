@@ -1,1 +1,1 @@
-export {};
+export { locationTask } from './locationTask.js';

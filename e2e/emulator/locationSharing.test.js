@@ -1,0 +1,151 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { revokeSessions } from '@porchlight/backend/src/accounts/sessions.js';
+import { writeLocationPoint } from '@porchlight/mobile/src/api/location.js';
+import { initializeTranslations } from '@porchlight/mobile/src/i18n/index.js';
+import { sendRevocations } from '@porchlight/mobile/src/store/location/revocations.js';
+import { getSharingSwitch, setLocationSharing } from '@porchlight/mobile/src/store/location/sharing.js';
+import { handleBackgroundReadings, locationTask } from '@porchlight/mobile/src/tasks/location/locationTask.js';
+import { createBackendDriver } from '../../dev/server/createBackendDriver.js';
+import { matchRejection } from '../support/emulators.js';
+import { disconnectSession, killSession, openSession, restoreConnection, waitForSync } from '../support/openSession.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+const backend = createBackendDriver();
+
+initializeTranslations({ languageTag: 'en-GB' });
+
+function createFakeLocation() {
+  const location = {
+    permission: { status: 'granted', isBackgroundAllowed: true, isPrecise: true, isServiceEnabled: true },
+    isRunning: false,
+    getPermission: async () => location.permission,
+    startBackgroundUpdates: async () => (location.isRunning = true),
+    stopBackgroundUpdates: async () => (location.isRunning = false),
+  };
+  return location;
+}
+
+async function createFixture(context) {
+  const user = await backend.createUser('Maya');
+  const spaceId = await backend.createSpace(user);
+
+  /** Starts the app with no UI. */
+  async function startDevice({ isActive = true, location = createFakeLocation(), ...services } = {}) {
+    let elapsedMs = 0;
+    const clock = { now: () => Date.now() + elapsedMs, getMonotonicTime: () => performance.now() + elapsedMs };
+    const lifecycle = { isActive: () => isActive, onActiveChange: () => () => {} };
+    const session = await openSession(user, { location, lifecycle, clock, ...services });
+    const stopTask = locationTask.start(session);
+    const stopApp = () => Promise.all([stopTask(), killSession(session)]);
+    context.after(stopApp);
+    await waitForSync(session);
+    return {
+      session,
+      location,
+      stopApp,
+      getSwitch: () => getSharingSwitch(session, spaceId),
+      async setSharing(isOn) {
+        await setLocationSharing(session, spaceId, isOn);
+        await locationTask.refresh(session);
+      },
+      reportLatitude(lat, { afterMs = 0, ageMs = 0 } = {}) {
+        elapsedMs += afterMs;
+        const reading = { lat, lng: 0, accuracyM: 10, timestamp: clock.now() - ageMs };
+        return handleBackgroundReadings({ waitForSession: async () => session }, [reading]);
+      },
+      advanceTime: (durationMs) => (elapsedMs += durationMs),
+    };
+  }
+
+  const device = await startDevice();
+  await device.setSharing(true);
+  await device.reportLatitude(1);
+  const fetchLatitude = async () =>
+    (await backend.getDocument(`spaces/${spaceId}/locationPoints/${user.userId}`))?.lat ?? null;
+  assert.deepEqual([await fetchLatitude(), device.location.isRunning], [1, true]);
+
+  async function restartDevice() {
+    await device.stopApp();
+    return startDevice({
+      isActive: false,
+      location: device.location,
+      asyncStorage: device.session.services.asyncStorage,
+    });
+  }
+
+  return { key: { spaceId, userId: user.userId }, device, startDevice, restartDevice, fetchLatitude };
+}
+
+test('reports from a headless start, still throttled, and never stores an older reading', async (context) => {
+  const { restartDevice, fetchLatitude } = await createFixture(context);
+  const device = await restartDevice();
+  await device.reportLatitude(2);
+  assert.equal(await fetchLatitude(), 1);
+  await device.reportLatitude(3, { afterMs: 120_000 });
+  await device.reportLatitude(4, { ageMs: 60_000 });
+  assert.deepEqual([await fetchLatitude(), device.location.isRunning], [3, true]);
+});
+
+test('stops at once when switched off offline, and deletes the point after a restart', async (context) => {
+  const { device, restartDevice, fetchLatitude } = await createFixture(context);
+  await disconnectSession(device.session);
+  await device.setSharing(false);
+  await device.reportLatitude(2, { afterMs: 60_000 });
+  assert.deepEqual([await fetchLatitude(), device.location.isRunning], [1, false]);
+  await restartDevice();
+  await waitUntil(async () => (await fetchLatitude()) === null);
+});
+
+test('stops the first device when a second takes over, even if the second has since switched off', async (context) => {
+  const { device, startDevice, fetchLatitude } = await createFixture(context);
+  const secondDevice = await startDevice();
+  secondDevice.advanceTime(20_000);
+  await secondDevice.setSharing(true);
+  await secondDevice.reportLatitude(2);
+  assert.equal(await fetchLatitude(), 2);
+  await secondDevice.setSharing(false);
+  await device.reportLatitude(3, { afterMs: 60_000 });
+  assert.deepEqual([await fetchLatitude(), device.getSwitch()], [null, undefined]);
+  await waitUntil(() => !device.location.isRunning);
+});
+
+test('deletes the point at sign-out only with the revocationKey of the reporting device', async (context) => {
+  const { key, device, fetchLatitude } = await createFixture(context);
+  await backend.callAs(null, 'revokeLocationSharing', { ...key, revocationKey: 'anotherDevice' });
+  assert.equal(await fetchLatitude(), 1);
+  await device.stopApp();
+  await locationTask.erase(device.session);
+  assert.equal(await sendRevocations(device.session.services), true);
+  assert.deepEqual([await fetchLatitude(), device.location.isRunning], [null, false]);
+});
+
+test('ends sharing when the permission is withdrawn', async (context) => {
+  const { device, fetchLatitude } = await createFixture(context);
+  device.location.permission = { ...device.location.permission, status: 'denied' };
+  await device.reportLatitude(2, { afterMs: 60_000 });
+  await waitUntil(() => !device.getSwitch());
+  assert.deepEqual([await fetchLatitude(), device.location.isRunning], [null, false]);
+});
+
+test('deletes the points, ends sharing and rejects a new point once the module is off', async (context) => {
+  const { key, device, fetchLatitude } = await createFixture(context);
+  const { firebase } = device.session;
+  await disconnectSession(device.session);
+  await backend.firestore.doc(`spaces/${key.spaceId}`).update({ enabledModules: [] });
+  await waitUntil(async () => (await fetchLatitude()) === null);
+  const selectPoint = () => ({ lat: 2, lng: 0, accuracyM: 10, recordedAt: Date.now(), needsConfirmation: true });
+  await assert.rejects(
+    writeLocationPoint(firebase, key, { ...device.getSwitch(), selectPoint }),
+    matchRejection('role-not-permitted'),
+  );
+  await restoreConnection(device.session);
+  await waitUntil(() => !device.getSwitch() && !device.location.isRunning);
+});
+
+test("deletes the point when the member's sessions are revoked", async (context) => {
+  const { key, device, fetchLatitude } = await createFixture(context);
+  await device.stopApp();
+  await revokeSessions(backend.context, key.userId);
+  assert.equal(await fetchLatitude(), null);
+});

@@ -1,0 +1,40 @@
+import { hasMapAccess } from '@porchlight/common/spaces';
+import { useTranslation } from 'react-i18next';
+import SwitchRow from '../../components/SwitchRow.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useMembers } from '../../hooks/useMembers.js';
+import { useDeviceValue, useSession } from '../../hooks/useSession.js';
+import { requireForegroundPermission } from '../../store/location/permission.js';
+import { getSharingKey, setLocationSharing } from '../../store/location/sharing.js';
+import { formatNames } from './describeLocations.js';
+import { useBackgroundPermissionRequest } from './useBackgroundPermissionRequest.js';
+
+export default function SharingSwitch({ space }) {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { members } = useMembers(space.id);
+  const isOn = useDeviceValue(getSharingKey(space.id))?.isOn ?? false;
+  const askForBackgroundPermission = useBackgroundPermissionRequest();
+  const viewerNames = members
+    .filter((member) => member.userId !== session.userId && hasMapAccess(member))
+    .map(({ displayName }) => displayName);
+
+  const [handleChange] = useAction(async (shouldShare) => {
+    const permission = shouldShare ? await requireForegroundPermission(session) : null;
+    await setLocationSharing(session, space.id, shouldShare);
+    if (shouldShare && !permission.isBackgroundAllowed) await askForBackgroundPermission();
+  });
+
+  return (
+    <SwitchRow
+      label={t('location.share')}
+      subtitle={
+        viewerNames.length > 0
+          ? t('location.viewers', { spaceName: space.name, names: formatNames(viewerNames) })
+          : t('location.unnamedViewers', { spaceName: space.name })
+      }
+      value={isOn}
+      onChange={handleChange}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import IconButton from '../../components/IconButton.js';
+import ListRow from '../../components/ListRow.js';
+
+/** onShow is undefined where there is no map, and onEdit for everyone but the owner. */
+export default function ZoneRow({ row: { zone, watchesUser, subtitle }, onShow, onEdit }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.container}>
+      <ListRow
+        iconName={watchesUser ? 'eye' : 'shield-checkmark'}
+        iconTone={watchesUser ? 'information' : 'accent'}
+        title={zone.name}
+        subtitle={subtitle}
+        onPress={onShow && (() => onShow(zone))}
+        style={styles.row}
+      />
+      {onEdit && (
+        <IconButton
+          iconName="create-outline"
+          size={20}
+          tone="muted"
+          label={t('location.editNamedZone', { zoneName: zone.name })}
+          onPress={() => onEdit(zone)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flexDirection: 'row', alignItems: 'center' }, row: { flex: 1 } });

@@ -1,0 +1,75 @@
+import { getLongitudeScale, METERS_PER_DEGREE } from '@porchlight/common/location';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, { Circle, Marker } from 'react-native-maps';
+import { usePalette } from '../../hooks/useAppearance.js';
+
+const CAMERA_DURATION_MS = 300;
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+const convertPosition = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
+
+function convertCamera(camera) {
+  const spanDegrees = camera.spanM / METERS_PER_DEGREE;
+  return {
+    ...convertPosition(camera),
+    latitudeDelta: Math.min(spanDegrees, 2 * (90 - Math.abs(camera.lat))),
+    longitudeDelta: Math.min(spanDegrees / getLongitudeScale(camera.lat), 359),
+  };
+}
+
+/**
+ * Fills its parent, and moves whenever `camera` (`{ lat, lng, spanM }`) is a new object. A marker is
+ * `{ id, lat, lng, label, content }`, drawn centered and above earlier ones; a circle is `{ id, lat, lng, radiusM }`.
+ */
+export default function NativeMapView({ label, camera, markers, circles, onPressPosition }) {
+  const palette = usePalette();
+  const mapRef = useRef(null);
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (isReady) mapRef.current.animateToRegion(convertCamera(camera), CAMERA_DURATION_MS);
+  }, [camera, isReady]);
+
+  function handlePress({ nativeEvent: { coordinate } }) {
+    onPressPosition?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      accessibilityLabel={label}
+      initialRegion={convertCamera(camera)}
+      userInterfaceStyle={palette.mode}
+      toolbarEnabled={false}
+      pitchEnabled={false}
+      rotateEnabled={false}
+      onMapReady={() => setIsReady(true)}
+      onPress={handlePress}
+      onPoiClick={handlePress}
+      style={StyleSheet.absoluteFill}
+    >
+      {circles.map((circle) => (
+        <Circle
+          key={circle.id}
+          center={convertPosition(circle)}
+          radius={circle.radiusM}
+          strokeWidth={2}
+          strokeColor={palette.accent}
+          fillColor={palette.accentTint}
+        />
+      ))}
+      {markers.map((marker, index) => (
+        <Marker
+          key={marker.id}
+          accessibilityLabel={marker.label}
+          coordinate={convertPosition(marker)}
+          anchor={CENTER_ANCHOR}
+          zIndex={index}
+        >
+          {marker.content}
+        </Marker>
+      ))}
+    </MapView>
+  );
+}
