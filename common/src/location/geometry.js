@@ -2,6 +2,7 @@ const EARTH_RADIUS_M = 6_371_008.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const MINIMUM_SPAN_M = 400;
 const CAMERA_MARGIN_RATIO = 1.5;
+const WORLD_CAMERA = { lat: 30, lng: 0, spanM: 10_000_000 };
 
 export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
@@ -22,6 +23,17 @@ export function isInsideZone(position, zone) {
   return getDistanceM(position, zone) <= zone.radiusM;
 }
 
+/** Groups positions that lie within distanceM of a group's first member, in their given order. */
+export function groupNearbyPositions(positions, distanceM) {
+  const groups = [];
+  for (const position of positions) {
+    const group = groups.find(([firstPosition]) => getDistanceM(firstPosition, position) <= distanceM);
+    if (group) group.push(position);
+    else groups.push([position]);
+  }
+  return groups;
+}
+
 /** An equirectangular projection around origin, for drawing. The inverse of offsetPosition. */
 export function getOffset(origin, { lat, lng }) {
   return {
@@ -37,9 +49,9 @@ export function offsetPosition({ lat, lng }, { eastM = 0, northM = 0 }) {
   };
 }
 
-/** Returns the square `{ lat, lng, spanM }` that shows every `{ lat, lng, radiusM? }`, or null for none. */
+/** Returns the square `{ lat, lng, spanM }` that shows every `{ lat, lng, radiusM? }`, or the world for none. */
 export function fitCamera(shapes) {
-  if (shapes.length === 0) return null;
+  if (shapes.length === 0) return { ...WORLD_CAMERA };
   function measureAxis(axis) {
     const edges = shapes.flatMap(({ radiusM = 0, ...position }) => {
       const offsetM = getOffset(shapes[0], position)[axis];

@@ -1,6 +1,7 @@
 export default {
   'location.mapLabel': 'Map of people and safe zones',
   'location.showAll': 'Show everyone and every zone',
+  'location.emptyMap': 'People who share appear here',
   'location.people': 'People',
   'location.ownName': '{{name}} (you)',
   'location.you': 'you',

@@ -1,6 +1,7 @@
 export default {
   'location.mapLabel': 'Mapa de personas y zonas seguras',
   'location.showAll': 'Mostrar a todos y todas las zonas',
+  'location.emptyMap': 'Aquí aparece quien comparte',
   'location.people': 'Personas',
   'location.ownName': '{{name}} (tú)',
   'location.you': 'ti',

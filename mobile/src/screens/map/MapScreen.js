@@ -25,7 +25,7 @@ function useCamera(shapes) {
     .map(({ id }) => id)
     .sort()
     .join();
-  const [state, setState] = useState({ shapeIds: '', camera: null });
+  const [state, setState] = useState({ shapeIds: '', camera: fitCamera([]) });
   const showShapes = (shownShapes) => setState({ shapeIds, camera: fitCamera(shownShapes) });
   if (state.shapeIds !== shapeIds) showShapes(shapes);
   return [state.camera, showShapes];
@@ -59,7 +59,7 @@ export default function MapScreen() {
         canEditZones && <IconButton iconName="add" isFilled label={t('location.newZone')} onPress={handleEdit} />
       }
     >
-      {MapView && camera && (
+      {MapView && (
         <OverviewMap camera={camera} memberRows={memberRows} zones={zones} onShowAll={() => showShapes(shapes)} />
       )}
       <FlashList

@@ -10,6 +10,8 @@ import { RADII, SPACING } from '../../theme/index.js';
 import MapFrame from './MapFrame.js';
 
 const WINDOW_HEIGHT_RATIO = 0.36;
+const SAME_PLACE_DISTANCE_M = 40;
+const MAX_AVATARS_PER_MARKER = 3;
 
 function FloatingPill({ style, children }) {
   const palette = usePalette();
@@ -36,16 +38,26 @@ function createZoneMarker(zone) {
   };
 }
 
-function createMemberMarker({ key, member, point, isStale, subtitle }) {
+/** Members in one place share a marker, so that no one's pin hides another's. */
+function createMemberMarker(rows) {
+  const [{ lat, lng }] = rows;
+  const hiddenCount = rows.length - MAX_AVATARS_PER_MARKER;
   return {
-    id: key,
-    lat: point.lat,
-    lng: point.lng,
-    label: `${member.displayName}, ${subtitle}`,
+    id: rows.map(({ key }) => key).join(),
+    lat,
+    lng,
+    label: rows.map(({ member, subtitle }) => `${member.displayName}, ${subtitle}`).join('; '),
     content: (
       <FloatingPill style={styles.pin}>
-        {/* Without a color, the ring is grey. */}
-        <Avatar member={isStale ? { ...member, color: null } : member} size={32} />
+        {rows.slice(0, MAX_AVATARS_PER_MARKER).map(({ key, member, isStale }) => (
+          // Without a color, the ring is grey.
+          <Avatar key={key} member={isStale ? { ...member, color: null } : member} size={32} />
+        ))}
+        {hiddenCount > 0 && (
+          <Typography variant="chip" maxScale={1.3} style={styles.hiddenCount}>
+            +{hiddenCount}
+          </Typography>
+        )}
       </FloatingPill>
     ),
   };
@@ -55,13 +67,25 @@ export default function OverviewMap({ camera, memberRows, zones, onShowAll }) {
   const { t } = useTranslation();
   const { MapView } = useServices();
   const { height } = useWindowDimensions();
-  const markers = [...zones.map(createZoneMarker), ...memberRows.filter(({ point }) => point).map(createMemberMarker)];
+  const locatedRows = memberRows.flatMap((row) => (row.point ? [{ ...row.point, ...row }] : []));
+  const markers = [
+    ...zones.map(createZoneMarker),
+    ...groupNearbyPositions(locatedRows, SAME_PLACE_DISTANCE_M).map(createMemberMarker),
+  ];
   return (
     <MapFrame style={[styles.frame, { height: height * WINDOW_HEIGHT_RATIO }]}>
       <MapView label={t('location.mapLabel')} camera={camera} markers={markers} circles={zones} />
-      <FloatingPill style={styles.showAllButton}>
-        <IconButton iconName="scan-outline" size={20} label={t('location.showAll')} onPress={onShowAll} />
-      </FloatingPill>
+      {markers.length > 0 ? (
+        <FloatingPill style={styles.showAllButton}>
+          <IconButton iconName="scan-outline" size={20} label={t('location.showAll')} onPress={onShowAll} />
+        </FloatingPill>
+      ) : (
+        <FloatingPill style={styles.emptyHint}>
+          <Typography variant="secondary" align="center">
+            {t('location.emptyMap')}
+          </Typography>
+        </FloatingPill>
+      )}
     </MapFrame>
   );
 }
@@ -69,7 +93,9 @@ export default function OverviewMap({ camera, memberRows, zones, onShowAll }) {
 const styles = StyleSheet.create({
   frame: { marginHorizontal: SPACING.lg, marginTop: SPACING.lg },
   pill: { borderRadius: RADII.pill, borderWidth: 1 },
-  pin: { padding: 2 },
+  pin: { flexDirection: 'row', alignItems: 'center', gap: 2, padding: 2 },
+  hiddenCount: { paddingHorizontal: SPACING.xs },
+  emptyHint: { alignSelf: 'center', margin: SPACING.lg, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   zoneMarker: { paddingBottom: SPACING.xl },
   zoneLabel: { maxWidth: 130, paddingHorizontal: SPACING.sm, paddingVertical: 2 },
   showAllButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },

@@ -10,8 +10,6 @@ import { useSession } from '../../hooks/useSession.js';
 import { findCurrentPosition } from '../../store/location/permission.js';
 import MapFrame from './MapFrame.js';
 
-const WORLD_CAMERA = { lat: 30, lng: 0, spanM: 10_000_000 };
-
 export default function ZoneCenterField({ value, onChange, errorMessage, radiusM, overviewCamera }) {
   const { t } = useTranslation();
   const session = useSession();
@@ -21,8 +19,7 @@ export default function ZoneCenterField({ value, onChange, errorMessage, radiusM
   const [fitted, setFitted] = useState({ center: value, radiusM });
   if (value && fitted.radiusM !== radiusM) setFitted({ center: value, radiusM });
   const camera = useMemo(
-    () =>
-      fitted.center ? fitCamera([{ ...fitted.center, radiusM: fitted.radiusM }]) : (overviewCamera ?? WORLD_CAMERA),
+    () => (fitted.center ? fitCamera([{ ...fitted.center, radiusM: fitted.radiusM }]) : overviewCamera),
     [fitted, overviewCamera],
   );
 

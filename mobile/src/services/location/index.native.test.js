@@ -34,11 +34,8 @@ const nativeModule = {
 };
 
 // Only the native module is replaced, so the calls pass through the JavaScript of expo-location.
-jest.doMock('expo', () => ({
-  ...jest.requireActual('expo'),
-  isRunningInExpoGo: () => false,
-  requireNativeModule: () => nativeModule,
-}));
+jest.spyOn(require('expo-modules-core'), 'requireNativeModule').mockReturnValue(nativeModule);
+jest.doMock('expo', () => ({ isRunningInExpoGo: () => false, createPermissionHook: jest.fn() }));
 const { createLocationServices, registerLocationTask } = require('./index.js');
 const { location, MapView: NativeMapView } = createLocationServices();
 
