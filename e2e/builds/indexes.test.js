@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { COLLECTION_DEFINITIONS } from '@porchlight/common/collections';
+import { getExportFields, SPACE_CONTENT_DEFINITIONS } from '@porchlight/common/privacy';
 import { planQuery } from '@porchlight/mobile/src/sync/queryPlans.js';
 import { readProductSources } from '../support/readProductSources.js';
 import { extractQueries } from './indexes/extractQueries.js';
@@ -27,7 +28,22 @@ function getListenerQueries() {
   );
 }
 
-const queries = [...getListenerQueries(), ...extractQueries(parseSources(readProductSources()))];
+/** The queries of backend/src/privacy/definitionQueries.js. */
+function getDefinitionQueries() {
+  return SPACE_CONTENT_DEFINITIONS.flatMap((definition) => {
+    const { collection } = definition;
+    return [
+      { location: 'getTombstoneQuery', collection, isGroup: true, filters: [['deletedAt', '<=']] },
+      { location: 'getExportQuery', collection, anyOf: getExportFields(definition).map((name) => [name, '==']) },
+    ];
+  });
+}
+
+const queries = [
+  ...getListenerQueries(),
+  ...getDefinitionQueries(),
+  ...extractQueries(parseSources(readProductSources())),
+];
 
 test('has an index for every query of the app and the functions', (testContext) => {
   testContext.diagnostic(`queryCount=${queries.length}`);

@@ -87,10 +87,10 @@ test('purges an upload that no message refers to once it expires, and a sent one
   await deliverEvent(await sendMessage(owner, { attachments: [await uploadFile(owner, 10)] }));
   await uploadFile(owner, 20);
   backend.advanceTime(LIMITS.unsentUploadLifetimeMs - 1);
-  await backend.runJob('purgeAbandonedAttachments');
+  await backend.runJob('runCleanup');
   assert.equal((await getStorage()).usedBytes, 30);
   backend.advanceTime(1);
-  await backend.runJob('purgeAbandonedAttachments');
+  await backend.runJob('runCleanup');
   assert.deepEqual(await getStorage(), { usedBytes: 10, recordCount: 1, chunkCount: 1 });
   await eraseUserAttachments(backend, owner.userId);
   assert.deepEqual(await getStorage(), EMPTY_STORAGE);

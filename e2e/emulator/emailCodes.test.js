@@ -112,11 +112,11 @@ test('rejects with mail-not-sent, without the address, when the SMTP server refu
   );
 });
 
-test('purgeExpiredCodes deletes a code and its rate limit records once each has expired', async () => {
+test('runCleanup deletes a code and its rate limit records once each has expired', async () => {
   const { backend, requestMail } = createCodeFixture();
   async function countRecordsAfter(durationMs) {
     backend.advanceTime(durationMs);
-    await backend.runJob('purgeExpiredCodes');
+    await backend.runJob('runCleanup');
     return [(await backend.getDocuments('emailCodes')).length, (await backend.getDocuments('rateLimits')).length];
   }
   await requestMail();

@@ -96,11 +96,11 @@ test('reissues an invite with its label and role, a new code and a new expiry', 
   );
 });
 
-test('purgeExpiredCodes deletes an invite and its index entry 30 days after expiry', async () => {
+test('runCleanup deletes an invite and its index entry 30 days after expiry', async () => {
   const { backend, spaceId } = await createInviteFixture();
   async function countRecordsAfter(durationMs) {
     backend.advanceTime(durationMs);
-    await backend.runJob('purgeExpiredCodes');
+    await backend.runJob('runCleanup');
     return [
       (await backend.getDocuments('inviteCodes')).length,
       (await backend.getDocuments(`spaces/${spaceId}/invites`)).length,

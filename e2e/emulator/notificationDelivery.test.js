@@ -167,7 +167,7 @@ test('deletes the notifications of a lost module, then of a lost space, and the 
     [2, []],
   ]) {
     backend.advanceTime(dayCount * DAY_MS);
-    await backend.runJob('purgeOldNotifications');
+    await backend.runJob('runCleanup');
     assert.deepEqual(await getInboxIds(), expectedIds);
   }
 });

@@ -13,7 +13,7 @@ const JPEG_BASE64_PREFIX = '/9j/';
 const jpegBase64Schema = v.pipe(v.string(), v.startsWith(JPEG_BASE64_PREFIX));
 
 /** No rule matches this path, and deleting the user document recursively removes it. */
-const getAvatarRef = (firestore, userId) => firestore.doc(`users/${userId}/avatars/current`);
+export const getAvatarRef = (firestore, userId) => firestore.doc(`users/${userId}/avatars/current`);
 
 function decodeJpeg(jpegBase64) {
   const jpeg = Buffer.from(jpegBase64, 'base64');

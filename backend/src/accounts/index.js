@@ -2,6 +2,5 @@ export { getAvatar, setAvatar } from './avatars.js';
 export { createProfile } from './createProfile.js';
 export { openAppLink } from './openAppLink.js';
 export { propagateDisplayName } from './propagateDisplayName.js';
-export { purgeExpiredCodes } from './purgeExpiredCodes.js';
 export { redeemEmailCode } from './redeemEmailCode.js';
 export { requestEmailCode } from './requestEmailCode.js';

@@ -1,5 +1,4 @@
 import { DAY_MS } from '@porchlight/common/limits';
-import { defineJob } from '../functions/defineJob.js';
 
 const PAGE_SIZE = 200;
 
@@ -19,7 +18,7 @@ async function deleteExpiredRecords(firestore, { collection, expiredBefore, getR
   }
 }
 
-export const purgeExpiredCodes = defineJob({ schedule: 'every 6 hours' }, async ({ firestore, clock }) => {
+export async function purgeExpiredCodes({ firestore, clock }) {
   await deleteExpiredRecords(firestore, {
     collection: 'inviteCodes',
     expiredBefore: clock.now() - INVITE_RETENTION_MS,
@@ -28,4 +27,4 @@ export const purgeExpiredCodes = defineJob({ schedule: 'every 6 hours' }, async 
   for (const collection of ['pairingCodes', 'emailCodes', 'rateLimits']) {
     await deleteExpiredRecords(firestore, { collection, expiredBefore: clock.now() });
   }
-});
+}

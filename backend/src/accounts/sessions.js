@@ -14,6 +14,8 @@ export async function revokeSessions({ firestore, auth, clock }, userId) {
   await auth.setCustomUserClaims(userId, { tokensValidAfter });
   await firestore.runTransaction(async (transaction) => {
     const { user, userRef, membershipSnapshots } = await getUserMemberships(firestore, transaction, userId);
+    // A deletion request has refused all future tokens.
+    if (user?.deletionRequestedAt) return;
     if (user) transaction.update(userRef, addUpdatedAt({ tokensValidAfter }));
     for (const { ref } of membershipSnapshots) {
       transaction.update(ref, addUpdatedAt({ tokensValidAfter }));

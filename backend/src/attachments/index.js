@@ -1,4 +1,3 @@
 export { discardAttachments } from './discardAttachments.js';
 export { downloadAttachment } from './downloadAttachment.js';
-export { purgeAbandonedAttachments } from './purgeAbandonedAttachments.js';
 export { uploadAttachment } from './uploadAttachment.js';

@@ -1,5 +1,6 @@
 import { LIMITS } from '@porchlight/common/limits';
 import { addSyncFields } from '../firestore/documents.js';
+import { validateSpaceAcceptsMembers } from '../privacy/validateSpaceAcceptsMembers.js';
 import { generateAccessCode } from './generateAccessCode.js';
 
 async function generateUnusedCodes(firestore, transaction, codeCount) {
@@ -18,6 +19,7 @@ async function generateUnusedCodes(firestore, transaction, codeCount) {
  * `inviteCodes/{code}` is the server-private index that makes a code unique across spaces.
  */
 export async function addInvites({ firestore, clock }, transaction, { spaceId, role, labels, batchId = null }) {
+  await validateSpaceAcceptsMembers(firestore, transaction, spaceId);
   const expiresAt = clock.now() + LIMITS.inviteLifetimeMs;
   const codes = await generateUnusedCodes(firestore, transaction, labels.length);
   return codes.map((code, index) => {

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { addUpdatedAt, getRequiredDocument } from '../firestore/documents.js';
 import { createRejection } from '../functions/createRejection.js';
 import { defineCallable } from '../functions/defineCallable.js';
+import { validateSpaceAcceptsMembers } from '../privacy/validateSpaceAcceptsMembers.js';
 import { limitFailedCodeAttempts } from '../rateLimits/limitFailedCodeAttempts.js';
 import { addMembership } from '../spaces/addMembership.js';
 
@@ -34,6 +35,7 @@ async function redeemCode(code, context) {
     const { docs } = await transaction.get(firestore.collection(`spaces/${spaceId}/memberships`));
     const existingMemberships = docs.map((snapshot) => snapshot.data());
     validateInvite(invite, { userId: caller.userId, existingMemberships, now: clock.now() });
+    await validateSpaceAcceptsMembers(firestore, transaction, spaceId);
 
     addMembership(context, transaction, { spaceId, user, role: invite.role, existingMemberships });
     transaction.update(inviteRef, addUpdatedAt({ usedBy: caller.userId }));

@@ -1,3 +1,2 @@
 export { notifyOfEventWrite } from './events/notifyOfEventWrite.js';
 export { mailUnreadNotifications } from './mailUnreadNotifications.js';
-export { purgeOldNotifications } from './purgeOldNotifications.js';

@@ -1,1 +1,4 @@
-export {};
+export { exportProfile, exportSpacePage } from './exportCallables.js';
+export { requestAccountDeletion, retryAccountClosure } from './requestAccountDeletion.js';
+export { runCleanup } from './runCleanup.js';
+export { cancelSpaceDeletion, requestSpaceDeletion, retrySpaceDeletionChange } from './spaceDeletionCallables.js';

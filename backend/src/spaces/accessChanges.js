@@ -22,12 +22,24 @@ async function processAccessChange(context, changeRef) {
   await changeRef.delete();
 }
 
+/** Completes the clean-up of every record that `query` matches. */
+export async function processAccessChanges(context, query) {
+  const { docs } = await query.get();
+  await Promise.all(docs.map(({ ref }) => processAccessChange(context, ref)));
+}
+
+/** Records that `transaction` changes or removes the memberships of userIds, and returns the record's reference. */
+export function addAccessChange(firestore, transaction, { spaceId, userIds }) {
+  const changeRef = firestore.collection('accessChanges').doc();
+  transaction.create(changeRef, { spaceId, userIds });
+  return changeRef;
+}
+
 /** Runs `writeChange(transaction)`, which changes or removes the memberships of userIds, and then the clean-up. */
-export async function commitAccessChange(context, { spaceId, userIds }, writeChange) {
-  const changeRef = context.firestore.collection('accessChanges').doc();
-  await context.firestore.runTransaction(async (transaction) => {
+export async function commitAccessChange(context, change, writeChange) {
+  const changeRef = await context.firestore.runTransaction(async (transaction) => {
     await writeChange(transaction);
-    transaction.create(changeRef, { spaceId, userIds });
+    return addAccessChange(context.firestore, transaction, change);
   });
   await processAccessChange(context, changeRef).catch((error) =>
     logWarning(`Left changeId=${changeRef.id} to retryAccessChange after an error with code=${error.code}`),

@@ -5,6 +5,9 @@ import { addSyncFields, addUpdatedAt } from '../firestore/documents.js';
 import { createRejection } from '../functions/createRejection.js';
 
 function validateNewMembership({ spaceId, user, existingMemberships }) {
+  if (user.deletionRequestedAt) {
+    throw createRejection('unauthenticated', 'session-expired', `userId=${user.authId} has deletionRequestedAt`);
+  }
   if (user.childProfileSpaceId && user.childProfileSpaceId !== spaceId) {
     throw createRejection('permission-denied', 'child-profile-restricted', `userId=${user.authId} is a child profile`);
   }

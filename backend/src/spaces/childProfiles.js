@@ -1,5 +1,6 @@
 import { ignoreMissingAccount } from '../accounts/ignoreMissingAccount.js';
 import { createRejection } from '../functions/createRejection.js';
+import { createAccountDeletion, getAccountDeletionRef } from '../privacy/accountDeletions.js';
 
 export function validateChildProfile(membership, userId) {
   if (membership?.isChildProfile) return;
@@ -16,9 +17,12 @@ export async function deletePairingCodes(firestore, userId) {
 }
 
 /** A child profile ends with its only membership. Does nothing unless userId is a child profile of spaceId. */
-export async function deleteChildAccount({ firestore, auth }, { spaceId, userId }) {
+export async function deleteChildAccount({ firestore, auth, clock }, { spaceId, userId }) {
   const userRef = firestore.doc(`users/${userId}`);
   if ((await userRef.get()).get('childProfileSpaceId') !== spaceId) return;
+  // The clean-up job purges what the profile wrote.
+  const deletion = createAccountDeletion({ requestedAt: clock.now(), spaceIds: [spaceId] });
+  await getAccountDeletionRef(firestore, userId).set(deletion);
   await deletePairingCodes(firestore, userId);
   await auth.deleteUser(userId).catch(ignoreMissingAccount);
   // The user document goes last, because a retry needs it.

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { createUserDocument } from '../accounts/createUserDocument.js';
 import { createRejection } from '../functions/createRejection.js';
 import { defineCallable } from '../functions/defineCallable.js';
+import { getAccountDeletionRef } from '../privacy/accountDeletions.js';
 import { addMembership } from './addMembership.js';
 
 const argumentSchema = v.strictObject({
@@ -26,7 +27,9 @@ export const createChildProfile = defineCallable(
       const userRef = firestore.doc(`users/${userId}`);
       const existingUser = (await transaction.get(userRef)).data();
       if (existingUser?.childProfileSpaceId === spaceId) return;
-      if (existingUser) throw createRejection('already-exists', 'invalid-argument', `userId=${userId} is in use`);
+      const isBeingPurged = (await transaction.get(getAccountDeletionRef(firestore, userId))).exists;
+      if (existingUser || isBeingPurged)
+        throw createRejection('already-exists', 'invalid-argument', `userId=${userId} is in use`);
 
       const { docs } = await transaction.get(firestore.collection(`spaces/${spaceId}/memberships`));
       const user = createUserDocument(userId, { displayName, childProfileSpaceId: spaceId });

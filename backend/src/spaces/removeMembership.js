@@ -4,8 +4,8 @@ import { createRejection } from '../functions/createRejection.js';
 import { commitAccessChange } from './accessChanges.js';
 import { getMembershipRef } from './membershipKeys.js';
 
-/** Idempotent. The owner's membership is refused without canRemoveOwner, which is for a space that is being deleted. */
-export function removeMembership(context, { spaceId, userId, canRemoveOwner = false }) {
+/** Idempotent. The owner's membership is refused. */
+export function removeMembership(context, { spaceId, userId }) {
   const { firestore } = context;
   return commitAccessChange(context, { spaceId, userIds: [userId] }, async (transaction) => {
     const [membershipSnapshot, userSnapshot] = await transaction.getAll(
@@ -13,7 +13,7 @@ export function removeMembership(context, { spaceId, userId, canRemoveOwner = fa
       firestore.doc(`users/${userId}`),
     );
     if (!membershipSnapshot.exists) return;
-    if (membershipSnapshot.get('role') === 'owner' && !canRemoveOwner) {
+    if (membershipSnapshot.get('role') === 'owner') {
       throw createRejection(
         'failed-precondition',
         'ownership-transfer-required',
@@ -21,7 +21,7 @@ export function removeMembership(context, { spaceId, userId, canRemoveOwner = fa
       );
     }
     transaction.delete(membershipSnapshot.ref);
-    if (userSnapshot.exists)
-      transaction.update(userSnapshot.ref, addUpdatedAt({ spaceIds: FieldValue.arrayRemove(spaceId) }));
+    const userFields = { spaceIds: FieldValue.arrayRemove(spaceId), formerSpaceIds: FieldValue.arrayUnion(spaceId) };
+    if (userSnapshot.exists) transaction.update(userSnapshot.ref, addUpdatedAt(userFields));
   });
 }

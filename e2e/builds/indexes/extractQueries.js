@@ -4,8 +4,8 @@ import { enumerateResolutions, getMethodName } from './enumerateResolutions.js';
 
 const DELTA_FILTER = ['updatedAt', '>'];
 
-/** This file builds queries from the data form, which is checked where it is written. */
-const QUERY_BUILDER_PATH = 'mobile/src/api/documents.js';
+/** These files build queries from the data form or from collection definitions, which are checked separately. */
+const QUERY_BUILDER_PATHS = ['mobile/src/api/documents.js', 'backend/src/privacy/definitionQueries.js'];
 
 function createQueryReader(resolver, location) {
   const { resolveNode, getElements, getProperty, getResult, getCallArguments, getReducerArguments } = resolver;
@@ -101,7 +101,8 @@ export function extractQueries(sources) {
   return Object.entries(SELECTORS_BY_READER_NAME).flatMap(([readerName, selector]) =>
     sources.findNodes(selector).flatMap((node) => {
       const location = sources.getLocation(node);
-      if (location.startsWith(QUERY_BUILDER_PATH) || isIntermediateQuery(node, sources)) return [];
+      if (QUERY_BUILDER_PATHS.some((path) => location.startsWith(path)) || isIntermediateQuery(node, sources))
+        return [];
       return enumerateResolutions(sources, (resolver) => createQueryReader(resolver, location)[readerName](node));
     }),
   );

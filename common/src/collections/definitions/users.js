@@ -19,6 +19,8 @@ export const userDefinition = defineCollection({
     /** `avatar:{uuid}`, which changes with the photo. The callable getAvatar returns the image. */
     avatarUrl: v.nullish(v.string(), null),
     spaceIds: v.optional(v.array(idSchema), []),
+    /** The spaces that the user has left, which export and deletion also cover. */
+    formerSpaceIds: v.optional(v.array(idSchema), []),
     /** The only space of a child profile; null for an account with an e-mail address. */
     childProfileSpaceId: v.nullish(idSchema, null),
     tokensValidAfter: v.optional(epochMsSchema, 0),

@@ -18,6 +18,7 @@ export default defineCase({
     spaceIds: [spaceId],
     avatarUrl: null,
     childProfileSpaceId: null,
+    formerSpaceIds: [],
     deletionRequestedAt: null,
   }),
   getChangedFields: () => ({ language: 'es' }),

@@ -3,15 +3,15 @@ import ListRow from '../ListRow.js';
 import RowGroup from '../RowGroup.js';
 import Sheet from './Sheet.js';
 
-/** A menu. Each action is `{ label, description?, iconName, tone?, isDestructive?, onPress }`. */
+/** A menu. Each action is `{ id?, label, description?, iconName, tone?, isDestructive?, onPress }`. */
 export default function ActionSheet({ title, actions, children }) {
   const closeSheet = useCloseSheet();
   return (
     <Sheet title={title}>
       <RowGroup>
-        {actions.map(({ label, description, iconName, tone, isDestructive, onPress }) => (
+        {actions.map(({ id, label, description, iconName, tone, isDestructive, onPress }) => (
           <ListRow
-            key={label}
+            key={id ?? label}
             title={label}
             subtitle={description}
             iconName={iconName}

@@ -81,7 +81,7 @@ export default {
   'childProfile.signOutMessage': 'The profile keeps its chores and points. Each device will need a new pairing code.',
   'childProfile.signedOut': '{{name}} is signed out everywhere',
   'childProfile.removeMessage':
-    'This deletes the profile and its points for good, and signs its devices out. Its messages stay, shown as “Former member”.',
+    'This signs its devices out and deletes the profile for good, with its messages, photos, routines and points.',
   'error.invite-used': 'Code already used',
   'error.invite-expired': 'This code has expired. Ask for a new one.',
   'error.invite-unknown': 'We don’t know that code. Check it and try again.',

@@ -42,7 +42,7 @@ export default {
   ].join('\n'),
 
   'dataExport.title': 'Export my data',
-  'dataExport.hint': 'Your profile and what you wrote, in one file',
+  'dataExport.hint': 'Your profile and what you wrote',
   'dataExport.inProgress': 'Preparing your file…',
 
   'accountDeletion.title': 'Delete my data',

@@ -82,7 +82,7 @@ export default {
   'childProfile.signOutMessage': 'El perfil conserva sus tareas y puntos. Cada dispositivo necesitará un código nuevo.',
   'childProfile.signedOut': 'Se han cerrado las sesiones de {{name}}',
   'childProfile.removeMessage':
-    'Se eliminarán para siempre el perfil y sus puntos, y se cerrarán sus sesiones. Sus mensajes se conservan como «Antiguo miembro».',
+    'Se cerrarán sus sesiones y el perfil se eliminará para siempre, con sus mensajes, fotos, rutinas y puntos.',
   'error.invite-used': 'Código ya usado',
   'error.invite-expired': 'Este código ha caducado. Pide uno nuevo.',
   'error.invite-unknown': 'No reconocemos ese código. Revísalo y vuelve a intentarlo.',

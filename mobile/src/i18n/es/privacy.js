@@ -42,7 +42,7 @@ export default {
   ].join('\n'),
 
   'dataExport.title': 'Exportar mis datos',
-  'dataExport.hint': 'Tu perfil y lo que has escrito, en un archivo',
+  'dataExport.hint': 'Tu perfil y lo que has escrito',
   'dataExport.inProgress': 'Preparando tu archivo…',
 
   'accountDeletion.title': 'Eliminar mis datos',

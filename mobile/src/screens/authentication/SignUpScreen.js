@@ -32,6 +32,13 @@ export default function SignUpScreen({ navigation }) {
       <EmailField form={form} />
       <NewPasswordField form={form} name="password" label={t('auth.password')} />
       <SubmitButton form={form} label={t('auth.createAccount')} />
+      <Button
+        variant="mutedText"
+        isCompact
+        iconName="lock-closed-outline"
+        label={t('privacy.link')}
+        onPress={() => navigation.navigate('SignedOutPrivacy')}
+      />
     </AuthenticationLayout>
   );
 }

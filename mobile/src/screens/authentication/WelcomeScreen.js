@@ -7,7 +7,7 @@ import AuthenticationLayout from './AuthenticationLayout.js';
 const BENEFITS = [
   { id: 'together', iconName: 'calendar', tone: 'accent' },
   { id: 'offline', iconName: 'flash', tone: 'warning' },
-  { id: 'private', iconName: 'lock-closed', tone: 'success' },
+  { id: 'private', iconName: 'lock-closed', tone: 'success', routeName: 'SignedOutPrivacy' },
 ];
 
 export default function WelcomeScreen({ navigation }) {
@@ -27,13 +27,15 @@ export default function WelcomeScreen({ navigation }) {
   );
   return (
     <AuthenticationLayout footer={footer}>
-      {BENEFITS.map(({ id, iconName, tone }) => (
+      {BENEFITS.map(({ id, iconName, tone, routeName }) => (
         <ListRow
           key={id}
           iconName={iconName}
           iconTone={tone}
           title={t(`welcome.${id}.title`)}
           subtitle={t(`welcome.${id}.description`)}
+          hasChevron={Boolean(routeName)}
+          onPress={routeName && (() => navigation.navigate(routeName))}
           style={styles.row}
         />
       ))}

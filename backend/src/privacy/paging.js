@@ -1,0 +1,21 @@
+import { SPACE_CONTENT_DEFINITIONS } from '@porchlight/common/privacy';
+
+export const PAGE_SIZE = 400;
+
+/** Yields the snapshots of `query` a page at a time. The consumer may change or delete them. */
+export async function* readPages(query) {
+  const pageQuery = query.limit(PAGE_SIZE);
+  let snapshots = (await pageQuery.get()).docs;
+  while (snapshots.length > 0) {
+    yield snapshots;
+    snapshots = snapshots.length < PAGE_SIZE ? [] : (await pageQuery.startAfter(snapshots.at(-1)).get()).docs;
+  }
+}
+
+export function createCursor({ ref }) {
+  return { collection: ref.parent.id, documentId: ref.id };
+}
+
+export function getRemainingDefinitions(cursor) {
+  return SPACE_CONTENT_DEFINITIONS.filter(({ collection }) => !cursor || collection >= cursor.collection);
+}

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button.js';
+import { useDataExport } from './useDataExport.js';
+
+export default function ExportButton(buttonProps) {
+  const { t } = useTranslation();
+  const [exportData, isExporting] = useDataExport();
+  return (
+    <Button
+      variant="secondary"
+      iconName="download-outline"
+      label={t('dataExport.title')}
+      isBusy={isExporting}
+      onPress={exportData}
+      {...buttonProps}
+    />
+  );
+}
