@@ -3,7 +3,7 @@ import { usePalette } from '../hooks/useAppearance.js';
 import { RADII, SPACING } from '../theme/index.js';
 import Typography from './Typography.js';
 
-/** A count. The control around it must include the count in its accessible name. */
+/** A count. Its control must include the count in its accessible name; an overlay is that control's sibling. */
 export default function Badge({ count, isOverlay = false }) {
   const palette = usePalette();
   if (!count) return null;
@@ -33,5 +33,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  overlayBadge: { position: 'absolute', top: SPACING.xs, right: SPACING.xs, minWidth: 16, minHeight: 16 },
+  overlayBadge: {
+    pointerEvents: 'none',
+    position: 'absolute',
+    top: SPACING.xs,
+    right: SPACING.xs,
+    minWidth: 16,
+    minHeight: 16,
+  },
 });

@@ -18,12 +18,14 @@ export default function IconButton({
 }) {
   const palette = usePalette();
   return (
-    <PressableArea aria-label={label} onPress={() => onPress()} style={styles.button} {...pressableProps}>
-      <View style={[styles.circle, isFilled && { backgroundColor: palette.accentFill }]}>
-        <Icon name={iconName} size={size} tone={isFilled ? 'onFill' : tone} />
-      </View>
+    <View>
+      <PressableArea aria-label={label} onPress={() => onPress()} style={styles.button} {...pressableProps}>
+        <View style={[styles.circle, isFilled && { backgroundColor: palette.accentFill }]}>
+          <Icon name={iconName} size={size} tone={isFilled ? 'onFill' : tone} />
+        </View>
+      </PressableArea>
       <Badge count={badgeCount} isOverlay />
-    </PressableArea>
+    </View>
   );
 }
 

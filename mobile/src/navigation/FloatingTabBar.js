@@ -11,7 +11,7 @@ import { useOverlays } from '../hooks/useOverlays.js';
 import { RADII, SIZES, SPACING } from '../theme/index.js';
 import QuickAddSheet from './QuickAddSheet.js';
 
-function SpringButton({ style, contentStyle, children, ...pressableProps }) {
+function SpringButton({ contentStyle, children, ...pressableProps }) {
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
@@ -19,7 +19,7 @@ function SpringButton({ style, contentStyle, children, ...pressableProps }) {
       role="button"
       onPressIn={() => scale.set(withTiming(0.82, { duration: 80 }))}
       onPressOut={() => scale.set(withSpring(1))}
-      style={[styles.button, style]}
+      style={styles.button}
       {...pressableProps}
     >
       <Animated.View style={[contentStyle, scaleStyle]}>{children}</Animated.View>
@@ -34,23 +34,26 @@ function TabButton({ tab, spaceId, isActive, onPress }) {
   const count = useBadgeCount(spaceId);
   const label = t(labelKey);
   return (
-    <SpringButton
-      aria-label={count > 0 ? t('state.withUnreadCount', { label, count }) : label}
-      aria-current={isActive ? 'page' : undefined}
-      accessibilityState={{ selected: isActive }}
-      onPress={onPress}
-      style={styles.tab}
-      contentStyle={[styles.tabContent, isActive && { backgroundColor: palette.accentTint }]}
-    >
-      {isActive && <View style={[styles.activeMarker, { backgroundColor: palette.accent }]} />}
-      <Icon name={isActive ? iconName : `${iconName}-outline`} size={24} tone={isActive ? 'accent' : 'muted'} />
-      {isActive && (
-        <Typography variant="badge" tone="accent" maxScale={1} numberOfLines={1}>
-          {label}
-        </Typography>
-      )}
-      <Badge count={count} isOverlay />
-    </SpringButton>
+    <View style={styles.tab}>
+      <SpringButton
+        aria-label={count > 0 ? t('state.withUnreadCount', { label, count }) : label}
+        aria-current={isActive ? 'page' : undefined}
+        accessibilityState={{ selected: isActive }}
+        onPress={onPress}
+        contentStyle={[styles.tabContent, isActive && { backgroundColor: palette.accentTint }]}
+      >
+        {isActive && <View style={[styles.activeMarker, { backgroundColor: palette.accent }]} />}
+        <Icon name={isActive ? iconName : `${iconName}-outline`} size={24} tone={isActive ? 'accent' : 'muted'} />
+        {isActive && (
+          <Typography variant="badge" tone="accent" maxScale={1} numberOfLines={1}>
+            {label}
+          </Typography>
+        )}
+      </SpringButton>
+      <View style={styles.badgeArea}>
+        <Badge count={count} isOverlay />
+      </View>
+    </View>
   );
 }
 
@@ -111,7 +114,8 @@ const styles = StyleSheet.create({
   },
   half: { flex: 1, flexDirection: 'row' },
   button: { alignItems: 'center', justifyContent: 'center' },
-  tab: { flex: 1 },
+  tab: { flex: 1, justifyContent: 'center' },
+  badgeArea: { position: 'absolute', top: SPACING.sm, alignSelf: 'center', width: 58 },
   tabContent: { width: 58, height: 54, alignItems: 'center', justifyContent: 'center', gap: 1, borderRadius: RADII.md },
   activeMarker: { width: 4, height: 4, borderRadius: RADII.pill },
   addCircle: { width: 58, height: 58, borderRadius: RADII.pill, alignItems: 'center', justifyContent: 'center' },

@@ -32,7 +32,13 @@ export default function Chip({ label, iconName, dotColor, role = 'button', isSel
 }
 
 const styles = StyleSheet.create({
-  touchArea: { minWidth: SIZES.touchTarget, maxWidth: 280, minHeight: SIZES.touchTarget, justifyContent: 'center' },
+  touchArea: {
+    minWidth: SIZES.touchTarget,
+    maxWidth: 280,
+    minHeight: SIZES.touchTarget,
+    paddingVertical: SPACING.xs,
+    justifyContent: 'center',
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -20,15 +20,12 @@ import { RADII, SPACING } from '../../theme/index.js';
 import { describePreview, getSenderName, getThreadName } from './describeChat.js';
 import { useDraft } from './useDraft.js';
 
-function ActivityTime({ message, tone }) {
+function useActivityTime(message) {
   const timeZone = useDeviceTimeZone();
   const today = useToday(timeZone);
+  if (!message) return null;
   const localTime = getLocalTime(getMessageTime(message), timeZone);
-  return (
-    <Typography variant="metadata" tone={tone} maxScale={1.15}>
-      {localTime.startsWith(today) ? formatTime(localTime) : formatRelativeDate(localTime.slice(0, 10), today)}
-    </Typography>
-  );
+  return localTime.startsWith(today) ? formatTime(localTime) : formatRelativeDate(localTime.slice(0, 10), today);
 }
 
 function ThreadRow({ thread, lastMessage, sender, unreadCount }) {
@@ -55,10 +52,12 @@ function ThreadRow({ thread, lastMessage, sender, unreadCount }) {
   }
 
   const activity = describeActivity();
-  const label = unreadCount > 0 ? t('state.withUnreadCount', { label: name, count: unreadCount }) : name;
+  const time = useActivityTime(lastMessage);
+  const summary = [name, time, activity.text].filter(Boolean).join('. ');
+  const label = unreadCount > 0 ? t('state.withUnreadCount', { label: summary, count: unreadCount }) : summary;
   return (
     <PressableArea
-      aria-label={[label, isMuted && t('chat.muted'), activity.text].filter(Boolean).join('. ')}
+      aria-label={isMuted ? `${label}. ${t('chat.muted')}` : label}
       onPress={() => openRoute('Thread', threadAddress)}
       style={[
         styles.row,
@@ -81,7 +80,9 @@ function ThreadRow({ thread, lastMessage, sender, unreadCount }) {
             {name}
           </Typography>
           {lastMessage && (
-            <ActivityTime message={lastMessage} tone={selectTone(unreadCount > 0 ? 'accent' : 'muted')} />
+            <Typography variant="metadata" tone={selectTone(unreadCount > 0 ? 'accent' : 'muted')} maxScale={1.15}>
+              {time}
+            </Typography>
           )}
         </View>
         <View style={styles.line}>

@@ -43,32 +43,38 @@ function InboxRow({ notification, space, isUnread, timeZone, onOpen }) {
   });
 
   return (
-    <Card
-      aria-label={t(isUnread ? 'notifications.unreadRowLabel' : 'notifications.rowLabel', { title, body, metadata })}
-      onPress={() => onOpen({ linkPath, notificationId: id })}
-      style={[styles.row, isUnread && { borderColor: palette.accentBorder }]}
-    >
-      <ActorAvatar actor={memberships.documentsById.get(actorId)} moduleId={moduleId} />
-      <View style={styles.textColumn}>
-        <Typography variant={isUnread ? 'button' : 'message'} numberOfLines={3}>
-          {title}
-        </Typography>
-        <Typography variant="secondary" tone={isUnread ? 'secondary' : 'muted'}>
-          {body}
-        </Typography>
-        <Typography variant="metadata" tone={isUnread ? 'accent' : 'muted'} style={styles.metadata}>
-          {metadata}
-        </Typography>
+    <View>
+      <Card
+        aria-label={t(isUnread ? 'notifications.unreadRowLabel' : 'notifications.rowLabel', { title, body, metadata })}
+        onPress={() => onOpen({ linkPath, notificationId: id })}
+        style={[styles.row, isUnread && { borderColor: palette.accentBorder }]}
+      >
+        <View style={styles.textColumn}>
+          <Typography variant={isUnread ? 'button' : 'message'} numberOfLines={3}>
+            {title}
+          </Typography>
+          <Typography variant="secondary" tone={isUnread ? 'secondary' : 'muted'}>
+            {body}
+          </Typography>
+          <Typography variant="metadata" tone={isUnread ? 'accent' : 'muted'} style={styles.metadata}>
+            {metadata}
+          </Typography>
+        </View>
+        <View style={[styles.unreadDot, isUnread && { backgroundColor: palette.accent }]} />
+      </Card>
+      <View style={styles.avatarArea}>
+        <ActorAvatar actor={memberships.documentsById.get(actorId)} moduleId={moduleId} />
       </View>
-      <View style={[styles.unreadDot, isUnread && { backgroundColor: palette.accent }]} />
-    </Card>
+    </View>
   );
 }
 
 export default memo(InboxRow);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', padding: 14, marginBottom: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-start', padding: 14, paddingLeft: 70, marginBottom: SPACING.sm },
+  // Drawn over the button, so that the initial is not part of its visible label.
+  avatarArea: { position: 'absolute', top: 15, left: 15, pointerEvents: 'none' },
   moduleBadge: {
     position: 'absolute',
     right: -5,

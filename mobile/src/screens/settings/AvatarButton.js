@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import ActionGradient from '../../components/ActionGradient.js';
 import Avatar from '../../components/Avatar.js';
 import Icon from '../../components/Icon.js';
@@ -35,23 +35,25 @@ export default function AvatarButton({ member }) {
   }
 
   return (
-    <PressableArea
-      aria-label={t('settings.changePhoto')}
-      aria-busy={isBusy}
-      isDisabled={isBusy}
-      onPress={openMenu}
-      style={styles.button}
-    >
+    <View style={styles.container}>
       <Avatar member={member} size={90} />
-      <ActionGradient style={styles.badge}>
-        <Icon name="camera" size={16} tone="onFill" />
-      </ActionGradient>
-      {isBusy && <ActivityIndicator aria-hidden size="large" style={StyleSheet.absoluteFill} />}
-    </PressableArea>
+      <PressableArea
+        aria-label={t('settings.changePhoto')}
+        aria-busy={isBusy}
+        isDisabled={isBusy}
+        onPress={openMenu}
+        style={StyleSheet.absoluteFill}
+      >
+        <ActionGradient style={styles.badge}>
+          <Icon name="camera" size={16} tone="onFill" />
+        </ActionGradient>
+        {isBusy && <ActivityIndicator aria-hidden size="large" style={StyleSheet.absoluteFill} />}
+      </PressableArea>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'center' },
+  container: { alignSelf: 'center' },
   badge: { position: 'absolute', right: -2, bottom: -2, padding: 7, borderRadius: RADII.pill },
 });

@@ -9,6 +9,7 @@ import { useOpenRoute } from '../../hooks/useOpenRoute.js';
 import { useSpace } from '../../hooks/useSpace.js';
 import { SIZES, SPACING } from '../../theme/index.js';
 
+const ICON_SIZE = 52;
 const MIN_TILE_WIDTH = 80;
 
 function ModuleTile({ feature, width }) {
@@ -18,19 +19,21 @@ function ModuleTile({ feature, width }) {
   const count = useBadgeCount(useSpace().spaceId);
   const label = t(`module.${moduleId}`);
   return (
-    <PressableArea
-      aria-label={count > 0 ? t('state.withUnreadCount', { label, count }) : label}
-      onPress={() => openRoute(routes[0].name)}
-      style={[styles.tile, { width }]}
-    >
-      <View style={styles.iconArea}>
-        <IconSquare iconName={iconName} tone={tone} size={52} />
+    <View style={{ width }}>
+      <PressableArea
+        aria-label={count > 0 ? t('state.withUnreadCount', { label, count }) : label}
+        onPress={() => openRoute(routes[0].name)}
+        style={styles.tile}
+      >
+        <IconSquare iconName={iconName} tone={tone} size={ICON_SIZE} />
+        <Typography variant="metadata" tone="secondary" align="center" style={styles.label}>
+          {label}
+        </Typography>
+      </PressableArea>
+      <View style={styles.badgeArea}>
         <Badge count={count} isOverlay />
       </View>
-      <Typography variant="metadata" tone="secondary" align="center" style={styles.label}>
-        {label}
-      </Typography>
-    </PressableArea>
+    </View>
   );
 }
 
@@ -50,7 +53,7 @@ export default function ModuleTiles({ features }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs, marginTop: -SPACING.sm },
-  tile: { alignItems: 'center' },
-  iconArea: { padding: SPACING.sm, paddingBottom: SPACING.xs },
+  tile: { alignItems: 'center', gap: SPACING.xs, paddingTop: SPACING.sm },
+  badgeArea: { position: 'absolute', alignSelf: 'center', width: ICON_SIZE + 2 * SPACING.sm },
   label: { fontWeight: '600' },
 });

@@ -18,10 +18,12 @@ export default function SpaceCard({ space }) {
   const { useBadgeCount } = useAllFeatures().find(({ id }) => id === 'chat');
   const messageCount = useBadgeCount(space.id);
   const count = isModuleAvailable('chat', { space, membership }) ? messageCount : 0;
+  const subtitle = `${t(`spaceType.${space.type}`)} · ${t(`role.${membership.role}`)}`;
+  const label = `${space.name}, ${subtitle}`;
 
   return (
     <Card
-      aria-label={count > 0 ? t('state.withUnreadCount', { label: space.name, count }) : space.name}
+      aria-label={count > 0 ? t('state.withUnreadCount', { label, count }) : label}
       isHighlighted={isLastUsed}
       onPress={() => openRoute('SpaceHome', { spaceId: space.id })}
       style={styles.card}
@@ -29,7 +31,7 @@ export default function SpaceCard({ space }) {
       <ListRow
         leading={<SpaceAvatar space={space} />}
         title={space.name}
-        subtitle={`${t(`spaceType.${space.type}`)} · ${t(`role.${membership.role}`)}`}
+        subtitle={subtitle}
         trailing={<Badge count={count} />}
         hasChevron
       />
