@@ -20,5 +20,7 @@ match /events/{eventId} {
     && isOwnerWrite(spaceId, 'createdBy', ['title', 'start', 'end', 'allDay', 'timeZone', 'location', 'note',
       'assigneeIds', 'rrule', 'reminderMinutes', 'source', 'seriesId', 'recurrenceId', 'isCancelled', 'importId',
       'previousSeriesId'])
-    && (isTombstone(request.resource.data) ? isValidTombstone([]) : isValidEvent(request.resource.data));
+    && (isTombstone(request.resource.data)
+      ? isValidTombstone(['seriesId', 'recurrenceId', 'isCancelled', 'importId'])
+      : isValidEvent(request.resource.data));
 }

@@ -90,14 +90,14 @@ for (const { title, editFirst, editSecond, expected } of CONCURRENT_CASES) {
   });
 }
 
-test('stores every event of a file under one importId, and finds nothing to change the second time', async (testContext) => {
+test('stores each event and deletion of a file under one importId, and finds nothing to change twice', async (testContext) => {
   const owner = await backend.createUser('Owner');
   const spaceId = await backend.createSpace(owner);
   const vevents = Array.from(
     { length: 25 },
     (_, index) => `BEGIN:VEVENT\nUID:${index}\nSUMMARY:Match\nDTSTART:20210301\nEND:VEVENT\n`,
   );
-  const bytes = Buffer.from(`BEGIN:VCALENDAR\n${vevents.join('')}END:VCALENDAR`);
+  let bytes = Buffer.from(`BEGIN:VCALENDAR\n${vevents.join('')}END:VCALENDAR`);
   const { session, getView } = await openCalendar(testContext, owner, spaceId, {
     files: { getFileSize: async () => bytes.length, readBytes: async () => bytes },
     getLocaleSettings: () => ({ timeZone: 'UTC' }),
@@ -113,4 +113,12 @@ test('stores every event of a file under one importId, and finds nothing to chan
     Array(25).fill(importId),
   );
   assert.deepEqual(await readCalendarFile(session, options), { changes: [], unchangedCount: 25, warnings: [] });
+
+  bytes = Buffer.from(String(bytes).replace('SUMMARY', 'STATUS:CANCELLED\nSUMMARY'));
+  const deletionPlan = await readCalendarFile(session, options);
+  const deletionImportId = await importCalendarChanges(session, { ...options, ...deletionPlan });
+  const { importId: tombstoneImportId, fieldEditedAt } = await waitUntil(async () =>
+    (await backend.getDocuments(`spaces/${spaceId}/events`)).find(isTombstone),
+  );
+  assert.deepEqual([tombstoneImportId, fieldEditedAt.importId], [deletionImportId, fieldEditedAt.deletedAt]);
 });

@@ -42,15 +42,19 @@ export async function readCalendarFile(session, { spaceId, file, onProgress }) {
   }
 }
 
+/** A delete mutation has no fields, so an update with the same edit time sets the importId of its tombstone. */
+function addImportId(change, importId) {
+  if (change.operation === 'delete') return [{ ...change, operation: 'update', fields: { importId } }, change];
+  return [{ ...change, fields: { ...change.fields, importId } }];
+}
+
 /** Resolves to the importId once every change is stored on the device. The queue then sends them. */
 export async function importCalendarChanges(session, { spaceId, changes, onProgress }) {
   const importId = session.services.createId();
   for (let index = 0; index < changes.length; index += CHANGES_PER_BATCH) {
     onProgress(index / changes.length);
     await yieldToRenderer();
-    const batch = changes
-      .slice(index, index + CHANGES_PER_BATCH)
-      .map((change) => ({ ...change, fields: { ...change.fields, importId } }));
+    const batch = changes.slice(index, index + CHANGES_PER_BATCH).flatMap((change) => addImportId(change, importId));
     if (!(await enqueueEventChanges(session, spaceId, batch))) throw new AppError('storage-full');
   }
   return importId;

@@ -23,6 +23,7 @@ export default defineCase({
     importId: null,
   }),
   getChangedFields: () => ({ title: 'Diving' }),
+  tombstoneFieldNames: ['seriesId', 'recurrenceId', 'isCancelled', 'importId'],
   readers: MEMBERS,
   writers: ADULTS,
   editors: ADULTS,

@@ -6,40 +6,26 @@ import Card from '../../components/Card.js';
 import IconButton from '../../components/IconButton.js';
 import ListRow from '../../components/ListRow.js';
 import Pill from '../../components/Pill.js';
+import ProgressBar from '../../components/ProgressBar.js';
 import Typography from '../../components/Typography.js';
 import { useAction } from '../../hooks/useAction.js';
-import { usePalette } from '../../hooks/useAppearance.js';
 import { useOverlays } from '../../hooks/useOverlays.js';
 import { useSession } from '../../hooks/useSession.js';
 import { requestReward } from '../../store/rewards.js';
-import { RADII, SIZES, SPACING } from '../../theme/index.js';
+import { SIZES, SPACING } from '../../theme/index.js';
 import RewardFormSheet from './RewardFormSheet.js';
 
 function RewardProgress({ reward, childId, points, isRequested }) {
   const { t } = useTranslation();
   const session = useSession();
-  const palette = usePalette();
   const [submitRequest, isRequesting] = useAction(() => requestReward(session, reward, childId));
   const { title, cost } = reward;
   const savedPoints = Math.min(points, cost);
   const isAffordable = points >= cost;
-  const fill = {
-    width: `${(100 * savedPoints) / cost}%`,
-    backgroundColor: palette[isAffordable ? 'success' : 'accent'],
-  };
 
   return (
     <>
-      <View
-        role="progressbar"
-        aria-label={title}
-        aria-valuemin={0}
-        aria-valuemax={cost}
-        aria-valuenow={savedPoints}
-        style={[styles.bar, { backgroundColor: palette.border }]}
-      >
-        <View style={[styles.bar, fill]} />
-      </View>
+      <ProgressBar label={title} value={savedPoints} maxValue={cost} tone={isAffordable ? 'success' : 'accent'} />
       <View style={styles.footer}>
         <Typography variant="chip" tone={isAffordable ? 'success' : 'muted'}>
           {isAffordable ? t('rewards.affordable') : t('rewards.pointsToGo', { count: cost - points })}
@@ -94,7 +80,6 @@ export default memo(RewardCard);
 const styles = StyleSheet.create({
   card: { marginTop: SPACING.md },
   header: { minHeight: 0, paddingVertical: 0 },
-  bar: { height: 8, borderRadius: RADII.pill },
   footer: {
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
