@@ -2,6 +2,7 @@ export default {
   'location.mapLabel': 'Map of people and safe zones',
   'location.showAll': 'Show everyone and every zone',
   'location.emptyMap': 'People who share appear here',
+  'location.hiddenCount': '+{{hiddenCount}}',
   'location.people': 'People',
   'location.ownName': '{{name}} (you)',
   'location.you': 'you',

@@ -2,6 +2,7 @@ export default {
   'location.mapLabel': 'Mapa de personas y zonas seguras',
   'location.showAll': 'Mostrar a todos y todas las zonas',
   'location.emptyMap': 'Aquí aparece quien comparte',
+  'location.hiddenCount': '+{{hiddenCount}}',
   'location.people': 'Personas',
   'location.ownName': '{{name}} (tú)',
   'location.you': 'ti',

@@ -1,4 +1,4 @@
-import { offsetPosition } from '@porchlight/common/location';
+import { groupNearbyPositions, offsetPosition } from '@porchlight/common/location';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Avatar from '../../components/Avatar.js';
@@ -6,6 +6,7 @@ import IconButton from '../../components/IconButton.js';
 import Typography from '../../components/Typography.js';
 import { usePalette } from '../../hooks/useAppearance.js';
 import { useServices } from '../../hooks/useRuntime.js';
+import { i18n } from '../../i18n/index.js';
 import { RADII, SPACING } from '../../theme/index.js';
 import MapFrame from './MapFrame.js';
 
@@ -55,7 +56,7 @@ function createMemberMarker(rows) {
         ))}
         {hiddenCount > 0 && (
           <Typography variant="chip" maxScale={1.3} style={styles.hiddenCount}>
-            +{hiddenCount}
+            {i18n.t('location.hiddenCount', { hiddenCount })}
           </Typography>
         )}
       </FloatingPill>
