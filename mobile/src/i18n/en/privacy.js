@@ -20,7 +20,7 @@ export default {
   'privacy.location.title': 'Your location',
   'privacy.location.text': [
     'Sharing is off until you turn it on. Only your latest position is kept, and it is deleted when you stop sharing.',
-    'Guests see the map only if the owner allows it. A safe zone that watches you records when you arrive or leave, and sends an alert.',
+    'Guests see the map only if the owner allows it. A safe zone that watches you tells the space’s adults when you arrive or leave, and those alerts are kept for 30 days.',
   ].join('\n'),
   'privacy.transfers.title': 'What else leaves your phone',
   'privacy.transfers.text': [

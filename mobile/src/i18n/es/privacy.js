@@ -20,7 +20,7 @@ export default {
   'privacy.location.title': 'Tu ubicación',
   'privacy.location.text': [
     'No se comparte hasta que la activas. Solo se guarda tu última posición, y se elimina cuando dejas de compartirla.',
-    'Los invitados solo ven el mapa si el propietario lo permite. Una zona segura que te incluye registra cuándo llegas o sales, y envía un aviso.',
+    'Los invitados solo ven el mapa si el propietario lo permite. Una zona segura que te incluye avisa a los adultos del espacio cuando llegas o sales, y esos avisos se guardan 30 días.',
   ].join('\n'),
   'privacy.transfers.title': 'Qué más sale de tu teléfono',
   'privacy.transfers.text': [
