@@ -12,3 +12,4 @@ export * from './planEventChanges.js';
 export * from './recurrenceRules.js';
 export * from './repeatOptions.js';
 export * from './series.js';
+export { getSeriesWithFinalEnd } from './seriesParts.js';

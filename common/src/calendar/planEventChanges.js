@@ -11,8 +11,9 @@ import {
 } from './changeSteps.js';
 import { getEventStartDate } from './eventTimes.js';
 import { formatRuleParts, parseRuleParts } from './recurrenceRules.js';
-import { rescheduleSeries } from './rescheduleSeries.js';
-import { getExceptionId, getOccurrenceSeries, getRemainingSeries, listOtherSeriesParts } from './series.js';
+import { rescheduleSeriesParts } from './rescheduleSeriesParts.js';
+import { getExceptionId, getOccurrenceSeries, getRemainingSeries } from './series.js';
+import { getSeriesWithFinalEnd, listSeriesParts } from './seriesParts.js';
 
 function planOccurrenceUpdate({ event, recurrenceId }, changedFields, eventsById) {
   const id = event.seriesId ? event.id : getExceptionId(event.id, recurrenceId);
@@ -33,46 +34,64 @@ function isSplitBy(series, { occurrence, scope }) {
   return scope === 'following' && occurrence.recurrenceId > getEventStartDate(series);
 }
 
-/** Another part of a split series takes the changed content and time of day, and keeps its own dates. */
-function planOtherPartUpdate(series, eventsById, { rrule, ...changedFields }) {
-  const date = getEventStartDate(series);
-  const move = { fromDate: date, toDate: date };
-  const newSeries = rescheduleSeries(series, changedFields, move);
-  return [
-    planUpdate(series, pickScheduledFields(newSeries)),
-    ...planExceptionUpdates(listExceptions(series, eventsById), { series, newSeries, move, editedEvent: series }),
-  ];
+function planPartDeletion(part, eventsById) {
+  return [part, ...listExceptions(part, eventsById)].map(planDelete);
+}
+
+/** Returns the previousSeriesId that keeps parts[index] linked if its previous part is deleted, else undefined. */
+function getReplacementLink(parts, results, index) {
+  const isUnlinked = parts.some(({ id }, other) => id === parts[index].previousSeriesId && !results[other].newSeries);
+  const previousPart = parts.filter((_part, other) => other < index && results[other].newSeries).at(-1);
+  return isUnlinked && previousPart ? { previousSeriesId: previousPart.id } : undefined;
 }
 
 function planSeriesUpdate(storedSeries, eventsById, { occurrence, changedFields, scope, newSeriesId }) {
   const { event, recurrenceId } = occurrence;
   const isSplit = isSplitBy(storedSeries, { occurrence, scope });
-  const series = isSplit ? { ...getRemainingSeries(storedSeries, recurrenceId), id: newSeriesId } : storedSeries;
-  const exceptions = listExceptions(storedSeries, eventsById, isSplit ? recurrenceId : '');
-  const planSeriesWrite = (fields) =>
-    isSplit
+  const getEditedPart = (part) => (isSplit ? { ...getRemainingSeries(part, recurrenceId), id: newSeriesId } : part);
+  const parts = listSeriesParts(storedSeries, eventsById, scope);
+  const openedIndex = parts.indexOf(storedSeries);
+  parts[openedIndex] = getEditedPart(storedSeries);
+  const isNewPart = ({ id }) => id === newSeriesId;
+  const listPartExceptions = (part) =>
+    isNewPart(part) ? listExceptions(storedSeries, eventsById, recurrenceId) : listExceptions(part, eventsById);
+  const planPartWrite = (part, fields) =>
+    isNewPart(part)
       ? [
           planCreate(newSeriesId, { ...fields, previousSeriesId: storedSeries.id }),
           ...planSeriesEnd(storedSeries, recurrenceId),
         ]
-      : [planUpdate(storedSeries, fields)];
+      : [planUpdate(part, fields)];
   const shownEvent = { ...event, start: occurrence.start, end: occurrence.end };
   if (changedFields.rrule === null) {
-    return [
-      ...planSeriesWrite(pickScheduledFields({ ...shownEvent, ...changedFields })),
-      ...exceptions.map(planDelete),
-    ];
+    const fields = pickScheduledFields({ ...shownEvent, ...changedFields });
+    return parts.flatMap((part, index) =>
+      index === openedIndex
+        ? [...planPartWrite(part, fields), ...listPartExceptions(part).map(planDelete)]
+        : planPartDeletion(part, eventsById),
+    );
   }
 
   const newDate = changedFields.start && getEventStartDate(changedFields);
   const isMoved = newDate && newDate !== getEventStartDate({ ...shownEvent, timeZone: changedFields.timeZone });
-  const move = { fromDate: recurrenceId, toDate: isMoved ? newDate : recurrenceId };
-  const ruleField = changedFields.rrule && { rrule: carryOverCount(changedFields.rrule, storedSeries, series) };
-  const newSeries = rescheduleSeries(series, { ...changedFields, ...ruleField }, move);
-  return [
-    ...planSeriesWrite(pickScheduledFields(newSeries)),
-    ...planExceptionUpdates(exceptions, { series, newSeries, move, editedEvent: event, changedFields }),
-  ];
+  const formSeries = getSeriesWithFinalEnd(storedSeries, eventsById);
+  const series = getEditedPart(formSeries);
+  const ruleField = changedFields.rrule && { rrule: carryOverCount(changedFields.rrule, formSeries, series) };
+  const results = rescheduleSeriesParts(parts, {
+    openedIndex,
+    series,
+    changedFields: { ...changedFields, ...ruleField },
+    move: { fromDate: recurrenceId, toDate: isMoved ? newDate : recurrenceId },
+  });
+  return parts.flatMap((part, index) => {
+    const { newSeries, move } = results[index];
+    if (!newSeries) return planPartDeletion(part, eventsById);
+    const change = { series: part, newSeries, move, editedEvent: event, changedFields };
+    return [
+      ...planPartWrite(part, { ...pickScheduledFields(newSeries), ...getReplacementLink(parts, results, index) }),
+      ...planExceptionUpdates(listPartExceptions(part), change),
+    ];
+  });
 }
 
 /**
@@ -87,12 +106,7 @@ export function planEventUpdate(eventsById, edit) {
     return [planUpdate(occurrence.event, { ...changedFields, ...detachedFields })];
   }
   if (scope === 'this') return planOccurrenceUpdate(occurrence, { ...changedFields, rrule: null }, eventsById);
-  return [
-    ...planSeriesUpdate(series, eventsById, edit),
-    ...listOtherSeriesParts(series, eventsById, scope).flatMap((part) =>
-      planOtherPartUpdate(part, eventsById, changedFields),
-    ),
-  ];
+  return planSeriesUpdate(series, eventsById, edit);
 }
 
 export function planEventDeletion(eventsById, { occurrence, scope }) {
@@ -100,11 +114,11 @@ export function planEventDeletion(eventsById, { occurrence, scope }) {
   const series = getOccurrenceSeries(occurrence, eventsById);
   if (!series) return [planDelete(event)];
   if (scope !== 'this') {
-    const planPartDeletion = (part) => [part, ...listExceptions(part, eventsById)].map(planDelete);
-    const changes = isSplitBy(series, { occurrence, scope })
-      ? [...planSeriesEnd(series, recurrenceId), ...listExceptions(series, eventsById, recurrenceId).map(planDelete)]
-      : planPartDeletion(series);
-    return [...changes, ...listOtherSeriesParts(series, eventsById, scope).flatMap(planPartDeletion)];
+    return listSeriesParts(series, eventsById, scope).flatMap((part) =>
+      part === series && isSplitBy(series, { occurrence, scope })
+        ? [...planSeriesEnd(series, recurrenceId), ...listExceptions(series, eventsById, recurrenceId).map(planDelete)]
+        : planPartDeletion(part, eventsById),
+    );
   }
   const id = event.seriesId ? event.id : getExceptionId(series.id, recurrenceId);
   if (eventsById.has(id)) return [planUpdate(eventsById.get(id), { isCancelled: true })];
@@ -114,11 +128,15 @@ export function planEventDeletion(eventsById, { occurrence, scope }) {
 /** Plans a copy of an occurrence's whole event. It keeps only the assignees in memberIds, those of the target space. */
 export function planEventCopy(eventsById, { occurrence, newEventId, memberIds }) {
   const series = getOccurrenceSeries(occurrence, eventsById);
-  const exceptions = series ? listExceptions(series, eventsById) : [];
-  return [
-    planCreate(newEventId, pickScheduledFields(series ?? occurrence.event)),
-    ...exceptions.map((exception) => planExceptionCopy(exception, newEventId, exception.recurrenceId)),
-  ].map(({ event, fields }) =>
+  const parts = series ? listSeriesParts(series, eventsById, 'all') : [occurrence.event];
+  const copyIds = parts.map((_part, index) => (index === 0 ? newEventId : `${newEventId}-${index}`));
+  const changes = parts.flatMap((part, index) => [
+    planCreate(copyIds[index], { ...pickScheduledFields(part), previousSeriesId: copyIds[index - 1] ?? null }),
+    ...listExceptions(part, eventsById).map((exception) =>
+      planExceptionCopy(exception, copyIds[index], exception.recurrenceId),
+    ),
+  ]);
+  return changes.map(({ event, fields }) =>
     planCreate(event.id, { ...fields, assigneeIds: fields.assigneeIds.filter((userId) => memberIds.includes(userId)) }),
   );
 }

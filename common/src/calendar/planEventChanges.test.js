@@ -2,11 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { formatIcsFile, parseIcsFile } from '../ics/index.js';
+import { addDaysToDate } from '../time/index.js';
 import {
   createOccurrenceDraft,
   expandOccurrences,
   getChangedEventFields,
   getOccurrenceSeries,
+  getSeriesWithFinalEnd,
   moveTimingStart,
   planEventCopy,
   planEventDeletion,
@@ -38,7 +40,9 @@ let splitCount = 0;
 /** Edits the occurrence on `day` (`MM-DD`) through the form's draft, on a device in another time zone. */
 function editOccurrence(events, day, scope, { start, allDay, repeat, ...content }) {
   const occurrence = findOccurrence(events, day);
-  const draft = createOccurrenceDraft(occurrence, getOccurrenceSeries(occurrence, indexById(events)), 'Asia/Tokyo');
+  const series = getOccurrenceSeries(occurrence, indexById(events));
+  const formSeries = series && getSeriesWithFinalEnd(series, indexById(events));
+  const draft = createOccurrenceDraft(occurrence, formSeries, 'Asia/Tokyo');
   const timing = start ? moveTimingStart(draft.values.timing, `2027-${start}`) : draft.values.timing;
   const values = {
     ...draft.values,
@@ -153,6 +157,107 @@ test('treats the parts of a split series as one', () => {
   assert.equal(summarizeEvents(deleteOccurrence(events, '03-08', 'following')), '03-01T17:00 Swim');
   assert.equal(summarizeEvents(deleteOccurrence(events, '03-16', 'following')), '03-01T17:00 Swim, 03-08T17:00 Swim');
   assert.deepEqual(deleteOccurrence(events, '03-23', 'all'), []);
+});
+
+const summarizeDays = (events) => summarizeEvents(events).replaceAll('T17:00', '');
+const splitSeries = (rrule, edit = { title: 'Dive' }) =>
+  editOccurrence(createSeries(rrule), '03-15', 'following', edit);
+
+test('reaches the later part from a part that was split off before it afterwards', () => {
+  const events = editOccurrence(splitSeries(), '03-08', 'following', { title: 'Gala' });
+  assert.equal(summarizeDays(deleteOccurrence(events, '03-08', 'following')), '03-01 Swim');
+  assert.equal(
+    summarizeDays(editOccurrence(events, '03-08', 'following', { title: 'Polo' })),
+    '03-01 Swim, 03-08 Polo, 03-15 Polo, 03-22 Polo',
+  );
+});
+
+testInEachTimeZone('moves every part of a split series to the new day, from whichever part is opened', () => {
+  const cases = [
+    ['03-01', '03-03', '03-03 Swim, 03-10 Swim, 03-17 Dive, 03-24 Dive'],
+    ['03-22', '03-24', '03-03 Swim, 03-10 Swim, 03-17 Dive, 03-24 Dive'],
+    ['03-15', '03-13', '02-27 Swim, 03-06 Swim, 03-13 Dive, 03-20 Dive'],
+    ['03-08', '03-06', '02-27 Swim, 03-06 Swim, 03-13 Dive, 03-20 Dive'],
+  ];
+  for (const [day, newDay, expectedDays] of cases) {
+    assert.equal(summarizeDays(editOccurrence(splitSeries(), day, 'all', { start: `${newDay}T17:00` })), expectedDays);
+  }
+  assert.equal(
+    summarizeDays(editOccurrence(splitSeries(), '03-08', 'following', { start: '03-10T17:00' })),
+    '03-01 Swim, 03-10 Swim, 03-17 Dive, 03-24 Dive',
+  );
+});
+
+test('moves a part on another weekday with its cancellation, and keeps a pause between parts', () => {
+  const moveAll = (events) => summarizeDays(editOccurrence(events, '03-01', 'all', { start: '03-03T17:00' }));
+  const events = splitSeries(undefined, { title: 'Dive', start: '03-18T17:00' });
+  assert.equal(moveAll(deleteOccurrence(events, '03-25', 'this')), '03-03 Swim, 03-10 Swim, 03-17 Dive');
+  assert.equal(
+    moveAll(splitSeries(undefined, { title: 'Dive', start: '04-05T17:00' })),
+    '03-03 Swim, 03-10 Swim, 04-07 Dive, 04-14 Dive',
+  );
+});
+
+test('applies a new repeat or end to the whole of a split series', () => {
+  const cases = [
+    [{ interval: '2' }, '03-01 Swim, 03-15 Dive'],
+    [{ weekdays: [1, 5] }, '03-01 Swim, 03-05 Swim, 03-08 Swim, 03-12 Swim, 03-15 Dive, 03-19 Dive, 03-22 Dive'],
+    [{ untilDate: '2027-03-29' }, '03-01 Swim, 03-08 Swim, 03-15 Dive, 03-22 Dive, 03-29 Dive'],
+    [{ untilDate: '2027-03-10' }, '03-01 Swim, 03-08 Swim'],
+    [{ endMode: 'count', count: '3' }, '03-01 Swim, 03-08 Swim, 03-15 Dive'],
+    [{ frequency: null }, '03-01 Swim'],
+  ];
+  const events = splitSeries('FREQ=WEEKLY;UNTIL=20270323T000000Z');
+  for (const [repeat, expectedDays] of cases) {
+    assert.equal(summarizeDays(editOccurrence(events, '03-01', 'all', { repeat })), expectedDays);
+  }
+  assert.equal(
+    describeOccurrences(editOccurrence(events, '03-01', 'all', { repeat: { endMode: 'never' } })).length,
+    44,
+  );
+  assert.equal(summarizeEvents(editOccurrence(events, '03-01', 'all', { allDay: true })), summarizeDays(events));
+});
+
+test('keeps the outer parts linked when a new repeat leaves the middle one without a date', () => {
+  let events = editOccurrence(splitSeries(), '03-22', 'following', { title: 'Gala' });
+  events = editOccurrence(events, '03-01', 'all', { repeat: { frequency: 'MONTHLY', count: '2' } });
+  assert.equal(summarizeDays(events), '03-01 Swim, 04-01 Gala');
+  assert.deepEqual(deleteOccurrence(events, '04-01', 'all'), []);
+});
+
+test('gives a split series the dates of an unsplit one after the same move or choice of weekdays', () => {
+  const rules = [
+    'FREQ=DAILY;COUNT=12',
+    'FREQ=WEEKLY',
+    'FREQ=WEEKLY;BYDAY=MO,TH;UNTIL=20270501T000000Z',
+    'FREQ=WEEKLY;INTERVAL=2;BYDAY=MO;UNTIL=20270901T000000Z',
+    'FREQ=MONTHLY;BYDAY=1MO;COUNT=9',
+  ];
+  const editArbitrary = fc.oneof(
+    fc.record({ dayCount: fc.integer({ min: -2, max: 2 }) }),
+    fc.record({ dayCount: fc.constant(0), repeat: fc.constant({ weekdays: [1, 2, 6] }) }),
+  );
+  const arbitraries = [fc.constantFrom(...rules), fc.integer({ min: 1, max: 7 }), fc.nat(7), editArbitrary];
+  const listDays = (events) => describeOccurrences(events).map((description) => description.slice(5, 10));
+  const property = fc.property(...arbitraries, (rrule, splitIndex, editIndex, { dayCount, repeat }) => {
+    const events = createSeries(rrule);
+    const days = listDays(events);
+    const edit = { repeat, start: `${addDaysToDate(`2027-${days[editIndex]}`, dayCount).slice(5)}T17:00` };
+    const splitEvents = editOccurrence(events, days[splitIndex], 'following', { title: 'Dive' });
+    assert.deepEqual(
+      listDays(editOccurrence(splitEvents, days[editIndex], 'all', edit)),
+      listDays(editOccurrence(events, days[editIndex], 'all', edit)),
+    );
+  });
+  fc.assert(property, { seed: 1, numRuns: 50 });
+});
+
+test('copies every part of a split series', () => {
+  const events = splitSeries();
+  const copy = { occurrence: findOccurrence(events, '03-01'), newEventId: 'copy1', memberIds: [] };
+  const copies = applyChanges([], planEventCopy(indexById(events), copy));
+  assert.equal(summarizeEvents(copies), summarizeEvents(events));
+  assert.deepEqual(deleteOccurrence(copies, '03-22', 'all'), []);
 });
 
 test('copies a series with its exceptions and without assignees from outside the target space', () => {

@@ -52,6 +52,10 @@ export function formatRuleParts(parts) {
     .join(';');
 }
 
+export function replaceRuleEnd(rrule, { COUNT, UNTIL }) {
+  return formatRuleParts({ ...parseRuleParts(rrule), COUNT, UNTIL });
+}
+
 /** Returns the UNTIL value that includes all of lastDate, in the type that RFC 5545 requires for the event. */
 export function formatRuleUntil(lastDate, { allDay, timeZone }) {
   if (allDay) return lastDate.replaceAll('-', '');

@@ -1,6 +1,12 @@
 import { addDaysToDate, countDaysBetween } from '../time/index.js';
 import { getEventStartDate, moveEventToDate } from './eventTimes.js';
-import { compileRecurrence, formatRuleParts, formatRuleUntil, parseRuleParts } from './recurrenceRules.js';
+import {
+  compileRecurrence,
+  formatRuleParts,
+  formatRuleUntil,
+  parseRuleParts,
+  replaceRuleEnd,
+} from './recurrenceRules.js';
 
 // A series is an event with an rrule. An exception is the event that replaces or cancels one of its occurrences;
 // its recurrenceId is that occurrence's original date in the series' time zone.
@@ -24,7 +30,7 @@ export function listChangeScopes(occurrence, series, { isRepeatChanged = false }
 
 export function getRuleEndingBefore(series, recurrenceId) {
   const UNTIL = formatRuleUntil(addDaysToDate(recurrenceId, -1), series);
-  return formatRuleParts({ ...parseRuleParts(series.rrule), COUNT: null, UNTIL });
+  return replaceRuleEnd(series.rrule, { UNTIL });
 }
 
 /** Returns the part of a series from recurrenceId on, as a series of its own. */
@@ -44,20 +50,4 @@ export function findShiftedDate({ frequency, listDates }, date, { fromDate, toDa
   const toleranceDays = ['MONTHLY', 'YEARLY'].includes(frequency) && fromDate !== toDate ? 7 : 0;
   const dates = listDates(addDaysToDate(shiftedDate, -toleranceDays), addDaysToDate(shiftedDate, toleranceDays));
   return dates.includes(shiftedDate) ? shiftedDate : dates[0];
-}
-
-/** Returns the other parts of a series that has been split: with scope='all' every one, else only the later ones. */
-export function listOtherSeriesParts(series, eventsById, scope) {
-  const continuations = [...eventsById.values()].filter(({ previousSeriesId }) => previousSeriesId);
-  const partIds = new Set([series.id]);
-  for (const partId of partIds) {
-    for (const { id, previousSeriesId } of continuations) {
-      if (previousSeriesId === partId) partIds.add(id);
-      if (scope === 'all' && id === partId) partIds.add(previousSeriesId);
-    }
-  }
-  return [...partIds]
-    .slice(1)
-    .map((id) => eventsById.get(id))
-    .filter((part) => part && compileRecurrence(part));
 }

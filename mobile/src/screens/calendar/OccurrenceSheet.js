@@ -1,4 +1,4 @@
-import { findLinkedOccurrence, getOccurrenceSeries } from '@porchlight/common/calendar';
+import { findLinkedOccurrence, getOccurrenceSeries, getSeriesWithFinalEnd } from '@porchlight/common/calendar';
 import { eventDefinition } from '@porchlight/common/collections';
 import { useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +39,9 @@ export default function OccurrenceSheet({ eventId, date }) {
   return (
     <Sheet title={occurrence.title}>
       <OccurrenceDetails occurrence={occurrence} series={series} timeZone={timeZone} />
-      {canEdit && <OccurrenceActions occurrence={occurrence} series={series} />}
+      {canEdit && (
+        <OccurrenceActions occurrence={occurrence} series={series && getSeriesWithFinalEnd(series, documentsById)} />
+      )}
     </Sheet>
   );
 }
