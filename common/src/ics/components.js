@@ -1,15 +1,14 @@
 import ICAL from 'ical.js';
+import { normalizeLine, removeIndentation, unfoldLines } from './contentLines.js';
 import { checkEventCount, IcsFileError } from './IcsFileError.js';
 
 // ICAL.parse rejects a whole file for one bad line, so ical.js parses each line here on its own.
 
 const TOP_LEVEL_NAMES = new Set(['VEVENT', 'VTODO', 'VJOURNAL', 'VFREEBUSY', 'VTIMEZONE']);
-const MAX_PARAMETER_COUNT = 100;
-const MAX_TEXT_LINE_LENGTH = 20_000;
 const BOUNDARY_PATTERN = /^(BEGIN|END):\s*([\w-]+)$/i;
 const PROPERTY_PATTERN = /^[\w.-]+[:;]/;
 const USED_PROPERTY_PATTERN =
-  /^(UID|SEQUENCE|STATUS|SUMMARY|LOCATION|DESCRIPTION|DTSTART|DTEND|DURATION|RRULE|EXRULE|RDATE|EXDATE|RECURRENCE-ID|ACTION|TRIGGER|TZID|TZOFFSETFROM|TZOFFSETTO|X-MICROSOFT-CDO-ALLDAYEVENT)[:;]/i;
+  /^(UID|SEQUENCE|DTSTAMP|STATUS|SUMMARY|LOCATION|DESCRIPTION|DTSTART|DTEND|DURATION|RRULE|EXRULE|RDATE|EXDATE|RECURRENCE-ID|ACTION|TRIGGER|TZID|TZOFFSETFROM|TZOFFSETTO|X-MICROSOFT-CDO-ALLDAYEVENT)[:;]/i;
 
 /** Unescapes text and leaves other values as written, since files often omit or misstate their VALUE parameter. */
 const DESIGN_SET = { ...ICAL.design.icalendar, value: { text: ICAL.design.icalendar.value.text } };
@@ -19,15 +18,6 @@ export const getProperty = (component, name) => component.properties.find((prope
 export const getText = (component, name) => getProperty(component, name)?.values[0].trim() ?? '';
 export const getKeyword = (component, name) => getText(component, name).toUpperCase();
 
-function unfoldLines(text) {
-  const lines = [];
-  text.split(/\r\n?|\n/).forEach((line, index) => {
-    if (/^[ \t]/.test(line) && lines.length > 0) lines.at(-1).text += line.slice(1);
-    else if (line.trim()) lines.push({ text: line, lineNumber: index + 1 });
-  });
-  return lines;
-}
-
 function checkText(text) {
   if (text.includes('B\0E\0G\0I\0N'))
     throw new IcsFileError('calendar-file-encoding', 'Expected UTF-8 text, got UTF-16');
@@ -36,24 +26,29 @@ function checkText(text) {
 
 /**
  * Splits a file into its top-level components `{ name, lineNumber, calendarIndex, lines, children }`. If the file ends
- * early, truncatedLineNumber is its last line and the component that was cut has isIncomplete.
+ * early, truncatedLineNumber is its last line and the component that was cut has isIncomplete. isCancellation
+ * marks the components of a calendar with METHOD:CANCEL.
  */
-export function splitComponents(text) {
+export function splitComponents(fileText) {
+  const text = removeIndentation(fileText);
   checkText(text);
   const lines = unfoldLines(text.replace(/^(END:VCALENDAR)(?=\uFEFF?BEGIN:)/gim, '$1\n'));
   const components = [];
   let openComponents = [];
   let calendarIndex = 0;
   let isCalendarOpen = false;
+  let isCancellation = false;
   for (const { text: line, lineNumber } of lines) {
     const [keyword, name] =
       BOUNDARY_PATTERN.exec(line.trim())
         ?.slice(1)
         .map((part) => part.toUpperCase()) ?? [];
     if (!keyword) {
-      openComponents.at(-1)?.lines.push(line);
+      if (openComponents.length > 0) openComponents.at(-1).lines.push(line);
+      else isCancellation ||= /^METHOD:\s*CANCEL/i.test(line);
     } else if (name === 'VCALENDAR') {
       openComponents = [];
+      isCancellation = false;
       isCalendarOpen = keyword === 'BEGIN';
       if (isCalendarOpen) calendarIndex++;
     } else if (keyword === 'END') {
@@ -61,7 +56,7 @@ export function splitComponents(text) {
         ? 0
         : Math.min(openComponents.length, Math.max(1, openComponents.length - 1));
     } else {
-      const component = { name, lineNumber, calendarIndex, lines: [], children: [] };
+      const component = { name, lineNumber, calendarIndex, isCancellation, lines: [], children: [] };
       if (TOP_LEVEL_NAMES.has(name)) openComponents = [];
       (openComponents.at(-1)?.children ?? components).push(component);
       openComponents.push(component);
@@ -74,15 +69,7 @@ export function splitComponents(text) {
   return { components, truncatedLineNumber: isCalendarOpen ? lines.at(-1).lineNumber : null };
 }
 
-function prepareLine(line) {
-  // ical.js takes quadratic time in the number of parameters. The cut is far past the limit of any text field.
-  const boundedLine =
-    line.split(';', MAX_PARAMETER_COUNT).length < MAX_PARAMETER_COUNT ? line : line.slice(0, MAX_TEXT_LINE_LENGTH);
-  // Outlook writes zone names that contain a colon without the quotes that they need.
-  return boundedLine.replace(/^([\w-]+;TZID=)([^";]{1,200})(:\d{8}T)/i, '$1"$2"$3');
-}
-
-/** Adds the component's `properties`, each `{ name, params, values }`, and whether a line could not be parsed. */
+/** Adds the component's `properties`, each `{ name, params, type, values }`, and whether a line could not be parsed. */
 export function parseProperties(component) {
   const properties = [];
   let hasMalformedLine = false;
@@ -90,8 +77,8 @@ export function parseProperties(component) {
     hasMalformedLine ||= !PROPERTY_PATTERN.test(line);
     if (!USED_PROPERTY_PATTERN.test(line)) continue;
     try {
-      const [name, params, , ...values] = ICAL.parse.property(prepareLine(line), DESIGN_SET);
-      properties.push({ name, params, values });
+      const [name, params, type, ...values] = ICAL.parse.property(normalizeLine(line), DESIGN_SET);
+      properties.push({ name, params, type, values });
     } catch {
       hasMalformedLine = true;
     }

@@ -11,7 +11,8 @@ import { createSeriesParts } from './createSeriesParts.js';
 import { getEndInstant, readEventFields } from './readEventFields.js';
 import { getAllDayDate } from './readRule.js';
 
-export const isCancelled = (component) => /^CANCELL?ED$/.test(getKeyword(component, 'status'));
+export const isCancelled = (component) =>
+  component.isCancellation || /^CANCELL?ED$/.test(getKeyword(component, 'status'));
 
 /** Reads a VEVENT with a RECURRENCE-ID as `{ original, fields, isForFuture }`, where `original` is a time value. */
 function readOverride(component, series, context) {

@@ -6,9 +6,9 @@ import { findDescribedTimeZone, findNamedTimeZone, REPRESENTATIVE_TIME_ZONES } f
 
 const normalizeZoneId = (zoneId) => zoneId.replace(/["\\]/g, '').trim();
 
-/** Returns the VTIMEZONE that a name such as `GMT+05:30` stands for. */
+/** Returns the VTIMEZONE that a name such as `GMT+05:30` or `(UTC-07:00) Arizona` stands for. */
 function defineFixedOffset(zoneId) {
-  const offset = /^\(?(?:UTC|GMT)? ?([+-][\d:]+)\)?$/i.exec(zoneId)?.[1];
+  const offset = /^\(?(?:UTC|GMT)? ?([+-][\d:]+)(?:\)|$)/i.exec(zoneId)?.[1];
   return offset && { children: [{ lines: ['DTSTART:19700101', `TZOFFSETTO:${offset}`] }] };
 }
 
@@ -26,9 +26,10 @@ export function createTimeReader(components, defaultTimeZone) {
   }
   const resolversByKey = new Map();
 
-  function createResolver(zoneId, definition) {
+  function createResolver(zoneId, fileDefinition) {
     const namedZone = findNamedTimeZone(zoneId);
     const knownZone = namedZone ?? findDescribedTimeZone(zoneId);
+    const definition = fileDefinition ?? (!knownZone && defineFixedOffset(zoneId));
     const customZone = !namedZone && definition && createCustomTimeZone(definition);
     const createWarning = (code) => ({ code, params: { zone: zoneId.slice(0, 80) } });
     if (!customZone) {
@@ -53,8 +54,7 @@ export function createTimeReader(components, defaultTimeZone) {
 
   function resolveLocalTime(localTime, zoneId, calendarIndex) {
     const key = `${calendarIndex}/${zoneId.toLowerCase()}`;
-    if (!resolversByKey.has(key))
-      resolversByKey.set(key, createResolver(zoneId, definitionsByKey.get(key) ?? defineFixedOffset(zoneId)));
+    if (!resolversByKey.has(key)) resolversByKey.set(key, createResolver(zoneId, definitionsByKey.get(key)));
     return resolversByKey.get(key)(localTime);
   }
 

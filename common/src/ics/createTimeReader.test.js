@@ -41,6 +41,9 @@ testInEachTimeZone('resolves a zone by its name when the file does not define it
   }
   assert.equal(readNoons('GMT+0200'), '10:00 10:00');
   assert.equal(readNoons('GMT+05:30'), '06:30 06:30');
+  assert.equal(readNoons('"(UTC+05:30) Chennai, Kolkata, Mumbai, New Delhi"'), '06:30 06:30');
+  assert.equal(readNoons('"(UTC-07:00) Arizona"'), '19:00 19:00');
+  assert.equal(readNoons('GMT'), '12:00 12:00');
   assert.equal(readNoons('tzone://Microsoft/Utc'), '12:00 12:00');
 });
 
@@ -66,4 +69,9 @@ test('warns of a repeat in a custom zone that no real zone matches, and reads a 
     buildCalendar(definition, buildVevent('SUMMARY:A|DTSTART;TZID=Own:20270920T120000')),
   );
   assert.deepEqual([occurrences, codes], [['09-20T11:00 A'], []]);
+});
+
+test('follows a VTIMEZONE that is named GMT and has summer time', () => {
+  const definition = defineZone('GMT', ['+0000', 'BYMONTH=10;BYDAY=-1SU'], ['+0100', 'BYMONTH=3;BYDAY=-1SU']);
+  assert.equal(readNoons('GMT', definition), '12:00 11:00');
 });

@@ -7,6 +7,8 @@ export function getEventUid(eventId) {
   return `${eventId}@porchlight`;
 }
 
+export const isOwnUid = (uid) => OWN_UID_PATTERN.test(uid);
+
 /** The same UID always gives the same id, and the UID of an exported event gives that event's id. */
 export function getEventId(uid) {
   return OWN_UID_PATTERN.exec(uid)?.[1] ?? createNameBasedUuid(new TextEncoder().encode(uid), UID_NAMESPACE);

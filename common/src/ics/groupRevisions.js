@@ -6,6 +6,12 @@ const getContentKey = (component) =>
   ['dtstart', 'summary', 'location', 'rrule'].map((name) => getText(component, name)).join('\n');
 const isOverride = (component) => getText(component, 'recurrence-id') !== '';
 
+/** As in RFC 5546 section 2.1.5, DTSTAMP orders the revisions that have the same SEQUENCE. */
+function compareRevisions(left, right) {
+  const [leftStamp, rightStamp] = [left, right].map((component) => getText(component, 'dtstamp'));
+  return getSequence(left) - getSequence(right) || (leftStamp > rightStamp) - (leftStamp < rightStamp);
+}
+
 function groupComponents(components, getKey) {
   const componentsByKey = new Map();
   for (const component of components) {
@@ -16,20 +22,19 @@ function groupComponents(components, getKey) {
   return componentsByKey;
 }
 
-/** Keeps, for each key, the last component with the highest SEQUENCE. The result is in the order of SEQUENCE. */
+/** Keeps the latest revision for each key. The result is in the order of revision. */
 function keepLatestRevisions(components, getKey) {
-  const compareSequences = (left, right) => getSequence(left) - getSequence(right);
   return [...groupComponents(components, getKey).values()]
-    .map((revisions) => revisions.sort(compareSequences).at(-1))
-    .sort(compareSequences);
+    .map((revisions) => revisions.sort(compareRevisions).at(-1))
+    .sort(compareRevisions);
 }
 
 /**
  * Groups VEVENTs as `{ id, component, overrideComponents }`; `component` is undefined if the file has only overrides.
- * A higher SEQUENCE supersedes a lower one. Different events with one UID and one SEQUENCE are all kept, and an event
- * without a UID is identified by its content.
+ * A higher SEQUENCE supersedes a lower one. Some feeds give all events one UID, so a later DTSTAMP supersedes only an
+ * event with the same start. An event without a UID is identified by its content.
  */
-export function groupRevisions(components) {
+export function groupRevisions(components, { addWarning }) {
   const componentsByUid = groupComponents(
     components,
     (component) => getText(component, 'uid') || getContentKey(component),
@@ -42,9 +47,14 @@ export function groupRevisions(components) {
       uidComponents.filter((component) => !isOverride(component)),
       (component) => (getProperty(component, 'dtstart') ? getContentKey(component) : component),
     );
-    const [first, ...others] = revisions.filter(
-      (component) => getSequence(component) === getSequence(revisions.at(-1)),
-    );
+    const latestByStart = new Map(revisions.map((component) => [getText(component, 'dtstart'), component]));
+    const isSuperseded = (component) =>
+      getSequence(component) < getSequence(revisions.at(-1)) ||
+      compareRevisions(component, latestByStart.get(getText(component, 'dtstart'))) < 0;
+    for (const component of revisions.filter(isSuperseded)) addWarning(component, 'superseded');
+    const [first, ...others] = revisions
+      .filter((component) => !isSuperseded(component))
+      .sort((left, right) => left.lineNumber - right.lineNumber);
     return [
       { id: getEventId(uid), component: first, overrideComponents },
       ...others.map((component) => ({

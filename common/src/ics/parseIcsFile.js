@@ -21,6 +21,7 @@ const SKIP_CODES = [
   'out-of-range',
   'repeat-empty',
   'repeat-too-frequent',
+  'superseded',
 ];
 
 function convertGroup({ id, component, overrideComponents }, context) {
@@ -92,7 +93,7 @@ export function* parseIcsFileInSteps(text, { timeZone, defaultTitle = '(No title
 
   const context = { timeZone, defaultTitle, addWarning, readTimes: createTimeReader(components, timeZone) };
   const eventLists = yield* mapInSteps(
-    groupRevisions(eventComponents),
+    groupRevisions(eventComponents, context),
     (group) => convertToValidEvents(group, context),
     { fromProgress: 0.3, toProgress: 1 },
   );

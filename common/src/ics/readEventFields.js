@@ -1,8 +1,11 @@
 import ICAL from 'ical.js';
 import { MINUTES_PER_DAY } from '../calendar/index.js';
-import { DAY_MS, LIMITS } from '../limits/index.js';
+import { DAY_MS, HOUR_MS, LIMITS } from '../limits/index.js';
 import { addDaysToDate, getDayStartInstant, getInstant } from '../time/index.js';
 import { getKeyword, getProperty, getText, parseProperties } from './components.js';
+import { convertRichText } from './convertRichText.js';
+import { isOwnUid } from './eventIds.js';
+import { getAllDayDate } from './readRule.js';
 import { replaceControlCharacters } from './replaceControlCharacters.js';
 
 const MIDNIGHT = '00:00:00';
@@ -30,7 +33,8 @@ function readTextFields(component, { defaultTitle, addWarning }) {
     title.length > LIMITS.titleLength && title,
     location.length > LIMITS.shortTextLength && location,
   ].filter(Boolean);
-  const note = [...longTexts, description].join('\n\n').trim();
+  const plainDescription = isOwnUid(getText(component, 'uid')) ? description : convertRichText(description);
+  const note = [...longTexts, plainDescription].join('\n\n').trim();
   if (note.length > LIMITS.longTextLength) addWarning(component, 'note-shortened', { limit: LIMITS.longTextLength });
   else if (longTexts.length > 0)
     addWarning(component, 'text-moved-to-note', {
@@ -81,14 +85,24 @@ function getExclusiveEndDate(start, end) {
   return duration ? addDaysToDate(start.date, Math.ceil((duration.toSeconds() * 1000) / DAY_MS)) : '';
 }
 
+/** Returns `[startDate, exclusiveEndDate]`, or null for a timed event. */
+function getAllDayRange(component, start, end) {
+  const isMarkedAllDay =
+    getProperty(component, 'dtstart')?.type === 'date' ||
+    getKeyword(component, 'x-microsoft-cdo-alldayevent') === 'TRUE';
+  if (!start.time || (isMarkedAllDay && start.time === MIDNIGHT)) return [start.date, getExclusiveEndDate(start, end)];
+  // Exchange can write both local midnights in UTC. The shortest local day has 23 hours.
+  const isInUtc = isMarkedAllDay && start.offsetMs === 0 && end.instant - start.instant >= DAY_MS - HOUR_MS;
+  const dayCount = Math.round((end.instant - start.instant) / DAY_MS);
+  return isInUtc ? [getAllDayDate(start), addDaysToDate(getAllDayDate(start), dayCount)] : null;
+}
+
 function readTimeFields(component, start, { readTimes, timeZone, addWarning }) {
   const [endValue] = readTimes(component, 'dtend', start.timeZone);
   const end = endValue ?? (getText(component, 'duration') || 'PT0S');
-  const isMarkedAllDay = start.time === MIDNIGHT && getKeyword(component, 'x-microsoft-cdo-alldayevent') === 'TRUE';
-  const allDay = !start.time || isMarkedAllDay;
-  const [from, to] = allDay
-    ? [start.date, getExclusiveEndDate(start, end)]
-    : [start.instant, getEndInstant(start, end)];
+  const allDayRange = getAllDayRange(component, start, end);
+  const allDay = allDayRange !== null;
+  const [from, to] = allDayRange ?? [start.instant, getEndInstant(start, end)];
   if (endValue === null || !(to >= from)) addWarning(component, 'invalid-end');
   if (allDay) return { start: from, end: to > from ? addDaysToDate(to, -1) : from, allDay, timeZone };
   const isSingleInUtc = start.timeZone === 'UTC' && !getText(component, 'rrule');

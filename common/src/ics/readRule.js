@@ -7,8 +7,13 @@ import { parseTimeValue } from './timeValues.js';
 const SUB_DAILY_FREQUENCIES = ['HOURLY', 'MINUTELY', 'SECONDLY'];
 const TIME_PART_NAMES = ['BYHOUR', 'BYMINUTE', 'BYSECOND'];
 
+/** Removes text escapes, a repeated property name and the leading zeros of numbers. */
+function parseLooseRule(text) {
+  return parseRuleParts(text.replace(/^RRULE:|\\/gi, '').replace(/([=,][+-]?)0+(?=[1-9]\d?(\D|$))/g, '$1'));
+}
+
 export function isRuleTooFrequent(component) {
-  const parts = parseRuleParts(getText(component, 'rrule'));
+  const parts = parseLooseRule(getText(component, 'rrule'));
   return SUB_DAILY_FREQUENCIES.includes(parts.FREQ) || TIME_PART_NAMES.some((name) => parts[name]?.includes(','));
 }
 
@@ -21,7 +26,10 @@ export function getAllDayDate({ date, time, offsetMs }) {
 function normalizeUntil(text, event, component) {
   const value = parseTimeValue(text);
   if (!value) return text;
-  if (!event.allDay && value.time) return text.replace(/[-:]|\.\d+/g, '');
+  if (!event.allDay && value.time) {
+    const time = new Date(Date.parse(`${value.date}T${value.time}Z`) - value.offsetMs).toISOString();
+    return time.replace(/[-:]|\.000Z/g, '') + (value.offsetMs === null ? '' : 'Z');
+  }
   const isFromExchange = getText(component, 'x-microsoft-cdo-alldayevent') !== '';
   return formatRuleUntil(isFromExchange ? getAllDayDate(value) : value.date, event);
 }
@@ -32,7 +40,7 @@ export function readRule(component, { event, start }, { addWarning }) {
     Boolean,
   );
   if (ruleTexts.length === 0) return null;
-  const { BYHOUR, BYMINUTE, BYSECOND, ...parts } = parseRuleParts(ruleTexts[0].replaceAll('\\', ''));
+  const { BYHOUR, BYMINUTE, BYSECOND, ...parts } = parseLooseRule(ruleTexts[0]);
   // Some exporters write 0 or -1 for a part that is not set.
   for (const name of ['COUNT', 'INTERVAL']) if (Number(parts[name]) <= 0) delete parts[name];
   parts.UNTIL &&= normalizeUntil(parts.UNTIL, event, component);

@@ -3,7 +3,7 @@ import { isoDateSchema } from '../schemas/index.js';
 import { addDaysToDate } from '../time/index.js';
 
 const TIME_VALUE_PATTERN =
-  /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ]([01]\d|2[0-4]):?([0-5]\d)(?::?([0-5]\d))?(?:\.\d+)?)?(Z|[+-]\d\d:?\d\d)?$/;
+  /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ]([01]\d|2[0-4]):?([0-5]\d)(?::?([0-5]\d|60))?(?:\.\d+)?)?(Z|[+-]\d\d:?\d\d)?$/;
 
 /** Converts a UTC offset such as `+0530`, `-08:00` or `+2` to milliseconds. Returns null for anything else. */
 export function parseOffsetMs(text) {
@@ -20,5 +20,6 @@ export function parseTimeValue(text) {
   if (!hour) return { date, time: null, offsetMs: null };
   const offsetMs = offset === 'Z' ? 0 : parseOffsetMs(offset);
   if (hour === '24') return { date: addDaysToDate(date, 1), time: `00:${minute}:${second}`, offsetMs };
-  return { date, time: `${hour}:${minute}:${second}`, offsetMs };
+  // Date cannot represent a leap second.
+  return { date, time: `${hour}:${minute}:${second === '60' ? '59' : second}`, offsetMs };
 }

@@ -7,6 +7,7 @@ const MAX_NAME_LENGTH = 200;
 /** Leaves out ambiguous abbreviations such as CST and IST. */
 const ZONES_BY_ABBREVIATION = new Map(
   Object.entries({
+    UTC: ['GMT'],
     'America/New_York': ['EST', 'EDT'],
     'America/Denver': ['MST', 'MDT'],
     'America/Los_Angeles': ['PST', 'PDT'],
@@ -27,7 +28,7 @@ export const REPRESENTATIVE_TIME_ZONES = [...zonesByWindowsName.values()];
 
 /** Resolves a Windows name or an IANA name, also after a prefix such as `/mozilla.org/20050126_1/`. */
 export function findNamedTimeZone(name) {
-  if (/^(UTC|GMT|Z)$/i.test(name)) return 'UTC';
+  if (/^(UTC|Z)$/i.test(name)) return 'UTC';
   const segments = name.slice(-MAX_NAME_LENGTH).split('/');
   // Engines disagree on abbreviations such as IST, and an event must be valid on every member's device.
   const ianaNames =
@@ -37,6 +38,8 @@ export function findNamedTimeZone(name) {
 
 /** Resolves a display name, such as `(UTC+01:00) Amsterdam, Berlin`, `Eastern Time (US & Canada)` or `PST`. */
 export function findDescribedTimeZone(name) {
+  // `GMT+0200` is an offset, not GMT Standard Time.
+  if (/^(UTC|GMT) ?[+-]/i.test(name)) return undefined;
   const words =
     name
       .slice(0, MAX_NAME_LENGTH)
@@ -52,5 +55,6 @@ export function findDescribedTimeZone(name) {
     IANA_ALIAS_MAP.find(({ alias }) => alias.includes(name))?.alias[0],
     zonesByWindowsName.get(`${region} standard time`),
     IANA_ALIAS_MAP.map(({ alias }) => alias[0]).find(isCityNamed),
+    IANA_ALIAS_MAP.find(({ alias }) => alias.some(isCityNamed))?.alias[0],
   ].find((zone) => zone && isValidTimeZone(zone));
 }

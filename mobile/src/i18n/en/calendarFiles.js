@@ -30,6 +30,7 @@ export default {
   'calendarFiles.section.skipped': 'Can’t be imported',
   'calendarFiles.section.adjusted': 'Check after importing',
   'calendarFiles.warning.cancelled': 'The file marks it as cancelled.',
+  'calendarFiles.warning.superseded': 'The file also has a newer version of it, which is used instead.',
   'calendarFiles.warning.file-truncated': 'The file stops early, so events may be missing. Try downloading it again.',
   'calendarFiles.warning.incomplete-event': 'The file stops in the middle of this event.',
   'calendarFiles.warning.invalid-start': 'Its start date is missing or isn’t a real date.',

@@ -30,6 +30,7 @@ export default {
   'calendarFiles.section.skipped': 'No se pueden importar',
   'calendarFiles.section.adjusted': 'Revísalos tras importar',
   'calendarFiles.warning.cancelled': 'El archivo lo marca como cancelado.',
+  'calendarFiles.warning.superseded': 'El archivo tiene también una versión más reciente, que se usa en su lugar.',
   'calendarFiles.warning.file-truncated':
     'El archivo está cortado y pueden faltar eventos. Prueba a descargarlo de nuevo.',
   'calendarFiles.warning.incomplete-event': 'El archivo se corta en mitad de este evento.',
