@@ -13,13 +13,14 @@ export function createFakeDeviceCalendar({ permission } = {}) {
       const calendar = {
         id: String(nextCalendarId++),
         title,
+        isHidden: false,
         events: [],
         rename: async (newTitle) => (calendar.title = newTitle),
         delete: async () => calendars.delete(calendar),
         createEvent: async (event) => calendar.events.push(event),
         listEvents: async (startAt, endAt) =>
           calendar.events
-            .filter(({ start, end }) => Date.parse(start) < endAt && Date.parse(end) >= startAt)
+            .filter(({ start, end }) => !calendar.isHidden && Date.parse(start) < endAt && Date.parse(end) >= startAt)
             .map((event) => ({
               notes: event.notes,
               delete: async () => calendar.events.splice(calendar.events.indexOf(event), 1),

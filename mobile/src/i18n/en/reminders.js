@@ -6,7 +6,7 @@ export default {
   'reminders.mirrorDescription':
     'Keeps a copy of this space there, and its alarms replace Porchlight’s reminders. An iPhone may sync it with iCloud.',
   'reminders.mirrorFailed':
-    'The copy isn’t being updated. Check that Porchlight has calendar access in your phone’s Settings.',
+    'The copy isn’t being updated. Check that Porchlight has calendar access in your phone’s Settings, and that the copy isn’t hidden in your calendar app.',
   'reminders.mirrorNote': 'Copied from Porchlight. Make any changes there.',
   'reminders.permissionTitle': 'Allow calendar access',
   'reminders.permissionMessage':

@@ -6,7 +6,7 @@ export default {
   'reminders.mirrorDescription':
     'Mantiene allí una copia de este espacio, y sus alarmas sustituyen a los recordatorios de Porchlight. Un iPhone puede sincronizarla con iCloud.',
   'reminders.mirrorFailed':
-    'La copia no se está actualizando. Comprueba en los Ajustes del teléfono que Porchlight tiene acceso al calendario.',
+    'La copia no se está actualizando. Comprueba en los Ajustes del teléfono que Porchlight tiene acceso al calendario, y que la copia no está oculta en tu app de calendario.',
   'reminders.mirrorNote': 'Copiado de Porchlight. Haz allí cualquier cambio.',
   'reminders.permissionTitle': 'Permite el acceso al calendario',
   'reminders.permissionMessage':

@@ -9,6 +9,7 @@ import { useDeviceTimeZone } from '../../hooks/useClock.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useSpace } from '../../hooks/useSpace.js';
 import { formatDate } from '../../i18n/formatDates.js';
+import PermissionNotice from '../notifications/PermissionNotice.js';
 import BusyNotice from './BusyNotice.js';
 import { describeTimeZone } from './describeEvents.js';
 import { describeRepeat } from './describeRepeats.js';
@@ -21,7 +22,10 @@ export default function EventFields({ form, draft, editedEventId }) {
   const { t } = useTranslation();
   const { members } = useMembers(useSpace().spaceId);
   const isOtherTimeZone = useDeviceTimeZone() !== draft.timeZone;
-  const [timing, repeat, assigneeIds] = useWatch({ control: form.control, name: ['timing', 'repeat', 'assigneeIds'] });
+  const [timing, repeat, assigneeIds, reminderMinutes] = useWatch({
+    control: form.control,
+    name: ['timing', 'repeat', 'assigneeIds', 'reminderMinutes'],
+  });
   const schedule = useMemo(() => buildEventSchedule(draft, { timing, repeat }), [draft, timing, repeat]);
   const repeatDate = getDraftRepeatDate(draft, timing);
   const { isSubmitted } = useFormState({ control: form.control });
@@ -74,6 +78,7 @@ export default function EventFields({ form, draft, editedEventId }) {
         summary={schedule?.rrule && summarizeRepeat()}
       />
       <FormField form={form} name="reminderMinutes" as={ReminderField} allDay={timing.allDay} />
+      {reminderMinutes !== null && <PermissionNotice />}
       <FormField form={form} name="note" label={t('calendar.note')} multiline />
       {isSubmitted && !schedule && <Notice tone="warning" message={t('calendar.checkSchedule')} />}
     </>

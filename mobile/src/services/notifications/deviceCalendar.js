@@ -44,6 +44,8 @@ function convertCalendar(calendar) {
   return {
     id: calendar.id,
     title: calendar.title,
+    // isVisible exists only on Android.
+    isHidden: calendar.isVisible === false,
     rename: (title) => calendar.update({ title }),
     delete: () => calendar.delete(),
     listEvents: async (startAt, endAt) =>

@@ -16,7 +16,7 @@ const nativeModule = {
   getCalendars: jest.fn(async () => [
     { id: 'work', title: 'Work', source: { id: 'google', type: 'caldav', name: 'Gmail' } },
     { id: 'family', title: 'Family', source: { id: 'cloud', type: 'caldav', name: 'iCloud' } },
-    { id: 'mirror', title: 'Home (Porchlight)', source: { type: 'LOCAL', name: 'Porchlight' } },
+    { id: 'mirror', title: 'Home (Porchlight)', isVisible: false, source: { type: 'LOCAL', name: 'Porchlight' } },
   ]),
   requestCalendarPermissions: jest.fn(async () => ({ granted: false, canAskAgain: false })),
 };
@@ -37,6 +37,11 @@ test("lists event calendars only, and on Android only those of the app's account
   const calendarIds = (await deviceCalendar.listCalendars()).map(({ id }) => id);
   expect(calendarIds).toEqual(Platform.select({ ios: ['work', 'family', 'mirror'], android: ['mirror'] }));
   expect(nativeModule.getCalendars).toHaveBeenLastCalledWith('event');
+});
+
+test('reports a calendar as hidden only if the system says that it is not visible', async () => {
+  const hiddenCalendars = (await deviceCalendar.listCalendars()).filter(({ isHidden }) => isHidden);
+  expect(hiddenCalendars.map(({ id }) => id)).toEqual(['mirror']);
 });
 
 test('creates the calendar in a source that accepts new calendars', async () => {

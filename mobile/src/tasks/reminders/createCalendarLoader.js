@@ -1,17 +1,11 @@
 import { eventDefinition, membershipDefinition } from '@porchlight/common/collections';
-import { isModuleAvailable } from '@porchlight/common/modules';
-import { selectOwnMembership, selectSpace, selectSpaceAccess, selectSpaces } from '../../store/spaces.js';
+import { selectCalendarSpaces } from '../../store/calendar.js';
+import { selectOwnMembership, selectSpace, selectSpaceAccess } from '../../store/spaces.js';
 import { selectUser } from '../../store/users.js';
 import { loadView, selectView, subscribeToSource } from '../../store/views.js';
 
 const getSources = (spaceId) => [eventDefinition, membershipDefinition].map((definition) => ({ spaceId, definition }));
 const selectViews = (state, spaceId) => getSources(spaceId).map((source) => selectView(state, source));
-
-function selectCalendarSpaces(state) {
-  return selectSpaces(state).filter((space) =>
-    isModuleAvailable('calendar', { space, membership: selectOwnMembership(state, space.id) }),
-  );
-}
 
 function selectCalendars(state) {
   const calendars = [];

@@ -75,6 +75,8 @@ async function refreshMirror(session, calendar, options) {
   try {
     if ((await deviceCalendar.getPermission()) !== 'granted') return false;
     const mirror = await openMirror(session, calendar.space, await deviceCalendar.listCalendars());
+    // Android lists no events of a hidden calendar, so writing would duplicate them all. It fires no alarms either.
+    if (mirror.isHidden) return false;
     await writeMirror(session, mirror, calendar, options);
     return true;
   } catch (error) {

@@ -109,3 +109,38 @@ test('schedules reminders again and flags the mirror when calendar access is rev
   assert.equal((await getDeviceState(device)).reminderCount, 2);
   assert.deepEqual(getDeviceValue(device.session, FAILED_MIRROR_SPACE_IDS_KEY), ['home']);
 });
+
+test('writes no duplicates and schedules reminders while the mirror is hidden in the calendar app', async (context) => {
+  const device = await createMirrorDevice(context);
+  const mirror = await enableMirror(device);
+  mirror.isHidden = true;
+  await device.refreshTask();
+  assert.deepEqual(await getDeviceState(device), { ...MIRRORED_STATE, reminderCount: 2 });
+  mirror.isHidden = false;
+  await device.refreshTask();
+  assert.deepEqual(await getDeviceState(device), MIRRORED_STATE);
+});
+
+test("deletes a removed user's mirror once calendar access returns, also after a restart", async (context) => {
+  const device = await createMirrorDevice(context);
+  await enableMirror(device);
+  device.deviceCalendar.permission = 'blocked';
+  device.removeSpace('home');
+  await device.refreshTask();
+  device.restartTask();
+  device.deviceCalendar.permission = 'granted';
+  await device.refreshTask();
+  assert.deepEqual(await getDeviceState(device), { calendars: [PERSONAL_CALENDAR], reminderCount: 0 });
+});
+
+test("deletes a mirror that was being written at the removal, and keeps another space's reminders", async (context) => {
+  const device = await createMirrorDevice(context);
+  device.setSpace('team');
+  device.setEvents([buildEvent('match', '2027-03-06T10:00Z', { spaceId: 'team' })], 'team');
+  const mirror = await enableMirror(device);
+  context.mock.method(mirror, 'createEvent', async () => device.removeSpace('home'));
+  device.setEvents([{ ...SWIM, title: 'dive' }]);
+  await device.refreshTask();
+  await device.refreshTask();
+  assert.deepEqual(await getDeviceState(device), { calendars: [PERSONAL_CALENDAR], reminderCount: 1 });
+});
