@@ -92,10 +92,12 @@ export function getMinuteOfDay(instant, date, timeZone) {
 }
 
 /**
- * Lays out one day's timed occurrences as groups `{ from, to, blocks }`, in minutes. Overlapping blocks
+ * Lays out one day's timed occurrences as groups `{ from, to, blocks, overflows }`, in minutes. Overlapping blocks
  * `{ occurrence, from, to, laneIndex, laneCount }` are side by side. A group is large enough to be one touch target.
+ * Each of `overflows` is a group of the consecutive blocks that do not fit in maxLaneCount lanes.
  */
-export function layOutDayColumn({ date, occurrences }, { timeZone, minimumBlockMinutes, minimumGroupMinutes }) {
+export function layOutDayColumn({ date, occurrences }, options) {
+  const { timeZone, minimumBlockMinutes, minimumGroupMinutes, maxLaneCount = Infinity } = options;
   const intervals = occurrences
     .map((occurrence) => {
       const from = getMinuteOfDay(occurrence.startMs, date, timeZone);
@@ -107,8 +109,11 @@ export function layOutDayColumn({ date, occurrences }, { timeZone, minimumBlockM
     })
     .sort((left, right) => left.from - right.from);
   const blocks = groupIntervals(assignLanes(intervals)).flatMap((group) => {
-    const laneCount = countLanes(group.blocks);
+    const laneCount = Math.min(countLanes(group.blocks), maxLaneCount);
     return group.blocks.map((block) => ({ ...block, laneCount }));
   });
-  return groupIntervals(blocks, minimumGroupMinutes);
+  return groupIntervals(blocks, minimumGroupMinutes).map((group) => ({
+    ...group,
+    overflows: groupIntervals(group.blocks.filter(({ laneIndex }) => laneIndex >= maxLaneCount)),
+  }));
 }

@@ -21,7 +21,7 @@ export default function EventBlock({ event, members, lineCount = 1, verticalLeng
       <View style={verticalLength ? [styles.verticalFrame, { width: verticalLength }] : styles.frame}>
         <Typography
           variant="badge"
-          maxScale={BLOCK_TEXT_MAX_SCALE}
+          maxScale={verticalLength ? 1 : BLOCK_TEXT_MAX_SCALE}
           numberOfLines={verticalLength ? 1 : lineCount}
           style={styles.title}
         >
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
   frame: { flex: 1 },
   verticalFrame: {
     position: 'absolute',
-    left: BLOCK_LINE_HEIGHT + 3,
+    left: BLOCK_LINE_HEIGHT + 1,
     transformOrigin: 'left top',
     transform: [{ rotate: '90deg' }],
   },

@@ -17,9 +17,9 @@ import { isHeaderOccurrence } from './WeekHeader.js';
 export const HOUR_HEIGHT = 60;
 const LAYOUT_OPTIONS = { minimumBlockMinutes: 15, minimumGroupMinutes: SIZES.touchTarget };
 const MIN_WRAPPED_TEXT_WIDTH = 40;
-const MAX_LANE_COUNT = 4;
+const MIN_LANE_WIDTH = 15;
 
-const isDrawn = ({ laneIndex }) => laneIndex < MAX_LANE_COUNT;
+const isDrawn = ({ laneIndex, laneCount }) => laneIndex < laneCount;
 
 export function formatHour(hour) {
   return `${String(hour).padStart(2, '0')}:00`;
@@ -35,13 +35,14 @@ function CurrentTimeLine({ date, timeZone }) {
   );
 }
 
-function OverflowCount({ count }) {
+/** It is drawn at the end of its first event, where it covers the least of the titles. */
+function OverflowCount({ blocks, groupTop }) {
   const { t } = useTranslation();
   const palette = usePalette();
-  if (count === 0) return null;
+  const frame = { top: blocks[0].to - groupTop - BLOCK_LINE_HEIGHT, backgroundColor: palette.card };
   return (
-    <Typography variant="badge" style={[styles.overflowCount, { backgroundColor: palette.card }]}>
-      {t('calendar.overflowCount', { count })}
+    <Typography variant="badge" maxScale={1} style={[styles.overflowCount, frame]}>
+      {t('calendar.overflowCount', { count: blocks.length })}
     </Typography>
   );
 }
@@ -71,11 +72,11 @@ export default function WeekDayColumn({ day, width, isToday, timeZone, members, 
   const openOccurrence = useOpenOccurrence();
   const { date } = day;
   const occurrences = day.occurrences.filter((occurrence) => !isHeaderOccurrence(occurrence));
-  const groups = layOutDayColumn({ date, occurrences }, { timeZone, ...LAYOUT_OPTIONS });
+  const maxLaneCount = Math.floor(width / MIN_LANE_WIDTH);
+  const groups = layOutDayColumn({ date, occurrences }, { timeZone, maxLaneCount, ...LAYOUT_OPTIONS });
   const describeBlock = ({ occurrence }) => `${occurrence.title}, ${describeOccurrenceTime(occurrence, timeZone)}`;
 
-  function renderBlock({ occurrence, from, to, laneIndex, laneCount: neededLaneCount }, groupTop) {
-    const laneCount = Math.min(neededLaneCount, MAX_LANE_COUNT);
+  function renderBlock({ occurrence, from, to, laneIndex, laneCount }, groupTop) {
     const lineCount = Math.max(1, Math.floor((to - from) / BLOCK_LINE_HEIGHT));
     const isVertical = width / laneCount < Math.min(MIN_WRAPPED_TEXT_WIDTH, to - from);
     const frame = {
@@ -99,7 +100,7 @@ export default function WeekDayColumn({ day, width, isToday, timeZone, members, 
   return (
     <View style={[styles.column, { borderColor: palette.divider }]}>
       {onAddEvent && <FreeTimeButton date={date} onAddEvent={onAddEvent} />}
-      {groups.map(({ from, to, blocks }) => (
+      {groups.map(({ from, to, blocks, overflows }) => (
         <PressableArea
           key={blocks[0].occurrence.key}
           aria-label={blocks.map(describeBlock).join('; ')}
@@ -107,7 +108,9 @@ export default function WeekDayColumn({ day, width, isToday, timeZone, members, 
           style={[styles.group, { top: from, height: to - from }]}
         >
           {blocks.filter(isDrawn).map((block) => renderBlock(block, from))}
-          <OverflowCount count={blocks.filter((block) => !isDrawn(block)).length} />
+          {overflows.map((overflow) => (
+            <OverflowCount key={overflow.from} blocks={overflow.blocks} groupTop={from} />
+          ))}
         </PressableArea>
       ))}
       {isToday && <CurrentTimeLine date={date} timeZone={timeZone} />}
@@ -119,7 +122,7 @@ const styles = StyleSheet.create({
   column: { flex: 1, borderLeftWidth: StyleSheet.hairlineWidth },
   group: { position: 'absolute', left: 0, right: 0 },
   block: { position: 'absolute', paddingRight: 1, paddingBottom: 1 },
-  overflowCount: { position: 'absolute', right: 1, top: 0, paddingHorizontal: 3, borderRadius: 4 },
+  overflowCount: { position: 'absolute', right: 1, paddingHorizontal: 3, borderRadius: 4 },
   timeLine: { position: 'absolute', left: 0, right: 0, height: 2, pointerEvents: 'none' },
   timeDot: { width: 8, height: 8, marginTop: -3, marginLeft: -4, borderRadius: 4 },
 });
