@@ -82,9 +82,28 @@ test('repairs a missed chore with a tick from before midnight for 72 hours, and 
   assert.equal(await getPoints(), 10);
 });
 
-test('counts offline ticks of derived instances that the rollover never created', async () => {
+test('counts a tap that the iOS widget held for up to 30 days', async () => {
+  const { child, createChore, tickChore, runRolloverAt, getTime, ...fixture } = await createChoreFixture();
+  const steps = [{ id: 'dress', text: 'Get dressed' }];
+  await Promise.all([createChore(DAILY), fixture.createRoutine({ steps, pauses: ['2027-03-02/2027-03-31'] })]);
+  await runRolloverAt('2027-03-31T10:00');
+  const tickedAt = getTime('2027-03-01T10:01');
+  assert.equal(await tickChore('completeChore', { fields: { tickedAt: tickedAt - 120_000 } }), 'tick-too-late');
+  assert.equal(await tickChore('completeChore', { fields: { tickedAt } }), 'applied');
+  await fixture.commitEdit(child, {
+    collection: 'routineDays',
+    documentId: 'routine_2027-03-01',
+    operation: 'setRoutineStep',
+    fields: { routineId: 'routine', date: '2027-03-01', stepId: 'dress', isDone: true, tickedAt },
+  });
+  assert.deepEqual([await fixture.getPoints(), (await fixture.getDocument('routines/routine')).streak], [10, 1]);
+});
+
+test('counts offline ticks of derived instances that an undo withdrew or the rollover never created', async () => {
   const fixture = await createChoreFixture();
   await fixture.createChore(DAILY);
+  await fixture.tickChore('completeChore');
+  await fixture.tickChore('reopenChore');
   fixture.backend.setTime(fixture.getTime('2027-03-03T09:00'));
   for (const date of ['2027-03-02', '2027-03-03']) {
     const tick = { documentId: getInstanceId(date), editedAt: fixture.getTime(`${date}T08:00`) };
@@ -98,6 +117,27 @@ test('counts offline ticks of derived instances that the rollover never created'
     '2027-03-03 done',
     '2027-03-04 open',
   ]);
+});
+
+test('passes an offline edit, deletion, Undo or new dueDate from before midnight on to the next instance', async () => {
+  const { owner, child, spacePath, ...fixture } = await createChoreFixture();
+  await fixture.createChore(DAILY);
+  await fixture.runRolloverAt('2027-03-02T08:00');
+  let editedAt = fixture.getTime('2027-03-01T22:00');
+  async function commitLateEdit(operation, fields) {
+    editedAt += 1;
+    await fixture.runWithTrigger('handleChoreWrite', `${spacePath}/chores/chore`, () =>
+      fixture.tickChore(operation, { user: owner, fields, editedAt }),
+    );
+    return listInstances(fixture);
+  }
+
+  assert.deepEqual(await commitLateEdit('update', { points: 3 }), ['2027-03-01 missed', '2027-03-02 open']);
+  assert.equal((await fixture.getDocument(`chores/${getInstanceId('2027-03-02')}`)).points, 3);
+  assert.deepEqual(await commitLateEdit('delete', {}), []);
+  const fields = { ...DAILY, title: 'Feed the cat', assigneeId: child.userId, dueDate: '2027-03-01', points: 3 };
+  assert.deepEqual(await commitLateEdit('restore', fields), ['2027-03-01 missed', '2027-03-02 open']);
+  assert.deepEqual(await commitLateEdit('update', { dueDate: '2027-03-05' }), ['2027-03-05 open']);
 });
 
 test('notifies the assignee once, and reopens a missed one-off chore that gets a new dueDate', async () => {
@@ -128,6 +168,7 @@ test('drops a removed member from rotations and stops their repeating chores', a
     (await fixture.getDocuments('pointEntries')).map(({ userId }) => userId),
     [undefined],
   );
+  assert.equal(await fixture.tickChore('reopenChore', { user: owner, documentId: 'doneChore' }), 'applied');
   assert.equal(await fixture.tickChore('completeChore', { user: owner, documentId: 'soloChore' }), 'applied');
   await fixture.runRolloverAt('2027-03-02T00:00');
   const nextChores = (await fixture.getDocuments('chores')).filter(({ status }) => status === 'open');

@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { choreDefinition } from '@porchlight/common/collections';
 import { DAY_MS } from '@porchlight/common/limits';
 import { addDaysToDate, getLocalDate } from '@porchlight/common/time';
 import { initializeTranslations } from '@porchlight/mobile/src/i18n/index.js';
 import { selectSpace, updateSpace } from '@porchlight/mobile/src/store/spaces.js';
+import { getView } from '@porchlight/mobile/src/store/views.js';
+import { applyWidgetAction, omitActions } from '@porchlight/mobile/src/tasks/widget/widgetActions.js';
 import { widgetTask } from '@porchlight/mobile/src/tasks/widget/widgetTask.js';
 import { createBackendDriver } from '../../dev/server/createBackendDriver.js';
 import { getMiddayTimeZone } from '../support/createChoreFixture.js';
@@ -45,6 +48,21 @@ async function startDevice(testContext, user, services) {
   const killDevice = () => Promise.all([stopTask(), killSession(session)]);
   testContext.after(killDevice);
   return { session, killDevice };
+}
+
+/** tapsDuringRead reach the widget directly after its next read. */
+function createFakeIosHost() {
+  const widget = { pendingActions: [], tapsDuringRead: [] };
+  const widgetHost = {
+    async readPendingActions() {
+      const actions = [...widget.pendingActions];
+      widget.pendingActions.push(...widget.tapsDuringRead.splice(0));
+      return actions;
+    },
+    publishTimeline: (timeline, queuedActions) =>
+      Object.assign(widget, { timeline, pendingActions: omitActions(widget.pendingActions, queuedActions) }),
+  };
+  return { widget, widgetHost };
 }
 
 const flattenTree = (node) => [node.props, ...node.children.flatMap(flattenTree)];
@@ -90,15 +108,7 @@ test('acceptance 8: chore points, through the Android handler, offline and with 
 
 test("keeps yesterday's iOS taps in the widget until they are queued, and counts them for that day", async (testContext) => {
   const { child, spaceId, getServerState } = await createFamily({ startOffset: -1 });
-  const widget = { pendingActions: [], tapsDuringRead: [] };
-  const widgetHost = {
-    async readPendingActions() {
-      const actions = [...widget.pendingActions];
-      widget.pendingActions.push(...widget.tapsDuringRead.splice(0));
-      return actions;
-    },
-    publishTimeline: (timeline) => Object.assign(widget, { timeline, pendingActions: [] }),
-  };
+  const { widget, widgetHost } = createFakeIosHost();
   const { session } = await startDevice(testContext, child, { widgetHost });
   await waitForSync(session);
   await disconnectSession(session);
@@ -117,7 +127,8 @@ test("keeps yesterday's iOS taps in the widget until they are queued, and counts
   await widgetTask.refresh(session);
   assert.deepEqual([widget.pendingActions, session.syncStatusStore.getState().pendingCount], [[], 2]);
   const getOpenTitles = ({ model }) => model.rows.filter(({ isDone }) => !isDone).map(({ title }) => title);
-  assert.deepEqual(widget.timeline.map(getOpenTitles), Array(8).fill(['Get dressed', 'Feed the cat']));
+  assert.deepEqual(widget.timeline.map(getOpenTitles), [...Array(7).fill(['Get dressed', 'Feed the cat']), []]);
+  assert.equal(widget.timeline.at(-1).model.state, 'expired');
   assert.deepEqual(JSON.parse(JSON.stringify(widget.timeline, (_key, value) => value ?? 'nullish')), widget.timeline);
 
   await restoreConnection(session);
@@ -132,4 +143,37 @@ test("keeps yesterday's iOS taps in the widget until they are queued, and counts
     widget.timeline.map(({ model }) => model.state),
     ['signedOut'],
   );
+});
+
+test('keeps an iOS tap while its space is not cached, and counts it six days after it was made', async (testContext) => {
+  const { child, spaceId, getServerState } = await createFamily({ startOffset: -6 });
+  const { widget, widgetHost } = createFakeIosHost();
+  const tap = { kind: 'chore', id: 'chore', userId: child.userId, spaceId, tappedAt: Date.now() - 6 * DAY_MS };
+  widget.pendingActions = [tap];
+  const { session } = await startDevice(testContext, child, { widgetHost, isOffline: true });
+  await widgetTask.refresh(session);
+  assert.deepEqual(widget.pendingActions, [tap]);
+
+  await restoreConnection(session);
+  await widgetTask.refresh(session);
+  await waitForSync(session);
+  assert.deepEqual([widget.pendingActions, await getServerState()], [[], { status: 'done', points: 10, streak: 0 }]);
+});
+
+test("queues a tap on tomorrow's instance while the cache holds the tombstone that an undo left", async (testContext) => {
+  const { child, spaceId } = await createFamily();
+  const { widget, widgetHost } = createFakeIosHost();
+  for (const operation of ['completeChore', 'reopenChore']) {
+    await backend.commitAs(child.userId, [{ spaceId, collection: 'chores', documentId: 'chore', operation }]);
+  }
+  const { session } = await startDevice(testContext, child, { widgetHost });
+  await waitForSync(session);
+  await disconnectSession(session);
+  await widgetTask.refresh(session);
+  const getChoreView = () => getView(session, { spaceId, definition: choreDefinition });
+  const { action } = widget.timeline[1].model.rows.at(-1);
+  assert.equal(getChoreView().tombstones[0].id, action.id);
+
+  await applyWidgetAction(session, action);
+  assert.equal(getChoreView().documentsById.get(action.id).status, 'done');
 });

@@ -1,5 +1,7 @@
-import { removeFormerAssignees, settleChore } from '@porchlight/common/chores';
-import { addSyncFields } from '../firestore/documents.js';
+import { getSuccessorId, isWithdrawnInstance, removeFormerAssignees, settleChore } from '@porchlight/common/chores';
+import { choreDefinition } from '@porchlight/common/collections';
+import { applyMutation } from '@porchlight/common/mutations';
+import { addSyncFields, addUpdatedAt } from '../firestore/documents.js';
 import { isLiveDocument, readSnapshot, updateChangedFields } from './storedDocuments.js';
 
 /** Reads the memberships outside any transaction, so that concurrent awards to one member do not contend. */
@@ -14,11 +16,26 @@ export async function applyMemberships(firestore, chore) {
   );
 }
 
-/** Reads, then writes an instance unless it exists. It replaces the tombstone that an undo left. */
-export async function createInstance(transaction, choresRef, { id, ...fields }) {
-  const reference = choresRef.doc(id);
-  if (isLiveDocument(readSnapshot(await transaction.get(reference)))) return;
-  transaction.set(reference, addSyncFields({ ...fields, editedAt: 0, updatedBy: null }));
+function writeInstance(transaction, choresRef, { id, ...fields }) {
+  transaction.set(choresRef.doc(id), addSyncFields({ ...fields, editedAt: 0, updatedBy: null }));
+}
+
+/** Reads, then writes an instance unless it exists or a user has deleted it. */
+export async function createInstance(transaction, choresRef, instance) {
+  const storedInstance = readSnapshot(await transaction.get(choresRef.doc(instance.id)));
+  if (!storedInstance || isWithdrawnInstance(storedInstance)) writeInstance(transaction, choresRef, instance);
+}
+
+export function withdrawInstance(transaction, snapshot, now) {
+  const deletion = { operation: 'delete', fields: {}, editedAt: now };
+  const { document } = applyMutation(choreDefinition, snapshot.data(), deletion, { userId: null });
+  transaction.set(snapshot.ref, addUpdatedAt(document));
+}
+
+/** Resolves to the snapshot of the next instance, or to null if that has been edited, ticked, deleted or missed. */
+export async function readUntouchedSuccessor(transaction, choresRef, chore) {
+  const snapshot = await transaction.get(choresRef.doc(getSuccessorId(chore, chore.nextDueDate)));
+  return snapshot.get('status') === 'open' && Object.keys(snapshot.get('fieldEditedAt')).length === 0 ? snapshot : null;
 }
 
 /** Stores `chore` as it stands today, with its next instance if that is due. Call it before any other write. */
@@ -36,5 +53,26 @@ export function reconcileChore(firestore, reference, dayContext) {
     if (!isLiveDocument(storedChore)) return null;
     const chore = await applyMemberships(firestore, storedChore);
     return writeSettledChore(transaction, reference, { storedChore, chore, dayContext });
+  });
+}
+
+/** Derives the untouched next instance of previousChore again from the stored chore, or withdraws it. It is idempotent. */
+export function replaceSuccessor(firestore, reference, { previousChore, dayContext }) {
+  return firestore.runTransaction(async (transaction) => {
+    const storedChore = readSnapshot(await transaction.get(reference));
+    const staleSnapshot = await readUntouchedSuccessor(transaction, reference.parent, previousChore);
+    if (!staleSnapshot || storedChore?.nextDueDate !== previousChore.nextDueDate) return;
+    const unlinkedChore = { ...storedChore, nextDueDate: null };
+    const { chore, successor } = isLiveDocument(storedChore)
+      ? settleChore(unlinkedChore, dayContext)
+      : { chore: unlinkedChore };
+    const instance = successor && (await applyMemberships(firestore, successor));
+    if (instance?.id === staleSnapshot.id) {
+      writeInstance(transaction, reference.parent, instance);
+    } else {
+      if (instance) await createInstance(transaction, reference.parent, instance);
+      withdrawInstance(transaction, staleSnapshot, dayContext.now);
+    }
+    updateChangedFields(transaction, reference, storedChore, chore);
   });
 }

@@ -1,6 +1,6 @@
 import { settleChore } from '@porchlight/common/chores';
 import { notifyUsers } from '../notifications/notifyUsers.js';
-import { reconcileChore } from './choreDocuments.js';
+import { reconcileChore, replaceSuccessor } from './choreDocuments.js';
 import { fetchDayContext, isLiveDocument, readSnapshot } from './storedDocuments.js';
 
 /** A further instance for the same assignee is no news; a turn in a rotation is. */
@@ -21,15 +21,23 @@ function notifyAssignee(context, chore, previousChore) {
   });
 }
 
-/** Notifies a new assignee, and brings the status into line with a new dueDate. */
+/** Whether `chore` has an edit or deletion that was made while it was open, but arrived after its next instance. */
+function hasLateEdit(chore, previousChore) {
+  if (!chore || !isLiveDocument(previousChore) || !previousChore.nextDueDate) return false;
+  return chore.editedAt !== previousChore.editedAt && chore.editedAt < previousChore.closedAt;
+}
+
+/** Notifies a new assignee, brings the status into line with a new dueDate, and passes a late edit on. */
 export async function handleChoreWrite({ data: { before, after } }, context) {
   const { firestore } = context;
-  const chore = readSnapshot(after);
-  if (!isLiveDocument(chore)) return;
+  const [previousChore, chore] = [before, after].map(readSnapshot);
+  const isLateEdit = hasLateEdit(chore, previousChore);
+  if (!isLateEdit && !isLiveDocument(chore)) return;
   const dayContext = await fetchDayContext(context, chore.spaceId, 'chores');
   if (!dayContext) return;
-  if (settleChore(chore, dayContext).chore !== chore) {
-    await reconcileChore(firestore, firestore.doc(after.ref.path), dayContext);
-  }
-  await notifyAssignee(context, chore, readSnapshot(before));
+  const reference = firestore.doc(after.ref.path);
+  if (isLateEdit) await replaceSuccessor(firestore, reference, { previousChore, dayContext });
+  if (!isLiveDocument(chore)) return;
+  if (settleChore(chore, dayContext).chore !== chore) await reconcileChore(firestore, reference, dayContext);
+  await notifyAssignee(context, chore, previousChore);
 }

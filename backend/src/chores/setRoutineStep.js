@@ -1,10 +1,4 @@
-import {
-  getRoutineDayId,
-  getStepTickFields,
-  getTickTime,
-  isTickOnTime,
-  settleRoutine,
-} from '@porchlight/common/chores';
+import { getRoutineDayId, getStepTickFields, isTickOnTime, settleRoutine } from '@porchlight/common/chores';
 import { addSyncFields } from '../firestore/documents.js';
 import { readRoutineDays, updateStreakFields } from './routineDocuments.js';
 import { fetchDayContext, getTickPermissionErrorCode, readSnapshot } from './storedDocuments.js';
@@ -39,7 +33,7 @@ export async function setRoutineStep(mutation, context) {
     const changedFields = getStepTickFields(storedDay, mutation);
     if (!changedFields) return { status: 'superseded', document: storedDay };
     if (date > dayContext.today) return rejectMutation('tick-too-early');
-    if (!isTickOnTime(getTickTime(mutation), date, dayContext)) return rejectMutation('tick-too-late');
+    if (!isTickOnTime(mutation, date, dayContext)) return rejectMutation('tick-too-late');
     if (!isKnownStep(routine, fields)) return rejectMutation('document-deleted');
 
     const tickedDay = { ...storedDay, ...changedFields, spaceId, childId: routine.childId };

@@ -2,37 +2,38 @@ import {
   buildSuccessor,
   getChoreTickFields,
   getCompletionErrorCode,
-  getSuccessorId,
   getTickTime,
   isTickOnTime,
   settleChore,
 } from '@porchlight/common/chores';
-import { choreDefinition } from '@porchlight/common/collections';
-import { applyMutation } from '@porchlight/common/mutations';
 import { isAdultRole } from '@porchlight/common/spaces';
 import { getLocalDate } from '@porchlight/common/time';
 import { addUpdatedAt } from '../firestore/documents.js';
 import { addPointEntry } from '../rewards/addPointEntry.js';
-import { applyMemberships, createInstance, reconcileChore, writeSettledChore } from './choreDocuments.js';
-import { fetchDayContext, getTickPermissionErrorCode, readSnapshot } from './storedDocuments.js';
+import {
+  applyMemberships,
+  createInstance,
+  readUntouchedSuccessor,
+  reconcileChore,
+  withdrawInstance,
+  writeSettledChore,
+} from './choreDocuments.js';
+import { fetchDayContext, getTickPermissionErrorCode, isLiveDocument, readSnapshot } from './storedDocuments.js';
 
 /** Creates the instance that a device derived and ticked before the rollover ran, or that downtime skipped. */
 async function createDerivedInstance(firestore, reference, { mutation, dayContext }) {
   const source = await reconcileChore(firestore, reference.parent.doc(mutation.fields.sourceChoreId), dayContext);
-  const tickTime = getTickTime(mutation);
-  const tickDate = getLocalDate(tickTime, dayContext.timeZone);
-  if (!source?.rrule || tickDate <= source.dueDate || !isTickOnTime(tickTime, tickDate, dayContext)) return;
+  const tickDate = getLocalDate(getTickTime(mutation), dayContext.timeZone);
+  if (!source?.rrule || tickDate <= source.dueDate || !isTickOnTime(mutation, tickDate, dayContext)) return;
   const instance = { ...buildSuccessor(source, tickDate), nextDueDate: source.nextDueDate };
   if (instance.id !== reference.id || !source.nextDueDate || instance.dueDate >= source.nextDueDate) return;
-  await firestore.runTransaction(async (transaction) => {
-    if (!(await transaction.get(reference)).exists) await createInstance(transaction, reference.parent, instance);
-  });
+  await firestore.runTransaction((transaction) => createInstance(transaction, reference.parent, instance));
 }
 
 /** Resolves to `{ errorCode }`, or to the chore's new `fields` and the pointEntry to add, if any. */
 async function planCompletion({ spaceRef, chore, mutation, membership, dayContext }) {
   const tickTime = getTickTime(mutation);
-  const tick = { tickTime, isAdult: isAdultRole(membership.role) };
+  const tick = { mutation, isAdult: isAdultRole(membership.role) };
   const errorCode = getCompletionErrorCode(settleChore(chore, dayContext).chore, tick, dayContext);
   if (errorCode || chore.points === 0) return { errorCode };
   const { assigneeId: userId, title, points } = chore;
@@ -41,12 +42,12 @@ async function planCompletion({ spaceRef, chore, mutation, membership, dayContex
   return { fields: { pointEntryId: pointEntry.id }, pointEntry };
 }
 
-/** Reverses what was awarded, whatever the chore's points and assignee are now. A former member has no entries. */
+/** Reverses the award, whatever the chore's points and assignee are now. A former member's award is a tombstone. */
 async function planRefund({ transaction, spaceRef, chore, mutation }) {
   const readDocument = async (collection, id) =>
     readSnapshot(await transaction.get(spaceRef.collection(collection).doc(id)));
   const award = chore.pointEntryId && (await readDocument('pointEntries', chore.pointEntryId));
-  const awardee = award && (await readDocument('memberships', award.userId));
+  const awardee = isLiveDocument(award) && (await readDocument('memberships', award.userId));
   if (!awardee) return {};
   if (awardee.points < award.points) return { errorCode: 'points-already-spent' };
   const { id, userId, title, points } = award;
@@ -60,18 +61,9 @@ async function planUndo(request) {
   const { transaction, spaceRef, chore, dayContext } = request;
   const refund = await planRefund(request);
   const canWithdraw = chore.nextDueDate && chore.dueDate >= dayContext.today;
-  const successorRef = canWithdraw && spaceRef.collection('chores').doc(getSuccessorId(chore, chore.nextDueDate));
-  const successor = successorRef && (await transaction.get(successorRef));
-  if (!successor?.exists || Object.keys(successor.get('fieldEditedAt')).length > 0) {
-    return { ...refund, fields: { pointEntryId: null } };
-  }
+  const successor = canWithdraw && (await readUntouchedSuccessor(transaction, spaceRef.collection('chores'), chore));
+  if (!successor) return { ...refund, fields: { pointEntryId: null } };
   return { ...refund, fields: { pointEntryId: null, nextDueDate: null }, withdrawnSnapshot: successor };
-}
-
-function withdrawInstance(transaction, snapshot, now) {
-  const deletion = { operation: 'delete', fields: {}, editedAt: now };
-  const { document } = applyMutation(choreDefinition, snapshot.data(), deletion, { userId: null });
-  transaction.set(snapshot.ref, addUpdatedAt(document));
 }
 
 /** Handles the commands completeChore and reopenChore. */

@@ -2,7 +2,7 @@ import { v5 as createNameBasedUuid } from 'uuid';
 import { addDaysToDate, getDayStartInstant, getLocalDate } from '../time/index.js';
 import { countChoreOccurrences, getChoreOccurrenceDate } from './choreRules.js';
 import { getFirstEnabledDate } from './dayContext.js';
-import { isTickOnTime } from './ticks.js';
+import { getTickTime, isTickOnTime } from './ticks.js';
 
 const SERIES_ID_NAMESPACE = '6f0c1c52-53b7-4a0e-9d7c-0b8f6a1e4c93';
 
@@ -91,9 +91,9 @@ export function isChoreAvailable({ availableDate, dueDate }, date) {
   return !availableDate || availableDate <= date || dueDate <= date;
 }
 
-/** Returns why a settled chore cannot be completed by a tick at tickTime, or null. An adult can excuse a late tick. */
-export function getCompletionErrorCode(chore, { tickTime, isAdult }, dayContext) {
-  if (!isChoreAvailable(chore, getLocalDate(tickTime, dayContext.timeZone))) return 'tick-too-early';
+/** Returns why a settled chore cannot be completed by `mutation`, or null. An adult can excuse a late tick. */
+export function getCompletionErrorCode(chore, { mutation, isAdult }, dayContext) {
+  if (!isChoreAvailable(chore, getLocalDate(getTickTime(mutation), dayContext.timeZone))) return 'tick-too-early';
   if (isAdult || !chore.closedAt) return null;
-  return isTickOnTime(tickTime, getDeadlineDate(chore, dayContext), dayContext) ? null : 'tick-too-late';
+  return isTickOnTime(mutation, getDeadlineDate(chore, dayContext), dayContext) ? null : 'tick-too-late';
 }

@@ -1,5 +1,6 @@
 import { addDaysToDate, getDayStartInstant } from '../time/index.js';
 import { settleChore } from './choreInstances.js';
+import { isWithdrawnInstance } from './ticks.js';
 
 const RECENT_DAY_COUNT = 6;
 
@@ -28,8 +29,7 @@ function compareChores(left, right) {
 export function projectChores({ documents, documentsById, tombstones }, dayContext) {
   const recentStart = getDayStartInstant(addDaysToDate(dayContext.today, -RECENT_DAY_COUNT), dayContext.timeZone);
   const isRecent = ({ status, closedAt }) => (closedAt ? closedAt >= recentStart : status !== 'done');
-  // The server's own tombstone marks an instance that an undo withdrew, which is created again.
-  const deletedIds = new Set(tombstones.filter(({ updatedBy }) => updatedBy).map(({ id }) => id));
+  const deletedIds = new Set(tombstones.filter((tombstone) => !isWithdrawnInstance(tombstone)).map(({ id }) => id));
 
   function projectChore(storedChore) {
     const { chore, successor } = settleChoreOnce(storedChore, dayContext);

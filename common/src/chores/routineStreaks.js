@@ -7,16 +7,13 @@ import { getRoutineDayId } from './ticks.js';
 // each recent scheduled day up to settledDate, fixed when that day ended, so that no later edit rewrites it. `base` is
 // the `{ streak, lastCompletedDate }` before the first of them.
 
-/** Covers LIMITS.tickDelayMs in every time zone. No tick arrives for an older day, so its stepIds are dropped. */
-const TICKABLE_DAY_COUNT = 5;
-
 export function isRoutineScheduled(routine, date) {
   return routine.days.includes(getWeekdayIndex(date)) && !findPause(routine, date);
 }
 
 /** A completed day stays complete when a step is added afterwards. */
 function isEveryStepDone(stepIds, { isComplete, doneStepIds }) {
-  return isComplete || (stepIds.length > 0 && stepIds.every((stepId) => doneStepIds.includes(stepId)));
+  return isComplete || stepIds.every((stepId) => doneStepIds.includes(stepId));
 }
 
 /** childId is immutable, so its edit time is when the routine was created, also offline. */
@@ -42,7 +39,7 @@ function buildDayRecord(routine, date, routineDay, dayContext) {
 function updateDayRecord(routine, { date, stepIds, isRequired, isComplete }, routineDay, dayContext) {
   return {
     date,
-    stepIds: date < addDaysToDate(dayContext.today, -TICKABLE_DAY_COUNT) ? [] : stepIds,
+    stepIds,
     isRequired: isRequired && !findPause(routine, date) && getFirstEnabledDate(date, dayContext) === date,
     isComplete: routineDay ? isEveryStepDone(stepIds, routineDay) : isComplete,
   };

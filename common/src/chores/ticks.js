@@ -1,3 +1,4 @@
+import { isTombstone } from '../collections/documents.js';
 import { LIMITS } from '../limits/index.js';
 import { getLocalDate } from '../time/index.js';
 
@@ -11,9 +12,22 @@ export function getRoutineDayId(routineId, date) {
   return `${routineId}_${date}`;
 }
 
-/** Whether a tick counts for `date`: it was made before that day ended, and arrived within LIMITS.tickDelayMs. */
-export function isTickOnTime(tickTime, date, { now, timeZone }) {
-  return getLocalDate(tickTime, timeZone) <= date && now - tickTime <= LIMITS.tickDelayMs;
+/**
+ * Whether a tick counts for `date`: it was made before that day ended, and arrived within LIMITS.tickDelayMs of being
+ * queued. The iOS widget holds a tap until the app next runs, for up to LIMITS.widgetTapDelayMs.
+ */
+export function isTickOnTime(mutation, date, { now, timeZone }) {
+  const tickTime = getTickTime(mutation);
+  return (
+    getLocalDate(tickTime, timeZone) <= date &&
+    now - mutation.editedAt <= LIMITS.tickDelayMs &&
+    now - tickTime <= LIMITS.widgetTapDelayMs
+  );
+}
+
+/** Whether `chore` is the server's tombstone of an instance that an undo withdrew. It is created again when due. */
+export function isWithdrawnInstance(chore) {
+  return isTombstone(chore) && !chore.updatedBy;
 }
 
 /** Returns the fields that a chore tick changes, or null if the chore has a tick that is at least as recent. */

@@ -3,6 +3,6 @@ import { createWidgetHost, registerWidgetTask } from './widgetHost';
 
 export { registerWidgetTask };
 
-export function createWidgetServices() {
-  return { widgetHost: createWidgetHost() };
+export function createWidgetServices(baseServices) {
+  return { widgetHost: createWidgetHost(baseServices) };
 }

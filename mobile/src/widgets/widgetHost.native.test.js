@@ -36,13 +36,21 @@ function getTexts(entry, widgetFamily) {
 
 function pressButton(entry, target) {
   const button = renderLayout(entry.props).find(({ props }) => props.target === target);
-  entry.props = { ...entry.props, ...button.props.onPress() };
+  entry.props = { ...entry.props, ...JSON.parse(JSON.stringify(button.props.onPress())) };
 }
 
 const createRow = (title, action) => ({ key: title, title, isDone: false, action });
 
-function publishModels(...modelFields) {
-  const host = createWidgetHost();
+const lifecycle = { isActive: jest.fn() };
+const host = createWidgetHost({ lifecycle });
+
+beforeEach(() => {
+  mockWidget.timeline = [];
+  lifecycle.isActive.mockReturnValue(false);
+});
+
+/** The entries start 1 ms apart, from `now`. */
+function publishModels(modelFields, { now = 0, queuedActions = [] } = {}) {
   const model = {
     state: 'tasks',
     title: 'Today',
@@ -56,18 +64,17 @@ function publishModels(...modelFields) {
     streak: 3,
     nextStreaks: [{ routineId: 'routine', streak: 4 }],
   };
-  host.publishTimeline(modelFields.map((fields, index) => ({ startsAt: index, model: { ...model, ...fields } })));
-  return host;
+  const entries = modelFields.map((fields, index) => ({ startsAt: now + index, model: { ...model, ...fields } }));
+  return host.publishTimeline(entries, queuedActions);
 }
 
 test('uses the widget name of both config plugins', () => {
-  publishModels({});
   const names = appConfig.expo.plugins.flatMap(([, options]) => options?.widgets ?? []).map(({ name }) => name);
   expect(names).toEqual([mockWidget.name, mockWidget.name]);
 });
 
 test('ticks rows and extends the streak without the app, and returns the taps of every timeline entry', async () => {
-  const host = publishModels({}, {});
+  await publishModels([{}, {}]);
   const [todayEntry, tomorrowEntry] = mockWidget.timeline;
   expect(tomorrowEntry.date).toEqual(new Date(1));
   pressButton(todayEntry, 'Get dressed');
@@ -85,14 +92,43 @@ test('ticks rows and extends the streak without the app, and returns the taps of
   ]);
 });
 
-test('replaces a done row with the next open one when the rows do not fit', () => {
-  publishModels({ hasStreak: false, rows: [...'ABCDE'].map((title) => createRow(title, { kind: 'chore' })) });
+test('replaces a done row with the next open one when the rows do not fit', async () => {
+  await publishModels([{ hasStreak: false, rows: [...'ABCDE'].map((title) => createRow(title, { kind: 'chore' })) }]);
   pressButton(mockWidget.timeline[0], 'B');
   expect(getTexts(mockWidget.timeline[0], 'systemMedium')).toEqual(['Today', '1/5', ...'ACDE']);
 });
 
-test('draws the signed-out and empty states, and a placeholder without props', () => {
-  publishModels(...['signedOut', 'empty'].map((state) => ({ state, rows: [], hasStreak: false })));
+test('draws the signed-out and empty states, and a placeholder without props', async () => {
+  await publishModels(['signedOut', 'empty'].map((state) => ({ state, rows: [], hasStreak: false })));
   expect(mockWidget.timeline.map((entry) => getTexts(entry).at(-1))).toEqual(['Sign in', 'Nothing to do']);
   expect(renderLayout({}).map(({ type }) => type)).toEqual(['Image']);
+});
+
+test('removes queuedActions from the new timeline, and keeps a tap that arrived after they were read', async () => {
+  await publishModels([{}, {}]);
+  pressButton(mockWidget.timeline[0], 'Get dressed');
+  const queuedActions = await host.readPendingActions();
+  pressButton(mockWidget.timeline[0], 'Feed the cat');
+  await publishModels([{}, {}], { queuedActions });
+  expect(await host.readPendingActions()).toEqual([{ kind: 'chore', tappedAt: expect.any(Number) }]);
+});
+
+test('does not write a timeline with unchanged content', async () => {
+  await publishModels([{}]);
+  const storedTimeline = mockWidget.timeline;
+  await publishModels([{}], { now: 1000 });
+  expect(mockWidget.timeline).toBe(storedTimeline);
+  await publishModels([{ streak: 4 }], { now: 2000 });
+  expect(mockWidget.timeline.map(({ props }) => props.streak)).toEqual([4]);
+});
+
+test('keeps the index of the drawn entry in the background, and drops past entries in the foreground', async () => {
+  const days = ['Monday', 'Tuesday', 'Wednesday'].map((id) => ({ rows: [createRow(id, { id })] }));
+  await publishModels(days.slice(0, 2));
+  await publishModels(days.slice(1), { now: 1 });
+  pressButton(mockWidget.timeline[1], 'Tuesday');
+  lifecycle.isActive.mockReturnValue(true);
+  await publishModels(days.slice(1), { now: 1 });
+  expect(mockWidget.timeline.map(({ props }) => props.rows[0].title)).toEqual(['Tuesday', 'Wednesday']);
+  expect(await host.readPendingActions()).toEqual([{ id: 'Tuesday', tappedAt: expect.any(Number) }]);
 });

@@ -14,7 +14,8 @@ export function useToggleChore(dayContext) {
   const isAdult = isAdultRole(useSpace().membership.role);
   const [toggleChore] = useAction((chore) => {
     const isDone = chore.status !== 'done';
-    const errorCode = isDone && getCompletionErrorCode(chore, { tickTime: clock.now(), isAdult }, dayContext);
+    const mutation = { fields: {}, editedAt: clock.now() };
+    const errorCode = isDone && getCompletionErrorCode(chore, { mutation, isAdult }, dayContext);
     if (errorCode) throw new AppError(errorCode);
     haptics.playTick();
     setChoreDone(session, chore, { isDone });

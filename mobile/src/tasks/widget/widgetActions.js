@@ -1,8 +1,9 @@
 import { getLocalDate } from '@porchlight/common/time';
+import { dequal } from 'dequal';
 import { setChoreDone } from '../../store/chores.js';
 import { AppError } from '../../store/errors.js';
 import { setRoutineStep } from '../../store/routines.js';
-import { selectSpace } from '../../store/spaces.js';
+import { selectSpace, selectSpaceAccess } from '../../store/spaces.js';
 import { reconnectSession, selectSyncPhase, waitUntilSynced } from '../../store/syncStatus.js';
 import { loadView } from '../../store/views.js';
 import { buildSignedOutModel, buildWidgetModel, selectWidgetSources } from './widgetModel.js';
@@ -10,19 +11,27 @@ import { buildSignedOutModel, buildWidgetModel, selectWidgetSources } from './wi
 /** Android ends a widget's headless task after 30 seconds. */
 const SYNC_TIMEOUT_MS = 15_000;
 
+export function omitActions(actions, omittedActions) {
+  return actions.filter((action) => !omittedActions.some((omittedAction) => dequal(omittedAction, action)));
+}
+
 export function loadWidgetSources(session) {
   return Promise.all(selectWidgetSources(session.documentStore.getState()).map((source) => loadView(session, source)));
 }
 
 /**
  * Queues the `action` of a tapped row, which has `tappedAt` on the device's clock if it is not from just now.
- * Resolves to false only if the tick could not be stored. A repeated action changes nothing.
+ * Resolves to false if it must be retried, because the space is not cached yet or the tick could not be stored.
+ * A repeated action changes nothing.
  */
 export async function applyWidgetAction(session, action) {
   const now = session.services.clock.now();
   const { kind, userId, spaceId, tappedAt = now } = action;
-  const space = selectSpace(session.documentStore.getState(), spaceId);
-  if (userId !== session.userId || !space) return true;
+  const state = session.documentStore.getState();
+  const spaceAccess = selectSpaceAccess(state, spaceId);
+  if (userId !== session.userId || spaceAccess === 'denied') return true;
+  if (spaceAccess === 'loading') return false;
+  const space = selectSpace(state, spaceId);
   const tick = { isDone: true, tickedAt: Math.round(tappedAt + session.sync.estimateServerTime() - now) };
   try {
     if (kind === 'chore') return await setChoreDone(session, action, tick);

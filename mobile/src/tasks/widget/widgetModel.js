@@ -77,6 +77,7 @@ function buildModel(state, { rows = [], routines = [] } = {}) {
       signedOut: i18n.t('widget.signedOut'),
       empty: i18n.t('widget.empty'),
       allDone: i18n.t('widget.allDone'),
+      expired: i18n.t('widget.expired'),
     },
     labels: { streak: i18n.t('widget.streak'), done: i18n.t('action.done') },
     rows,
@@ -107,7 +108,10 @@ export function buildWidgetModel(state, { userId, now }) {
   return buildModel(rows.every(({ isDone }) => isDone) ? 'allDone' : 'tasks', { rows, routines });
 }
 
-/** Returns `{ startsAt, model }` for `now` and for each midnight of the coming week in the user's spaces. */
+/**
+ * Returns `{ startsAt, model }` for `now` and for each midnight of the coming week in the user's spaces. iOS shows the
+ * last entry indefinitely, so that one has the state 'expired' and no rows.
+ */
 export function buildWidgetTimeline(state, { userId, now }) {
   const midnights = selectSpaces(state).flatMap(({ timeZone }) =>
     TIMELINE_DAY_OFFSETS.map((offset) =>
@@ -116,7 +120,8 @@ export function buildWidgetTimeline(state, { userId, now }) {
   );
   const futureEntries = [...new Set(midnights)]
     .sort((left, right) => left - right)
-    .map((startsAt) => {
+    .map((startsAt, index, { length: entryCount }) => {
+      if (index === entryCount - 1) return { startsAt, model: buildModel('expired') };
       const model = buildWidgetModel(state, { userId, now: startsAt });
       // A future streak of 0 assumes that nothing is ticked until then, so it is not shown.
       return { startsAt, model: { ...model, ...(model.streak === 0 && { hasStreak: false }) } };

@@ -3,11 +3,11 @@ import { i18n } from '../../i18n/index.js';
 import { selectSpaces } from '../../store/spaces.js';
 import { waitUntilSynced } from '../../store/syncStatus.js';
 import { selectView, subscribeToSource } from '../../store/views.js';
-import { applyWidgetAction, loadWidgetSources } from './widgetActions.js';
+import { applyWidgetAction, loadWidgetSources, omitActions } from './widgetActions.js';
 import { buildSignedOutModel, buildWidgetTimeline, selectWidgetSources } from './widgetModel.js';
 
-// `services.widgetHost` is `{ readPendingActions(), publishTimeline(entries) }`. Pending actions are the taps that the
-// widget stored by itself, as on iOS. Publishing discards them.
+// `services.widgetHost` is `{ readPendingActions(), publishTimeline(entries, queuedActions) }`. Pending actions are the
+// taps that the widget stored by itself, as on iOS. Publishing removes queuedActions from them and keeps the others.
 
 /** Keeps the redraw out of the frame that answers a tap, and merges a burst of changes. */
 const UPDATE_DELAY_MS = 300;
@@ -18,22 +18,21 @@ const erasedSessions = new WeakSet();
 
 const buildSignedOutTimeline = ({ clock }) => [{ startsAt: clock.now(), model: buildSignedOutModel() }];
 
-/** Publishes only directly after a read that found no tap outside the stored queue. */
+/** Queues the pending actions and publishes, and repeats both for taps that arrived meanwhile. */
 async function publishAfterPendingActions(session, buildTimeline) {
   const { widgetHost } = session.services;
-  const queuedActionKeys = new Set();
+  const seenActions = [];
+  const queuedActions = [];
   await loadWidgetSources(session);
-  for (;;) {
-    const timeline = buildTimeline();
-    const actions = (await widgetHost.readPendingActions()).filter(
-      (action) => !queuedActionKeys.has(JSON.stringify(action)),
-    );
-    if (actions.length === 0) return widgetHost.publishTimeline(timeline);
-    for (const action of actions) {
-      if (!(await applyWidgetAction(session, action)) && !erasedSessions.has(session)) return undefined;
-      queuedActionKeys.add(JSON.stringify(action));
+  let newActions = await widgetHost.readPendingActions();
+  do {
+    for (const action of newActions) {
+      seenActions.push(action);
+      if (await applyWidgetAction(session, action)) queuedActions.push(action);
     }
-  }
+    await widgetHost.publishTimeline(buildTimeline(), queuedActions);
+    newActions = omitActions(await widgetHost.readPendingActions(), seenActions);
+  } while (newActions.length > 0);
 }
 
 function enqueueUpdate(session, buildTimeline) {
@@ -110,7 +109,6 @@ export const widgetTask = {
 
 /** Gives the widget its first content on a device where nobody has signed in yet. */
 export async function initializeSignedOutWidget({ services, waitForSession }) {
-  const pendingActions = await services.widgetHost.readPendingActions();
-  if (pendingActions.length > 0 || (await waitForSession())) return;
-  await services.widgetHost.publishTimeline(buildSignedOutTimeline(services));
+  if (await waitForSession()) return;
+  await services.widgetHost.publishTimeline(buildSignedOutTimeline(services), []);
 }
