@@ -92,7 +92,7 @@ export default [
     },
   },
   {
-    files: ['mobile/**/*.js', 'dev/index.js', 'dev/standIns/**', 'benchmarks/**'],
+    files: ['mobile/**/*.js', 'dev/index.js', 'dev/standIns/**', 'e2e/native/**', 'benchmarks/**'],
     plugins: { react, 'react-hooks': reactHooks },
     settings: { react: { version: '19.2' } },
     rules: {
@@ -114,7 +114,10 @@ export default [
     languageOptions: { globals: globals.node },
   },
   { files: ['dev/standIns/**', 'e2e/**', 'benchmarks/**'], languageOptions: { globals: globals.browser } },
-  { files: ['**/*.native.test.js', 'mobile/**/testing/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['**/*.native.test.js', 'mobile/**/testing/**', 'e2e/native/**'],
+    languageOptions: { globals: globals.jest },
+  },
   {
     files: ['{mobile,backend,common}/**'],
     ignores: TEST_FILES,

@@ -1,0 +1,53 @@
+// With SCREENSHOT_DIRECTORY set, this also saves a picture of every screen and sheet.
+import { join } from 'node:path';
+import { auditAccessibility } from '../support/auditAccessibility.js';
+import { expect, test } from '../support/fixtures.js';
+import { getScreenPath, SCREEN_CASES } from '../support/screenCases.js';
+import { seedScreenData } from '../support/seedScreenData.js';
+import { getButton, waitUntilSynced } from '../support/steps.js';
+
+const VARIANTS = [
+  { themeMode: 'dark', viewport: { width: 360, height: 760 } },
+  { themeMode: 'light', viewport: { width: 1100, height: 760 } },
+];
+
+let seed;
+test.beforeAll(async ({ backend }) => {
+  seed = await seedScreenData(backend);
+});
+
+async function inspectView(page, name) {
+  expect.soft(await auditAccessibility(page), name).toEqual([]);
+  if (process.env.SCREENSHOT_DIRECTORY)
+    await page.screenshot({ path: join(process.env.SCREENSHOT_DIRECTORY, `${name}.png`) });
+}
+
+async function inspectSheet(page, name, buttonNames) {
+  for (const buttonName of buttonNames) await getButton(page, buttonName).first().click();
+  const closeButton = getButton(page.getByRole('dialog'), 'Close');
+  await expect(closeButton).toBeInViewport();
+  await inspectView(page, name);
+  while (await closeButton.isVisible()) await closeButton.click();
+}
+
+for (const { themeMode, viewport } of VARIANTS) {
+  for (const userKey of new Set(SCREEN_CASES.map(({ user }) => user))) {
+    const variantName = `${themeMode}-${viewport.width}-${userKey ?? 'signedOut'}`;
+
+    test(`opens each screen by link with no serious accessibility violation or small target: ${variantName}`, async ({
+      openDevice,
+    }) => {
+      test.slow();
+      const page = await openDevice({ user: seed.users[userKey], appState: { themeMode }, viewport });
+      for (const screenCase of SCREEN_CASES.filter(({ user }) => user === userKey)) {
+        const name = `${variantName}-${screenCase.route}`;
+        await page.goto(getScreenPath(screenCase, seed.ids));
+        await expect(page.getByText(screenCase.text).filter({ visible: true }).first()).toBeVisible();
+        if (userKey) await waitUntilSynced(page);
+        await inspectView(page, name);
+        for (const [index, buttonNames] of screenCase.sheets.entries())
+          await inspectSheet(page, `${name}-${index + 1}`, buttonNames);
+      }
+    });
+  }
+}

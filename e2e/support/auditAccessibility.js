@@ -1,0 +1,30 @@
+import axeCore from 'axe-core';
+
+const MIN_TARGET_SIZE = 44;
+
+/** Runs in the page. A link inside a sentence is exempt, as in WCAG. */
+function findSmallTargets(minSize) {
+  const controls = document.querySelectorAll(
+    'button, input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch]',
+  );
+  return [...controls].flatMap((control) => {
+    const { width, height } = control.getBoundingClientRect();
+    const isSmall =
+      width > 0 && Math.round(Math.min(width, height)) < minSize && !control.closest('[aria-hidden=true]');
+    return isSmall
+      ? [`target-size: ${Math.round(width)}x${Math.round(height)} ${control.ariaLabel ?? control.textContent}`]
+      : [];
+  });
+}
+
+/** Resolves to a line for each serious or critical axe-core violation and each small touch target on the page. */
+export async function auditAccessibility(page) {
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axeCore.source);
+  const violations = await page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ['violations'] })).violations,
+  );
+  const axeProblems = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`));
+  return [...axeProblems, ...(await page.evaluate(findSmallTargets, MIN_TARGET_SIZE))];
+}
