@@ -35,6 +35,12 @@ async function createTaggedPhoto(page, name) {
   return { name, mimeType: 'image/jpeg', buffer };
 }
 
+/** Returns `png` with GPS_MARKER in an eXIf chunk after its header chunk. */
+function createTaggedPng(png, name) {
+  const chunk = Buffer.from(`\0\0\0${String.fromCharCode(GPS_MARKER.length)}eXIf${GPS_MARKER}\0\0\0\0`);
+  return { name, mimeType: 'image/png', buffer: Buffer.concat([png.subarray(0, 33), chunk, png.subarray(33)]) };
+}
+
 test('delivers a 25 MB file byte for byte, and erases it everywhere with its message', async ({
   backend,
   openDevice,
@@ -71,6 +77,8 @@ test('keeps the draft of a cancelled or failed upload, and sends photos without 
   const [page, adultPage] = await Promise.all([owner, adult].map((user) => openGeneralThread(openDevice, user)));
   await attachFiles(page, 'Photos', await createTaggedPhoto(page, 'gallery.jpg'));
   await attachFiles(page, 'File', await createTaggedPhoto(page, 'document.jpg'));
+  const png = await page.screenshot();
+  await attachFiles(page, 'File', createTaggedPng(png, 'map.png'));
 
   await page.route(UPLOAD_URL_PATTERN, () => {});
   await sendMessage(page, 'At the lake');
@@ -104,4 +112,7 @@ test('keeps the draft of a cancelled or failed upload, and sends photos without 
     ['gallery.jpg', false],
     ['document.jpg', false],
   ]);
+  await getButton(adultPage, 'Back').click();
+  await getButton(adultPage, /^map.png/).click();
+  expect((await saveFile(adultPage)).bytes.equals(png)).toBe(true);
 });

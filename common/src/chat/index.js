@@ -1,4 +1,5 @@
 export * from './attachments.js';
+export * from './imageMetadata.js';
 export * from './messageOrder.js';
 export * from './readMarks.js';
 export * from './threadRows.js';

@@ -42,6 +42,7 @@ async function exportFile(path, { name }) {
 
 export const attachmentFiles = {
   importFile: async (uri, path) => writeFile(path, await readBlob(uri)),
+  replaceBytes: async (_uri, bytes) => URL.createObjectURL(new Blob([bytes])),
   copyFile: async (sourcePath, destinationPath) => writeFile(destinationPath, await readFile(sourcePath)),
 
   async getFileUri(path) {

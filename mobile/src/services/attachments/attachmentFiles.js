@@ -30,6 +30,12 @@ export const attachmentFiles = {
   importFile: (uri, path) => new File(uri).move(prepareDestination(path)),
   copyFile,
 
+  /** Replaces the content of a picker's temporary copy, and resolves to its URI. */
+  async replaceBytes(uri, bytes) {
+    new File(uri).write(bytes);
+    return uri;
+  },
+
   /** Resolves to null if there is no such file. */
   async getFileUri(path) {
     const file = getFile(path);

@@ -29,6 +29,11 @@ test("moves a picked file out of the system's cache directory", async () => {
   expect(new File(Paths.cache, 'picked.txt').exists).toBe(false);
 });
 
+test('replaces the whole content of a file with shorter content', async () => {
+  await attachmentFiles.replaceBytes(await attachmentFiles.getFileUri(UNSENT_PATH), new TextEncoder().encode('new'));
+  expect(await readText(UNSENT_PATH)).toBe('new');
+});
+
 test('copies, lists and removes files and directories', async () => {
   await attachmentFiles.copyFile(UNSENT_PATH, CACHED_PATH);
   await attachmentFiles.copyFile(UNSENT_PATH, CACHED_PATH);

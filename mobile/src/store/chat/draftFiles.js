@@ -3,6 +3,7 @@ import {
   getStoredFileIds,
   getThumbnailId,
   normalizeMime,
+  removeImageMetadata,
   sanitizeFileName,
 } from '@porchlight/common/chat';
 import { LIMITS, MEGABYTE_BYTES } from '@porchlight/common/limits';
@@ -16,7 +17,10 @@ const PHOTO_DIMENSION = 2560;
 const THUMBNAIL_DIMENSION = 640;
 
 /** Cameras record a position in these formats, so they are re-encoded even when they are picked as files. */
-const CAMERA_FORMAT_PATTERN = /[./](jpe?g|hei[cf])$/i;
+const CAMERA_FORMAT_PATTERN = /[./](jpe?g|hei[cf]|avif)$/i;
+
+/** These formats can hold a position too, but conversion to JPEG would lose their transparency and animation. */
+const CHUNKED_FORMAT_PATTERN = /[./](a?png|webp)$/i;
 
 /** The value is the id of the thread for which the image picker is open. */
 const getOpenPickKey = ({ spaceId }) => ({ spaceId, name: 'chatOpenPick' });
@@ -33,19 +37,29 @@ async function encodePhoto({ pickers, clock }, pickedFile) {
   }
 }
 
-function prepareDocument(services, { uri, name, mime }) {
+/** Resolves to the size of a file in bytes, and throws if it exceeds the limit. */
+async function getValidatedSize({ files }, { uri, name }) {
+  const sizeBytes = await files.getFileSize(uri);
+  if (sizeBytes <= LIMITS.attachmentSizeBytes) return sizeBytes;
+  throw new AppError('attachment-too-large', { params: { name, limit: LIMITS.attachmentSizeBytes / MEGABYTE_BYTES } });
+}
+
+async function prepareDocument(services, { uri, name, mime }) {
   const file = { uri, name: sanitizeFileName(name), mime: normalizeMime(mime), aspectRatio: null };
-  const isCameraFormat = CAMERA_FORMAT_PATTERN.test(file.mime) || CAMERA_FORMAT_PATTERN.test(file.name);
-  return isCameraFormat ? encodePhoto(services, file) : file;
+  const hasFormat = (pattern) => pattern.test(file.mime) || pattern.test(file.name);
+  if (hasFormat(CAMERA_FORMAT_PATTERN)) return encodePhoto(services, file);
+  if (!hasFormat(CHUNKED_FORMAT_PATTERN)) return file;
+  await getValidatedSize(services, file);
+  const bytes = removeImageMetadata(await services.files.readBytes(uri));
+  // A JPEG is often saved with another format's extension.
+  return bytes
+    ? { ...file, uri: await services.attachmentFiles.replaceBytes(uri, bytes) }
+    : encodePhoto(services, file);
 }
 
 async function addDraftFile(session, threadAddress, { uri, thumbnailUri, ...fields }) {
-  const { files, attachmentFiles, createId } = session.services;
-  const sizeBytes = await files.getFileSize(uri);
-  if (sizeBytes > LIMITS.attachmentSizeBytes) {
-    const params = { name: fields.name, limit: LIMITS.attachmentSizeBytes / MEGABYTE_BYTES };
-    throw new AppError('attachment-too-large', { params });
-  }
+  const { attachmentFiles, createId } = session.services;
+  const sizeBytes = await getValidatedSize(session.services, { uri, name: fields.name });
   const { spaceId } = threadAddress;
   const id = createId();
   await attachmentFiles.importFile(uri, getUnsentFilePath(spaceId, id));
