@@ -79,6 +79,32 @@ test('notifies no one of a deleted message, a message in a missing thread, or on
   assert.deepEqual(backend.pushGateway.sends, []);
 });
 
+test("deletes a deleted message's notifications, and keeps those of other messages", async () => {
+  const { backend, owner, adult, sendMessage, deleteMessage, deliverEvent } = await createChatFixture();
+  const creations = [await sendMessage(owner, { text: 'Kept' }), await sendMessage(owner, { text: 'Deleted' })];
+  await Promise.all(creations.map(deliverEvent));
+  await deliverEvent(await deleteMessage(owner, creations[1]));
+  await deliverEvent(creations[1]);
+  assert.deepEqual(
+    (await backend.getDocuments(`users/${adult.userId}/notifications`)).map(({ params }) => params.messageId),
+    [creations[0].messageId],
+  );
+});
+
+test('leaves no notification of a message that is deleted while its notifications are being sent', async (context) => {
+  const { backend, owner, adult, sendMessage, deleteMessage, deliverEvent } = await createChatFixture();
+  const creation = await sendMessage(owner, { text: 'Deleted' });
+  const { send } = backend.pushGateway;
+  let deletion;
+  context.mock.method(backend.pushGateway, 'send', async (userId, payload) => {
+    await (deletion ??= deleteMessage(owner, creation).then(deliverEvent));
+    return send(userId, payload);
+  });
+  await deliverEvent(creation);
+  assert.equal(backend.pushGateway.sends.length, 2);
+  assert.deepEqual(await backend.getDocuments(`users/${adult.userId}/notifications`), []);
+});
+
 test("tombstones all of a user's messages, across query pages, and keeps the others", async () => {
   const { backend, spaceId, owner, adult, getGeneralThread } = await createChatFixture();
   const keptMessage = { sender: owner, threadId: 'general', text: 'Kept', sentAt: 5 };

@@ -5,11 +5,12 @@ import { claimAttachments } from '../attachments/attachmentRecords.js';
 import { eraseOwnAttachments } from '../attachments/eraseAttachments.js';
 import { serializeDocument } from '../firestore/documents.js';
 import { defineTrigger } from '../functions/defineTrigger.js';
-import { notifyUsers } from '../notifications/notifyUsers.js';
+import { getNotificationDocumentId, notifyUsers } from '../notifications/notifyUsers.js';
 import { getMemberships } from '../spaces/getMemberships.js';
 import { updateThreadSummary } from './threadSummaries.js';
 
 const getAttachmentIds = (message) => getMessageFiles(message).flatMap(getStoredFileIds);
+const getNotificationId = (messageId) => `message_${messageId}`;
 
 function readMessage(snapshot) {
   if (!snapshot.exists) return null;
@@ -25,7 +26,7 @@ async function notifyMembers(context, { id: messageId, spaceId, threadId, sender
   if (!spaceSnapshot.get('enabledModules')?.includes('chat') || messageSnapshot.get('deletedAt') !== null) return;
   const recipientIds = memberships.filter(({ joinedAt }) => joinedAt <= createdAt).map(({ userId }) => userId);
   await notifyUsers(context, recipientIds, {
-    id: `message_${messageId}`,
+    id: getNotificationId(messageId),
     type: 'message',
     moduleId: 'chat',
     spaceId,
@@ -35,19 +36,32 @@ async function notifyMembers(context, { id: messageId, spaceId, threadId, sender
   });
 }
 
+async function deleteMessageNotifications({ firestore }, { id: messageId, spaceId }) {
+  const documentId = getNotificationDocumentId({ spaceId, id: getNotificationId(messageId) });
+  const batch = firestore.batch();
+  for (const { userId } of await getMemberships(firestore, spaceId))
+    batch.delete(firestore.doc(`users/${userId}/notifications/${documentId}`));
+  await batch.commit();
+}
+
 async function processCreation(context, message) {
   const { id: messageId, spaceId, senderId } = message;
   const [hasThread] = await Promise.all([
     updateThreadSummary(context, message),
     claimAttachments(context, { spaceId, attachmentIds: getAttachmentIds(message), messageId, senderId }),
   ]);
-  if (hasThread) await notifyMembers(context, message);
+  if (!hasThread) return;
+  await notifyMembers(context, message);
+  // The trigger of a concurrent deletion can finish before the notifications exist.
+  const snapshot = await context.firestore.doc(`spaces/${spaceId}/messages/${messageId}`).get();
+  if (snapshot.get('deletedAt') !== null) await deleteMessageNotifications(context, message);
 }
 
 async function processDeletion(context, message, tombstone) {
   const { id: messageId, spaceId, senderId: uploaderId } = message;
   await Promise.all([
     updateThreadSummary(context, tombstone),
+    deleteMessageNotifications(context, message),
     eraseOwnAttachments(context, { spaceId, attachmentIds: getAttachmentIds(message), uploaderId, messageId }),
   ]);
 }
