@@ -1,8 +1,13 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { getAttachmentUrl } from '@porchlight/common/chat';
 import { DAY_MS } from '@porchlight/common/limits';
 import { initializeTranslations } from '@porchlight/mobile/src/i18n/index.js';
+import { updateDraft } from '@porchlight/mobile/src/store/chat/drafts.js';
+import { sendDraft } from '@porchlight/mobile/src/store/chat/messages.js';
 import { updateUser } from '@porchlight/mobile/src/store/users.js';
+import { outboxTask } from '@porchlight/mobile/src/tasks/chat/outboxTask.js';
 import { runBackgroundSync } from '@porchlight/mobile/src/tasks/notifications/runBackgroundSync.js';
 import { notificationTask } from '@porchlight/mobile/src/tasks/notifications/sessionTasks.js';
 import { reminderTask } from '@porchlight/mobile/src/tasks/reminders/sessionTasks.js';
@@ -12,7 +17,7 @@ import { disconnectSession, killSession, openSession } from '../support/openSess
 import { waitUntil } from '../support/waitUntil.js';
 
 const LOCALE_SETTINGS = { languageTag: 'en-GB', timeZone: 'UTC', uses24HourClock: true };
-const TASKS = [notificationTask, reminderTask];
+const TASKS = [notificationTask, reminderTask, outboxTask];
 
 initializeTranslations(LOCALE_SETTINGS);
 
@@ -27,7 +32,7 @@ async function startHeadless(user, services) {
   const stopFunctions = TASKS.map((task) => task.start(session));
   return {
     session,
-    runTask: () => runBackgroundSync({ waitForSession: async () => session }, TASKS),
+    runTask: (tasks = TASKS) => runBackgroundSync({ waitForSession: async () => session }, tasks),
     stopApp() {
       stopFunctions.forEach((stopTask) => stopTask());
       return killSession(session);
@@ -65,4 +70,29 @@ test('drains the queue, displays notifications and schedules reminders in one he
     [Date.parse(start)],
   );
   assert.deepEqual((await backend.getDocument(`users/${adult.userId}`)).mutedModuleIds, ['polls']);
+});
+
+test('delivers a message whose upload completes only after the refresh', async (context) => {
+  const backend = createBackendDriver();
+  const owner = await backend.createUser('Maya');
+  const spaceId = await backend.createSpace(owner);
+  const file = { id: randomUUID(), name: 'plan.pdf', mime: 'application/pdf', sizeBytes: 1, aspectRatio: null };
+  const response = { status: 200, body: JSON.stringify({ url: getAttachmentUrl({ spaceId, attachmentId: file.id }) }) };
+  let resolveUpload;
+  const upload = new Promise((resolve) => (resolveUpload = resolve));
+  const { session, runTask, stopApp } = await startHeadless(owner, {
+    attachmentFiles: { uploadFile: () => upload, copyFile() {}, removePath() {} },
+  });
+  context.after(stopApp);
+  await runTask();
+
+  const threadAddress = { spaceId, threadId: 'general' };
+  updateDraft(session, threadAddress, { files: [file] });
+  sendDraft(session, threadAddress);
+  assert.equal(await runTask([{ refresh: () => resolveUpload(response) }]), true);
+  const messages = await backend.getDocuments(`spaces/${spaceId}/messages`);
+  assert.deepEqual(
+    messages.map(({ attachments }) => attachments[0].name),
+    [file.name],
+  );
 });

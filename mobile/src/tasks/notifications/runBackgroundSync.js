@@ -3,13 +3,17 @@ import { isModuleAvailable, MODULE_DEFINITIONS } from '@porchlight/common/module
 import { selectOwnMembership, selectSpaces } from '../../store/spaces.js';
 import { reconnectSession, waitUntilSynced } from '../../store/syncStatus.js';
 import { subscribeToSource } from '../../store/views.js';
+import { waitUntilOutboxDelivered } from '../chat/waitUntilOutboxDelivered.js';
 import { SESSION_TASKS } from '../sessionTasks.js';
 
 /** Leaves time to refresh within the 30 seconds or so that the system grants. */
 const SYNC_TIMEOUT_MS = 18_000;
 
+/** Uploads run concurrently with the synchronization and the refresh, so they delay no notification. */
+const UPLOAD_TIMEOUT_MS = 25_000;
+
 /** What a user expects to find current when they next open the app offline. */
-const SYNCHRONIZED_COLLECTIONS = ['events', 'listItems', 'mealSlots', 'chores', 'threads'];
+const SYNCHRONIZED_COLLECTIONS = ['events', 'listItems', 'mealSlots', 'chores', 'threads', 'messages'];
 
 function getSpaceSources(space, membership) {
   const availableCollections = MODULE_DEFINITIONS.filter(({ id }) =>
@@ -23,8 +27,8 @@ function getSpaceSources(space, membership) {
 }
 
 /**
- * The body of the one background task: drains the queue, synchronizes the spaces, then refreshes every session task,
- * also while offline. Resolves to whether all of that succeeded.
+ * The body of the one background task: drains the queue and the chat outbox, synchronizes the spaces, then refreshes
+ * every session task, also while offline. Resolves to whether all of that succeeded.
  */
 export async function runBackgroundSync({ waitForSession }, sessionTasks = SESSION_TASKS) {
   const session = await waitForSession();
@@ -35,6 +39,7 @@ export async function runBackgroundSync({ waitForSession }, sessionTasks = SESSI
     .flatMap((space) => getSpaceSources(space, selectOwnMembership(state, space.id)))
     .map((source) => subscribeToSource(session, source));
   await reconnectSession(session);
+  const outboxDelivery = waitUntilOutboxDelivered(session, { timeoutMs: UPLOAD_TIMEOUT_MS });
   const isSynced = await waitUntilSynced(session, { timeoutMs: SYNC_TIMEOUT_MS });
   if ((await waitForSession()) !== session) return true;
 
@@ -42,5 +47,5 @@ export async function runBackgroundSync({ waitForSession }, sessionTasks = SESSI
   unsubscribers.forEach((unsubscribe) => unsubscribe());
   const failures = results.filter(({ status }) => status === 'rejected');
   failures.forEach(({ reason }) => session.services.crashReporter.reportError(reason));
-  return isSynced && failures.length === 0;
+  return (await outboxDelivery) && isSynced && failures.length === 0;
 }
