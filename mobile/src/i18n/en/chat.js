@@ -55,6 +55,8 @@ export default {
   'chat.deleteMessage': 'Delete message',
   'chat.deleteTitle': 'Delete this message for everyone?',
   'chat.deleteWarning': 'Its text and files will be erased. This can’t be undone.',
+  'notification.messageGroup.title': '{{messageCount}} new messages',
+  'notification.messageGroup.body': 'The latest is from {{actorName}}',
   'notification.message.title': '{{actorName}}',
   'notification.message.body': 'New message in {{spaceName}}',
   'error.message-too-long': 'A message can have up to {{limit}} characters. This one has {{length}}.',

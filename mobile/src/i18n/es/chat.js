@@ -55,6 +55,8 @@ export default {
   'chat.deleteMessage': 'Eliminar el mensaje',
   'chat.deleteTitle': '¿Eliminar este mensaje para todos?',
   'chat.deleteWarning': 'Se borrarán su texto y sus archivos. No se puede deshacer.',
+  'notification.messageGroup.title': '{{messageCount}} mensajes nuevos',
+  'notification.messageGroup.body': 'El último es de {{actorName}}',
   'notification.message.title': '{{actorName}}',
   'notification.message.body': 'Mensaje nuevo en {{spaceName}}',
   'error.message-too-long': 'Un mensaje puede tener hasta {{limit}} caracteres. Este tiene {{length}}.',

@@ -1,4 +1,3 @@
-import { getLocalDate } from '@porchlight/common/time';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +15,7 @@ import { formatRelativeDate } from '../../i18n/formatDates.js';
 import { selectCanEditPreferences } from '../../store/notificationPreferences.js';
 import { markNotificationsRead } from '../../store/notifications.js';
 import { SPACING } from '../../theme/index.js';
+import { buildInboxRows } from './buildInboxRows.js';
 import InboxRow from './InboxRow.js';
 import PermissionNotice from './PermissionNotice.js';
 import { useInbox } from './useInbox.js';
@@ -25,14 +25,6 @@ const FILTERS = ['all', 'unread'];
 
 /** New rows appear at the top, where FlashList would otherwise scroll them out of view. */
 const SCROLL_ANCHORING = { disabled: true };
-
-function insertDayHeaders(notifications, timeZone) {
-  const dates = notifications.map(({ createdAt }) => getLocalDate(createdAt, timeZone));
-  return notifications.flatMap((notification, index) => {
-    const row = { key: notification.id, type: 'notification', notification };
-    return dates[index] === dates[index - 1] ? [row] : [{ key: dates[index], type: 'day', date: dates[index] }, row];
-  });
-}
 
 export default function InboxScreen() {
   const { t } = useTranslation();
@@ -47,9 +39,9 @@ export default function InboxScreen() {
   const [filter, setFilter] = useState('all');
   const rows = useMemo(
     () =>
-      insertDayHeaders(
+      buildInboxRows(
         notifications.filter(({ id }) => filter === 'all' || unreadIds.has(id)),
-        timeZone,
+        { unreadIds, timeZone },
       ),
     [notifications, unreadIds, filter, timeZone],
   );
