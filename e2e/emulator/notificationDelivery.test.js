@@ -89,6 +89,7 @@ test('mails the unread notifications of the chosen modules once, in one batch', 
       ],
     ],
   );
+  assert.deepEqual(mails[0].text.match(/\S+:\/\/\S+/g), [`${process.env.PORCHLIGHT_APP_URL}#notifications`]);
 });
 
 test('mails nothing when the module is turned off while a notification waits', async () => {

@@ -1,4 +1,4 @@
-import { formatNotificationParams } from '@porchlight/common/notifications';
+import { formatNotificationParams, INBOX_LINK_PATH } from '@porchlight/common/notifications';
 import { createMailTranslator } from '../mail/createMailTranslator.js';
 import { getMemberships } from '../spaces/getMemberships.js';
 import { MAIL_TEXTS } from './mailTexts.js';
@@ -57,7 +57,7 @@ function formatSection(t, { spaceName, lines }) {
 }
 
 /** Resolves to the `{ subject, text }` of a plain-text mail. Times are in each space's time zone. */
-export async function composeNotificationMail({ firestore }, notifications, language) {
+export async function composeNotificationMail({ firestore, appLinkUrl }, notifications, language) {
   const t = await createMailTranslator(MAIL_TEXTS, language);
   const sortedNotifications = notifications.toSorted(
     (left, right) => left.createdAt.toMillis() - right.createdAt.toMillis(),
@@ -72,8 +72,9 @@ export async function composeNotificationMail({ firestore }, notifications, lang
     ),
   );
   const lines = sections.flatMap((section) => section.lines);
+  const footer = t('footer', { link: `${appLinkUrl}#${INBOX_LINK_PATH}` });
   return {
     subject: lines.length === 1 ? lines[0] : t('subject', { count: notifications.length }),
-    text: [t('introduction'), ...sections.map((section) => formatSection(t, section)), t('footer')].join('\n\n'),
+    text: [t('introduction'), ...sections.map((section) => formatSection(t, section)), footer].join('\n\n'),
   };
 }

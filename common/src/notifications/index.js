@@ -1,6 +1,8 @@
 /** The modules that send notifications, and so have preferences. In display order. */
 export const NOTIFYING_MODULE_IDS = ['calendar', 'chat', 'chores', 'rewards', 'map', 'polls'];
 
+export const INBOX_LINK_PATH = 'notifications';
+
 const TIME_PARAM_PATTERN = /^(.+)(At|Date)$/;
 
 /**

@@ -4,7 +4,6 @@ import { getDeviceValue, setDeviceValue } from './deviceValues.js';
 import { selectSpace } from './spaces.js';
 import { selectView } from './views.js';
 
-export const INBOX_LINK_PATH = 'notifications';
 export const NOTIFICATION_SOURCE = { spaceId: null, definition: notificationDefinition };
 
 /** The ids marked read on this device. They outlive a restart, which a pending updateDoc does not. */

@@ -1,6 +1,7 @@
 import { createOccurrence, expandOccurrences, getEventLinkPath } from '@porchlight/common/calendar';
 import { DAY_MS } from '@porchlight/common/limits';
 import { getLocalDate } from '@porchlight/common/time';
+import { buildEdit } from './resolveEventEdit.js';
 
 const NOTICE_PERIOD_MS = 14 * DAY_MS;
 
@@ -80,4 +81,14 @@ export function describeEventChange(edit, now) {
   const change = describeOccurrenceChange(findCounterpart(removed, soonest), findCounterpart(added, soonest));
   const isRepeated = [removed, added].some((occurrences) => occurrences.filter(isUpcoming).length > 1);
   return isRepeated ? { ...change, params: { ...change.params, context: 'series' } } : change;
+}
+
+/** Whether one write of an import adds, moves or cancels an occurrence in the 14 days after `now`. It reads nothing. */
+export function affectsNoticePeriod({ oldEvent, newEvent }, now) {
+  const { recurrenceId, timeZone } = newEvent ?? oldEvent;
+  const [firstDate, lastDate] = [now, now + NOTICE_PERIOD_MS].map((time) => getLocalDate(time, timeZone));
+  // Creating an exception replaces the occurrence of its series on recurrenceId, and deleting it restores that one.
+  const changesSeriesOccurrence = Boolean(recurrenceId) && !(oldEvent && newEvent);
+  if (changesSeriesOccurrence && recurrenceId >= firstDate && recurrenceId <= lastDate) return true;
+  return describeEventChange(buildEdit([oldEvent], [newEvent]), now) !== null;
 }

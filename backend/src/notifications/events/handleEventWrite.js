@@ -43,6 +43,13 @@ async function notifyOfImport(context, event) {
   }
 }
 
+/** A later edit keeps importId and Undo resends it, but neither changes its edit time. */
+function isImportWrite(before, { importId, fieldEditedAt, deletedAt }) {
+  if (!importId) return false;
+  // An import sets importId in a separate mutation before it deletes an event.
+  return fieldEditedAt.importId !== before?.fieldEditedAt.importId || fieldEditedAt.importId === deletedAt;
+}
+
 /** `before` and `after` are the stored documents, or undefined. A write that changes no time costs no read. */
 export async function handleEventWrite(context, { spaceId, eventId, before, after, waitForRelatedWrites }) {
   // Only a purge removes the document itself.
@@ -51,16 +58,17 @@ export async function handleEventWrite(context, { spaceId, eventId, before, afte
     data && !isTombstone(data) ? { ...data, id: eventId } : null,
   );
   if (SCHEDULE_FIELD_NAMES.every((name) => oldEvent?.[name] === newEvent?.[name])) return;
-  // A later edit keeps importId and Undo resends it, but neither changes its edit time.
-  if (newEvent?.importId && after.fieldEditedAt.importId !== before?.fieldEditedAt.importId) {
-    await notifyOfImport(context, newEvent);
-    return;
-  }
 
-  const [{ resolveEventEdit }, { describeEventChange }] = await Promise.all([
+  const [{ resolveEventEdit }, { affectsNoticePeriod, describeEventChange }] = await Promise.all([
     import('./resolveEventEdit.js'),
     import('./describeEventChange.js'),
   ]);
+  if (isImportWrite(before, after)) {
+    if (affectsNoticePeriod({ oldEvent, newEvent }, context.clock.now()))
+      await notifyOfImport(context, { ...before, ...after });
+    return;
+  }
+
   const { editedAt, updatedBy } = after;
   const eventCollection = context.firestore.collection(`spaces/${spaceId}/events`);
   const edit = await resolveEventEdit(eventCollection, { oldEvent, newEvent, editedAt, waitForRelatedWrites });

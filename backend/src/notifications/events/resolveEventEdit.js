@@ -10,7 +10,7 @@ const isWrittenBy = (event, { editedAt }) => Object.values(event?.fieldEditedAt 
 const isSplitOffBy = (event, { editedAt }) => event?.fieldEditedAt.previousSeriesId === editedAt;
 const selectScheduled = (events) => events.filter((event) => event && !isTombstone(event) && !event.isCancelled);
 
-function buildEdit(oldEvents, newEvents, exceptions = []) {
+export function buildEdit(oldEvents, newEvents, exceptions = []) {
   return { oldEvents: selectScheduled(oldEvents), newEvents: selectScheduled(newEvents), exceptions };
 }
 
@@ -37,10 +37,11 @@ async function resolveSeriesEdit(eventCollection, write) {
   const findEvents = async (...filter) => (await eventCollection.where(...filter).get()).docs.map(readEvent);
   const successors = (await findEvents('previousSeriesId', '==', id)).filter((event) => isSplitOffBy(event, write));
   const exceptions = await findEvents('seriesId', 'in', [id, ...successors.map((successor) => successor.id)]);
+  const isDeletedCancellation = ({ isCancelled, deletedAt }) => isCancelled && deletedAt === write.editedAt;
   return buildEdit(
     [oldEvent],
     [newEvent, ...successors],
-    exceptions.filter((exception) => !isTombstone(exception)),
+    exceptions.filter((exception) => !isTombstone(exception) || isDeletedCancellation(exception)),
   );
 }
 

@@ -54,6 +54,6 @@ export default {
   'notification.eventCancelled.title': 'Cancelled: {{title}}',
   'notification.eventCancelled.body': '{{actorName}} cancelled it for {{start}}',
   'notification.eventCancelled.body_series': '{{actorName}} cancelled it for {{start}}, and later repeats too',
-  'notification.eventsImported.title': 'New events in {{spaceName}}',
-  'notification.eventsImported.body': '{{actorName}} imported events into the calendar',
+  'notification.eventsImported.title': 'Calendar updated in {{spaceName}}',
+  'notification.eventsImported.body': '{{actorName}} imported changes for the next two weeks',
 };

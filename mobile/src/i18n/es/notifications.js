@@ -55,6 +55,6 @@ export default {
   'notification.eventCancelled.title': 'Cancelado: {{title}}',
   'notification.eventCancelled.body': '{{actorName}} ha cancelado el del {{start}}',
   'notification.eventCancelled.body_series': '{{actorName}} ha cancelado el del {{start}} y repeticiones posteriores',
-  'notification.eventsImported.title': 'Eventos nuevos en {{spaceName}}',
-  'notification.eventsImported.body': '{{actorName}} ha importado eventos al calendario',
+  'notification.eventsImported.title': 'Calendario actualizado en {{spaceName}}',
+  'notification.eventsImported.body': '{{actorName}} ha importado cambios para las próximas dos semanas',
 };

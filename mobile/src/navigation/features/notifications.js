@@ -1,3 +1,4 @@
+import { INBOX_LINK_PATH } from '@porchlight/common/notifications';
 import CalendarMirrorSwitch from '../../screens/notifications/CalendarMirrorSwitch.js';
 import InboxButton from '../../screens/notifications/InboxButton.js';
 import InboxScreen from '../../screens/notifications/InboxScreen.js';
@@ -5,7 +6,6 @@ import NotificationPreferencesScreen from '../../screens/notifications/Notificat
 import NotificationTapHandler from '../../screens/notifications/NotificationTapHandler.js';
 import PermissionPrompt from '../../screens/notifications/PermissionPrompt.js';
 import PreferencesLink from '../../screens/notifications/PreferencesLink.js';
-import { INBOX_LINK_PATH } from '../../store/notifications.js';
 import { defineFeature } from './defineFeature.js';
 
 export const notificationsFeature = defineFeature({

@@ -1,7 +1,8 @@
 import { membershipDefinition } from '@porchlight/common/collections';
+import { INBOX_LINK_PATH } from '@porchlight/common/notifications';
 import { describeNotification } from '../../i18n/describeNotification.js';
 import { i18n } from '../../i18n/index.js';
-import { getUnreadNotifications, INBOX_LINK_PATH, NOTIFICATION_SOURCE } from '../../store/notifications.js';
+import { getUnreadNotifications, NOTIFICATION_SOURCE } from '../../store/notifications.js';
 import { selectSpace, selectSpaceAccess } from '../../store/spaces.js';
 import { getView, selectView, subscribeToSource } from '../../store/views.js';
 import { waitForState } from '../../store/waitForState.js';
