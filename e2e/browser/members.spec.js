@@ -1,6 +1,10 @@
+import { buildEventTimeFields } from '@porchlight/common/calendar';
+import { GENERAL_THREAD_ID } from '@porchlight/common/chat';
+import { getLocalDate } from '@porchlight/common/time';
+import { createChatSpace, getMessages, getThreadRow, openGeneralThread } from '../support/chatSteps.js';
 import { expect, test } from '../support/fixtures.js';
 import { confirmDialog, getHeading, openMenuScreen, requestCodeMail } from '../support/memberSteps.js';
-import { getButton, getField, getTile, openSpace, waitUntilSynced } from '../support/steps.js';
+import { getButton, getField, getTile, openSpace, openTab, waitUntilSynced } from '../support/steps.js';
 
 /** From Members on ownerPage and Welcome on childPage. Ends on the child profile's sheet. */
 async function pairDevice(ownerPage, childPage) {
@@ -66,6 +70,31 @@ test('acceptance membership: invite by mailed link, pair a child profile, remove
   await expect(adultPage.getByText('You’re no longer a member of “Maple Street”.')).toBeVisible();
   await expect(getButton(ownerPage, 'Maya Owner You')).toBeVisible();
   await expect(getButton(ownerPage, /^(Daniel|Leo)/)).toHaveCount(0);
+});
+
+test('keeps the messages and events of a removed member, and shows them as Former member', async ({
+  backend,
+  openDevice,
+}) => {
+  const { owner, adult, spaceId } = await createChatSpace(backend);
+  await backend.createDocuments(adult, spaceId, 'messages', [
+    { threadId: GENERAL_THREAD_ID, text: 'See you there', sentAt: Date.now() },
+  ]);
+  await backend.createDocuments(adult, spaceId, 'events', [
+    { title: 'Picnic', ...buildEventTimeFields({ start: `${getLocalDate(Date.now(), 'UTC')}T12:00` }, 'UTC') },
+  ]);
+  const page = await openGeneralThread(openDevice, owner, { timezoneId: 'UTC' });
+  const message = getMessages(page, 'See you there');
+  await expect(message).toContainText('Daniel');
+
+  await backend.callAs(owner.userId, 'removeMember', { spaceId, userId: adult.userId });
+  await expect(message).toContainText('Former member');
+  await getButton(page, 'Back').click();
+  await expect(getThreadRow(page, 'General')).toContainText('Former member');
+  await openTab(page, 'Calendar');
+  await page.getByRole('radio', { name: 'Agenda' }).click();
+  await getButton(page, /^Picnic/).click();
+  await expect(page.getByRole('dialog')).toContainText('Former member');
 });
 
 test('shows a child profile no account settings, and signs its device out for the owner', async ({

@@ -55,16 +55,20 @@ test('shows a new name and photo to another member, also offline, until they sig
   await expect.poll(() => adultPage.evaluate(() => JSON.stringify(localStorage))).not.toContain('porchlight/users/');
 });
 
-test('verifies the address, changes the password in both ways, and saves the language', async ({
+test('verifies the address, changes the password in both ways, which signs other devices out, and saves the language', async ({
   backend,
   openDevice,
 }) => {
   const user = await backend.createUser('Maya');
-  const page = await openDevice({ user });
+  const [page, otherPage] = await Promise.all([openDevice({ user }), openDevice({ user })]);
+  // auth_time is in whole seconds, and the password change must follow that of otherPage.
+  const nextSecond = Math.ceil(Date.now() / 1000) * 1000;
   await getButton(page, 'Settings').click();
   await getButton(page, 'Verify your e-mail').click();
   await getButton(page, 'Send code').click();
-  await expect(getField(page, 'Code')).toBeVisible();
+  await getField(page, 'Code').fill('AAAAAA');
+  await getButton(page, 'Send a new code').click();
+  await expect(getField(page, 'Code')).toHaveValue('');
   await getField(page, 'Code').fill((await fetchCodeMail(user.email)).code);
   await getButton(page, 'Verify').click();
   await expect(getButton(page, 'Change password')).toBeVisible();
@@ -78,8 +82,11 @@ test('verifies the address, changes the password in both ways, and saves the lan
   await getField(page, 'Current password').fill('a wrong password');
   await savePassword('a second password');
   await expect(page.getByRole('dialog').getByRole('alert')).toHaveText('That isn’t your current password.');
+  await expect(getButton(otherPage, 'Settings')).toBeVisible();
+  await expect.poll(Date.now).toBeGreaterThan(nextSecond);
   await getField(page, 'Current password').fill(user.password);
   await savePassword('a second password');
+  await expect(getButton(otherPage, 'Create account')).toBeVisible();
   await getButton(page, 'Change password').click();
   await expect(createClient({ ...user, password: 'a second password' })).resolves.toBeTruthy();
 

@@ -1,11 +1,17 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { createUserWithEmailAndPassword, signInWithCustomToken } from 'firebase/auth';
+import {
+  createUserWithEmailAndPassword,
+  EmailAuthProvider,
+  linkWithCredential,
+  signInWithCustomToken,
+} from 'firebase/auth';
 import { LOOPBACK_HOST, PROJECT_ID } from '../../dev/project.js';
 import { createBackendDriver } from '../../dev/server/createBackendDriver.js';
 import { fetchCodeMail } from '../support/emailCodes.js';
 import { createClient, getEmulators, matchRejection } from '../support/emulators.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const backend = createBackendDriver();
 const FULL_ACCESS = [200, 200, 'accepted'];
@@ -43,6 +49,17 @@ async function proveAddress(email, { callerId = null, ...args } = {}) {
 async function createAccountFixture(options) {
   const user = await backend.createUser('Adult', options);
   return { user, spaceId: await backend.createSpace(user), earlierToken: await signInByPassword(user) };
+}
+
+async function createChildProfileFixture() {
+  const owner = await backend.createUser('Owner');
+  const key = { spaceId: await backend.createSpace(owner), userId: randomUUID() };
+  await backend.callAs(owner.userId, 'createChildProfile', { ...key, displayName: 'Child' });
+  async function redeemNewCode() {
+    const { code } = await backend.callAs(owner.userId, 'createPairingCode', key);
+    return backend.callAs(null, 'redeemPairingCode', { code });
+  }
+  return { owner, key, redeemNewCode };
 }
 
 test('revokes the password and sessions of an unverified address when a signed-out user proves it', async () => {
@@ -93,14 +110,50 @@ test('replaces the password and revokes earlier sessions when newPassword is giv
   );
 });
 
+test('changePassword revokes earlier sessions at once and keeps the ID token of the caller valid', async () => {
+  const { user, spaceId, earlierToken } = await createAccountFixture();
+  await waitUntil(() => Math.floor(Date.now() / 1000) > earlierToken.claims.auth_time);
+  const callerToken = await signInByPassword(user);
+  const result = await callWithToken(callerToken, 'changePassword', { newPassword: 'a new password' });
+  assert.deepEqual(await getAccess(earlierToken, spaceId), NO_ACCESS);
+  await assert.rejects(
+    callWithToken(earlierToken, 'changePassword', { newPassword: 'another password' }),
+    matchRejection('session-expired'),
+  );
+  await assert.rejects(signInByPassword(user), { code: 'auth/wrong-password' });
+  const newTokens = [await signInByToken(result), await signInByPassword({ ...user, password: 'a new password' })];
+  for (const idToken of [callerToken, ...newTokens]) assert.deepEqual(await getAccess(idToken, spaceId), FULL_ACCESS);
+});
+
+test('changePassword rejects a sign-in older than 5 minutes, and a child profile', async () => {
+  const { user, spaceId, earlierToken } = await createAccountFixture();
+  const args = { newPassword: 'a new password' };
+  await assert.rejects(
+    backend.callAs(user.userId, 'changePassword', args, { token: { auth_time: earlierToken.claims.auth_time - 301 } }),
+    matchRejection('recent-sign-in-required'),
+  );
+  assert.deepEqual(await getAccess(await signInByPassword(user), spaceId), FULL_ACCESS);
+
+  const { key } = await createChildProfileFixture();
+  await assert.rejects(backend.callAs(key.userId, 'changePassword', args), matchRejection('child-profile-restricted'));
+});
+
+test('signOutChildDevices removes a password that a paired device has linked to the profile', async () => {
+  const { owner, key, redeemNewCode } = await createChildProfileFixture();
+  const { user } = await signInWithCustomToken((await createClient()).auth, (await redeemNewCode()).customToken);
+  const credentials = { email: `${randomUUID()}@porchlight.test`, password: 'a long password' };
+  await linkWithCredential(user, EmailAuthProvider.credential(credentials.email, credentials.password));
+  assert.equal((await signInByPassword(credentials)).claims.sub, key.userId);
+
+  await backend.callAs(owner.userId, 'signOutChildDevices', key);
+  await assert.rejects(signInByPassword(credentials), { code: 'auth/user-not-found' });
+  assert.deepEqual(await getAccess(await signInByToken(await redeemNewCode()), key.spaceId), FULL_ACCESS);
+});
+
 test('refuses the ID token of a child profile after signOutChildDevices, and accepts a new pairing', async () => {
-  const { user: owner, spaceId } = await createAccountFixture();
-  const key = { spaceId, userId: randomUUID() };
-  await backend.callAs(owner.userId, 'createChildProfile', { ...key, displayName: 'Child' });
-  async function pairDevice() {
-    const { code } = await backend.callAs(owner.userId, 'createPairingCode', key);
-    return signInByToken(await backend.callAs(null, 'redeemPairingCode', { code }));
-  }
+  const { owner, key, redeemNewCode } = await createChildProfileFixture();
+  const { spaceId } = key;
+  const pairDevice = async () => signInByToken(await redeemNewCode());
 
   const earlierToken = await pairDevice();
   assert.deepEqual(await getAccess(earlierToken, spaceId), FULL_ACCESS);

@@ -1,4 +1,5 @@
 export { getAvatar, setAvatar } from './avatars.js';
+export { changePassword } from './changePassword.js';
 export { createProfile } from './createProfile.js';
 export { openAppLink } from './openAppLink.js';
 export { propagateDisplayName } from './propagateDisplayName.js';

@@ -4,12 +4,14 @@ import { getUserMemberships } from './getUserMemberships.js';
 
 const SECOND_MS = 1000;
 
+/** auth_time is in whole seconds, so only the start of the next second follows every existing sign-in. */
+const getNextSecond = (clock) => (Math.floor(clock.now() / SECOND_MS) + 1) * SECOND_MS;
+
 /**
- * Ends every session of userId: the rules and the callables refuse its ID tokens at once, and none can be refreshed.
- * auth_time is in whole seconds, so tokensValidAfter is the start of the next second.
+ * Ends the sessions of userId that began before tokensValidAfter, by default all: the rules and the callables refuse
+ * their ID tokens at once. Every refresh token is revoked.
  */
-export async function revokeSessions({ firestore, auth, clock }, userId) {
-  const tokensValidAfter = (Math.floor(clock.now() / SECOND_MS) + 1) * SECOND_MS;
+export async function revokeSessions({ firestore, auth, clock }, userId, tokensValidAfter = getNextSecond(clock)) {
   // createProfile reads the claim, for an account that has no user document yet.
   await auth.setCustomUserClaims(userId, { tokensValidAfter });
   await firestore.runTransaction(async (transaction) => {

@@ -16,6 +16,15 @@ export async function deletePairingCodes(firestore, userId) {
   await Promise.all(docs.map(({ ref }) => ref.delete()));
 }
 
+/** Firebase Auth lets a paired device link an address and a password, with which it could sign in again. */
+export async function removeLinkedCredentials(auth, userId) {
+  const account = await auth.getUser(userId).catch(ignoreMissingAccount);
+  if (account && !account.email && account.providerData.length === 0) return;
+  // updateUser cannot remove an address.
+  if (account) await auth.deleteUser(userId);
+  await auth.createUser({ uid: userId });
+}
+
 /** A child profile ends with its only membership. Does nothing unless userId is a child profile of spaceId. */
 export async function deleteChildAccount({ firestore, auth, clock }, { spaceId, userId }) {
   const userRef = firestore.doc(`users/${userId}`);

@@ -8,7 +8,7 @@ import { createRejection } from '../functions/createRejection.js';
 import { defineCallable } from '../functions/defineCallable.js';
 import { generateAccessCode } from '../invites/generateAccessCode.js';
 import { limitFailedCodeAttempts } from '../rateLimits/limitFailedCodeAttempts.js';
-import { deletePairingCodes, validateChildProfile } from './childProfiles.js';
+import { deletePairingCodes, removeLinkedCredentials, validateChildProfile } from './childProfiles.js';
 import { getMembershipRef, membershipKeySchema } from './membershipKeys.js';
 
 const OWNER_OPTIONS = { argumentSchema: membershipKeySchema, callerRoles: ['owner'] };
@@ -56,6 +56,7 @@ export const signOutChildDevices = defineCallable(OWNER_OPTIONS, async (key, con
   const membershipRef = getMembershipRef(context.firestore, key);
   validateChildProfile((await membershipRef.get()).data(), key.userId);
   await deletePairingCodes(context.firestore, key.userId);
+  await removeLinkedCredentials(context.auth, key.userId);
   await revokeSessions(context, key.userId);
   await membershipRef.update(addUpdatedAt({ pairedAt: null }));
 });

@@ -1,4 +1,4 @@
-import { EmailAuthProvider, onIdTokenChanged, reauthenticateWithCredential, updatePassword } from 'firebase/auth';
+import { EmailAuthProvider, onIdTokenChanged, reauthenticateWithCredential } from 'firebase/auth';
 import { awaitAuthRequest } from './authentication.js';
 import { callFunction } from './callFunction.js';
 
@@ -30,6 +30,6 @@ export function reauthenticateWithPassword({ auth: { currentUser } }, password) 
   );
 }
 
-export function setPassword({ auth }, newPassword) {
-  return awaitAuthRequest(updatePassword(auth.currentUser, newPassword));
+export function changePassword(firebase, { newPassword }) {
+  return callFunction(firebase, 'changePassword', { newPassword });
 }

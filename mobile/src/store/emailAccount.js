@@ -26,7 +26,7 @@ export function requestOwnEmailCode(session, { purpose, language }) {
   });
 }
 
-/** Signs in again as the same user, which updates emailVerified and is the recent sign-in that setPassword needs. */
+/** Signs in again as the same user, which updates emailVerified and is the recent sign-in that changePassword needs. */
 export async function verifyEmailCode(session, code) {
   const { customToken } = await emailAccountApi.redeemEmailCode(session.firebase, {
     email: getEmailAccount(session).email,
@@ -35,7 +35,10 @@ export async function verifyEmailCode(session, code) {
   await replaceErrorCodes(signInWithToken(session.firebase, customToken), SIGNED_IN_ERROR_CODES);
 }
 
-/** Proves the account by currentPassword or by an e-mailed code. Directly after a sign-in it needs neither. */
+/**
+ * Reauthenticates by currentPassword or by an e-mailed code; directly after a sign-in it needs neither. The server
+ * ends the account's other sessions.
+ */
 export async function changePassword(session, { currentPassword, code, newPassword }) {
   const { firebase } = session;
   if (code) await verifyEmailCode(session, code);
@@ -44,5 +47,6 @@ export async function changePassword(session, { currentPassword, code, newPasswo
       emailAccountApi.reauthenticateWithPassword(firebase, currentPassword),
       SIGNED_IN_ERROR_CODES,
     );
-  await replaceErrorCodes(emailAccountApi.setPassword(firebase, newPassword), SIGNED_IN_ERROR_CODES);
+  const { customToken } = await emailAccountApi.changePassword(firebase, { newPassword });
+  await replaceErrorCodes(signInWithToken(firebase, customToken), SIGNED_IN_ERROR_CODES);
 }

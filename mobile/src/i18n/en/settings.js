@@ -24,6 +24,7 @@ export default {
   'settings.changePassword': 'Change password',
   'settings.currentPassword': 'Current password',
   'settings.useCode': 'Forgot it, or have none? Get a code',
+  'settings.passwordNotice': 'Your other devices will be signed out.',
   'settings.passwordSaved': 'Password saved',
   'settings.appearance': 'Appearance',
   'settings.textScale': 'Text size',

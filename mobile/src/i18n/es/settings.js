@@ -24,6 +24,7 @@ export default {
   'settings.changePassword': 'Cambiar la contraseña',
   'settings.currentPassword': 'Contraseña actual',
   'settings.useCode': '¿La olvidaste o no tienes? Pide un código',
+  'settings.passwordNotice': 'Se cerrará la sesión en tus otros dispositivos.',
   'settings.passwordSaved': 'Contraseña guardada',
   'settings.appearance': 'Apariencia',
   'settings.textScale': 'Tamaño del texto',

@@ -23,18 +23,14 @@ export default function EmailCodeForm({ email, purpose, linkCode = '' }) {
     defaultValues: { code: linkCode, newPassword: '' },
     onSubmit: (values) => signInWithEmailCode(runtime, { email, ...values }),
   });
-
-  async function requestCode() {
-    await requestSignInCode(runtime, { email, purpose, language: i18n.language });
-    form.reset({ ...form.getValues(), code: '' });
-  }
+  const requestCode = () => requestSignInCode(runtime, { email, purpose, language: i18n.language });
 
   return (
     <>
       <EmailCodeField form={form} />
       {isPasswordReset && <NewPasswordField form={form} />}
       <SubmitButton form={form} label={isPasswordReset ? t('auth.savePassword') : t('auth.signIn')} />
-      <ResendCodeButton requestCode={requestCode} />
+      <ResendCodeButton form={form} requestCode={requestCode} />
     </>
   );
 }

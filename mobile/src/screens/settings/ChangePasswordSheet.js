@@ -5,6 +5,7 @@ import Button from '../../components/Button.js';
 import FormField from '../../components/forms/FormField.js';
 import PasswordField from '../../components/forms/PasswordField.js';
 import SubmitButton from '../../components/forms/SubmitButton.js';
+import Notice from '../../components/Notice.js';
 import Sheet from '../../components/overlays/Sheet.js';
 import Typography from '../../components/Typography.js';
 import { useEmailAccount } from '../../hooks/useEmailAccount.js';
@@ -41,9 +42,10 @@ export default function ChangePasswordSheet({ linkCode }) {
         />
       )}
       <NewPasswordField form={form} />
+      <Notice message={t('settings.passwordNotice')} />
       <SubmitButton form={form} label={t('auth.savePassword')} />
       {usesCode ? (
-        <ResendCodeButton requestCode={requestCode} />
+        <ResendCodeButton form={form} requestCode={requestCode} />
       ) : (
         <Button variant="text" isCompact label={t('settings.useCode')} isBusy={isSending} onPress={handleSend} />
       )}

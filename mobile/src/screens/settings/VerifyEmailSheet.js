@@ -42,7 +42,7 @@ export default function VerifyEmailSheet({ linkCode = '', onVerified }) {
           <Typography tone="muted">{t('auth.codeSent', { email })}</Typography>
           <EmailCodeField form={form} />
           <SubmitButton form={form} label={t('settings.verify')} />
-          <ResendCodeButton requestCode={requestCode} />
+          <ResendCodeButton form={form} requestCode={requestCode} />
         </>
       ) : (
         <>
