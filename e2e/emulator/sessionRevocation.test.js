@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { revokeSessions } from '@porchlight/backend/src/accounts/sessions.js';
 import {
   createUserWithEmailAndPassword,
   EmailAuthProvider,
@@ -136,6 +137,13 @@ test('changePassword rejects a sign-in older than 5 minutes, and a child profile
 
   const { key } = await createChildProfileFixture();
   await assert.rejects(backend.callAs(key.userId, 'changePassword', args), matchRejection('child-profile-restricted'));
+});
+
+test('revokeSessions never lowers tokensValidAfter', async () => {
+  const { user, spaceId, earlierToken } = await createAccountFixture();
+  await revokeSessions(backend, user.userId);
+  await revokeSessions(backend, user.userId, earlierToken.claims.auth_time * 1000);
+  assert.deepEqual(await getAccess(earlierToken, spaceId), NO_ACCESS);
 });
 
 test('signOutChildDevices removes a password that a paired device has linked to the profile', async () => {

@@ -18,7 +18,9 @@ export async function revokeSessions({ firestore, auth, clock }, userId, tokensV
     const { user, userRef, membershipSnapshots } = await getUserMemberships(firestore, transaction, userId);
     // A deletion request has refused all future tokens.
     if (user?.deletionRequestedAt) return;
-    if (user) transaction.update(userRef, addUpdatedAt({ tokensValidAfter }));
+    // A concurrent revocation or an account deletion can have stored a later time.
+    if (!user || user.tokensValidAfter > tokensValidAfter) return;
+    transaction.update(userRef, addUpdatedAt({ tokensValidAfter }));
     for (const { ref } of membershipSnapshots) {
       transaction.update(ref, addUpdatedAt({ tokensValidAfter }));
       // The reporting device is signed out too, and may never come online to delete its point.

@@ -20,6 +20,7 @@ export default {
   'auth.codeHint': 'It works once, for {{limit}} minutes.',
   'auth.sendCode': 'Send code',
   'auth.codeSent': 'We sent an e-mail to {{email}}. Open its link on this device, or enter its code.',
+  'auth.codeFromLink': 'This code is from the link that we sent to {{email}}.',
   'auth.resendCode': 'Send a new code',
   'auth.codeResent': 'New code sent. The earlier one no longer works.',
   'auth.forgotPassword': 'Forgot password?',
@@ -41,7 +42,7 @@ export default {
   'auth.setPassword': 'Set a new password',
   'auth.savePassword': 'Save password',
   'auth.passwordRevoked':
-    'You’ve just shown that this address is yours. To keep your account safe, the password set before that no longer works, and other devices are signed out.',
+    'You’ve just shown that this address is yours. To keep your account safe, your earlier password no longer works, and other devices are signed out.',
   'auth.pendingInvite': 'Your invite is saved. You can join as soon as you’re signed in.',
   'auth.pairDevice': 'Set up a child’s device',
   'auth.pairExplanation':

@@ -20,6 +20,7 @@ export default {
   'auth.codeHint': 'Sirve una sola vez, durante {{limit}} minutos.',
   'auth.sendCode': 'Enviar código',
   'auth.codeSent': 'Hemos enviado un correo a {{email}}. Abre su enlace en este dispositivo o escribe su código.',
+  'auth.codeFromLink': 'Este código viene del enlace que enviamos a {{email}}.',
   'auth.resendCode': 'Enviar otro código',
   'auth.codeResent': 'Código enviado. El anterior ya no sirve.',
   'auth.forgotPassword': '¿Olvidaste la contraseña?',

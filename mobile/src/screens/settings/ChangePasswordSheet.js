@@ -29,7 +29,9 @@ export default function ChangePasswordSheet({ linkCode }) {
     <Sheet title={t('settings.changePassword')} hasUnsavedChanges={form.formState.isDirty}>
       {usesCode ? (
         <>
-          <Typography tone="muted">{t('auth.codeSent', { email })}</Typography>
+          <Typography tone="muted">
+            {isSent ? t('auth.codeSent', { email }) : t('auth.codeFromLink', { email })}
+          </Typography>
           <EmailCodeField form={form} />
         </>
       ) : (

@@ -39,7 +39,9 @@ export default function VerifyEmailSheet({ linkCode = '', onVerified }) {
     <Sheet title={t('settings.verifyEmail')}>
       {isSent || linkCode ? (
         <>
-          <Typography tone="muted">{t('auth.codeSent', { email })}</Typography>
+          <Typography tone="muted">
+            {isSent ? t('auth.codeSent', { email }) : t('auth.codeFromLink', { email })}
+          </Typography>
           <EmailCodeField form={form} />
           <SubmitButton form={form} label={t('settings.verify')} />
           <ResendCodeButton form={form} requestCode={requestCode} />
