@@ -40,6 +40,7 @@ export default {
   'member.you': 'Tú',
   'member.former': 'Antiguo miembro',
   'member.everyone': 'Todos',
+  'member.showAll': 'Mostrar los {{count}}',
   'role.owner': 'Propietario',
   'role.adult': 'Adulto',
   'role.child': 'Menor',
