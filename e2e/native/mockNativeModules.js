@@ -26,6 +26,8 @@ jest.mock('expo-constants', () => ({
   },
 }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('react-native-android-widget', () => ({ registerWidgetTaskHandler() {}, async requestWidgetUpdate() {} }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
 jest.mock('expo-localization', () => ({
