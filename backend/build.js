@@ -1,4 +1,4 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { copyFile, readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 
@@ -18,6 +18,11 @@ await build({
   sourcemap: true,
   sourcesContent: false,
 });
+
+// The Firebase CLI reads the functions' settings from .env files in the source directory.
+for (const name of (await readdir(import.meta.dirname)).filter((fileName) => fileName.startsWith('.env'))) {
+  await copyFile(join(import.meta.dirname, name), join(outputDirectory, name));
+}
 
 const { dependencies } = JSON.parse(await readFile(join(import.meta.dirname, 'package.json'), 'utf8'));
 const manifest = {
