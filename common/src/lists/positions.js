@@ -13,11 +13,6 @@ export function comparePositions(left, right) {
   return left.position - right.position || (left.id < right.id ? -1 : 1);
 }
 
-/** Unchecked items first, then by position. */
-export function compareListItems(left, right) {
-  return left.checked - right.checked || comparePositions(left, right);
-}
-
 /**
  * Returns the `{ item, position }` changes that move sortedItems[fromIndex] to toIndex. That is one change, unless no
  * integer lies between the new neighbors; then the fewest following items that restore a gap are renumbered too.

@@ -12,8 +12,8 @@ const createItem = (text, qty, checked = false) => ({ id: text, text, qty, check
 
 function addSlots(slots, items = []) {
   const itemsById = new Map(items.map((item) => [item.id, item]));
-  for (const { item, newItemId, text, qty, mealSlotIds } of getWrites(slots, items)) {
-    const newItem = { id: newItemId, text, ...item, qty, mealSlotIds, checked: false };
+  for (const { item, id, text, qty, mealSlotIds } of getWrites(slots, items)) {
+    const newItem = { id, text, ...item, qty, mealSlotIds, checked: false };
     itemsById.set(newItem.id, newItem);
   }
   return [...itemsById.values()];
@@ -29,6 +29,14 @@ test('gives the same items and ids when meals are added together or one at a tim
 test('adds to the quantity of an unchecked typed item, and replaces that of a checked one', () => {
   const items = addSlots([curry], [createItem('Onion', '1'), createItem('Chicken', '3 kg', true)]);
   assert.deepEqual(describeItems(items), ['Onion: 3', 'Chicken: 1,5 kg', 'salt to taste: null']);
+});
+
+test('merges ingredients that differ only in a preparation note', () => {
+  const stew = { id: '2030-07-22_dinner', ingredients: ['1 onion, finely chopped', '200 g chicken, minced'] };
+  const expectedLabels = ['onions: 3', 'chicken: 1,5 kg', 'salt to taste: null', 'chicken, minced: 200 g'];
+  assert.deepEqual(describeItems(addSlots([curry, stew])), expectedLabels);
+  const pastedItem = createItem('onion, finely chopped', '1');
+  assert.equal(describeItems(addSlots([stew], [pastedItem]))[0], 'onion, finely chopped: 2');
 });
 
 test('adds only the new meal after the first was bought', () => {

@@ -1,4 +1,5 @@
 import { LIMITS } from '../limits/index.js';
+import { allocateItemId } from './deriveItemId.js';
 import { groupByItemKey } from './getItemKey.js';
 import { sumQuantities } from './quantities.js';
 
@@ -17,13 +18,17 @@ export function mergeEqualEntries(entries) {
 
 /**
  * Matches typed `{ text, qty }` entries with the items of a list. Each result has the existing `item` of that name,
- * an unchecked one if possible, or null.
+ * an unchecked one if possible, or null; and the `id` of that item or of the one to create.
  */
-export function planListAdditions(entries, listItems) {
+export function planListAdditions(listId, entries, listItems) {
   const itemsByKey = groupByItemKey(listItems);
+  const usedIds = new Set(listItems.map(({ id }) => id));
   return [...groupByItemKey(entries)].flatMap(([key, equalEntries]) => {
     const equalItems = itemsByKey.get(key) ?? [];
-    const item = equalItems.find(({ checked }) => !checked) ?? equalItems[0] ?? null;
-    return mergeEqualEntries(equalEntries).map((entry, index) => ({ ...entry, item: index === 0 ? item : null }));
+    const equalItem = equalItems.find(({ checked }) => !checked) ?? equalItems[0] ?? null;
+    return mergeEqualEntries(equalEntries).map((entry, index) => {
+      const item = index === 0 ? equalItem : null;
+      return { ...entry, item, id: item ? item.id : allocateItemId(usedIds, listId, key) };
+    });
   });
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { getItemKey, mergeEqualEntries, parseItemLine, planListAdditions } from './index.js';
+import { deriveItemId, getItemKey, mergeEqualEntries, parseItemLine, planListAdditions } from './index.js';
 
 test('gives one key to names that differ in case, spacing, accents or number', () => {
   const equalNames = ['onions| Onion', 'Tomatoes|tomato', 'bay  leaves|Bay leaf', 'limones|Limón', 'scones|scone.'];
@@ -11,14 +11,14 @@ test('gives one key to names that differ in case, spacing, accents or number', (
 
 test('merges equal lines and matches them with an existing item, unchecked if possible', () => {
   const items = [
-    { text: 'Milk', checked: true },
-    { text: 'milk', checked: false },
-    { text: 'Eggs', checked: true },
+    { id: 'item0', text: 'Milk', checked: true },
+    { id: 'item1', text: 'milk', checked: false },
+    { id: 'item2', text: 'Eggs', checked: true },
   ];
-  assert.deepEqual(planListAdditions(['MILK', '6 eggs', '1 Onion', '2 onions'].map(parseItemLine), items), [
-    { text: 'MILK', qty: null, item: items[1] },
-    { text: 'eggs', qty: '6', item: items[2] },
-    { text: 'onions', qty: '3', item: null },
+  assert.deepEqual(planListAdditions('list', ['MILK', '6 eggs', '1 Onion', '2 onions'].map(parseItemLine), items), [
+    { id: 'item1', text: 'MILK', qty: null, item: items[1] },
+    { id: 'item2', text: 'eggs', qty: '6', item: items[2] },
+    { id: deriveItemId('list', 'onion'), text: 'onions', qty: '3', item: null },
   ]);
 });
 

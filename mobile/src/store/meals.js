@@ -77,14 +77,11 @@ function buildIngredientItemEdits(target, fields) {
 /** `rows` come from planIngredientAdditions. */
 export function addIngredientsToList(session, spaceId, rows) {
   const listId = SHOPPING_LIST_ID;
-  const items = getListItems(session, { spaceId, listId });
-  const usedIds = new Set(items.map(({ id }) => id));
-  const firstPosition = getAppendPosition(items);
+  const firstPosition = getAppendPosition(getListItems(session, { spaceId, listId }));
 
-  function buildItemEdits({ item, newItemId, text, qty, mealSlotIds }, index) {
+  function buildItemEdits({ item, id, text, qty, mealSlotIds }, index) {
     const fields = { qty, mealSlotIds: mealSlotIds.slice(-LIMITS.mealSlotsPerListItem) };
     if (item) return [buildUpdateEdit(listItemDefinition, item, { ...fields, checked: false })];
-    const id = usedIds.has(newItemId) ? session.services.createId() : newItemId;
     const position = firstPosition + index * POSITION_SPACING;
     return buildIngredientItemEdits({ spaceId, id }, { ...fields, listId, text, position });
   }

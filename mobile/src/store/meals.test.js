@@ -1,41 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { mealSlotDefinition } from '@porchlight/common/collections';
 import { getMealSlot, planIngredientAdditions } from '@porchlight/common/meals';
-import { createSimulatedDevice } from '../sync/testing/createSimulatedDevice.js';
 import { SPACE_ID } from '../sync/testing/createSimulatedServer.js';
-import { startSimulation } from '../sync/testing/startSimulation.js';
 import { addIngredientsToList, copyPreviousWeek, saveMeal } from './meals.js';
 import { updateListItem } from './shopping.js';
+import { runOfflineEdits, SLOT_SOURCE } from './testing/runOfflineEdits.js';
 import { getView } from './views.js';
 
-const SLOT_SOURCE = { spaceId: SPACE_ID, definition: mealSlotDefinition };
 const getDinnerSlot = (date) => getMealSlot(new Map(), { date, meal: 'dinner' });
 const curry = { ...getDinnerSlot('2030-01-07'), dish: 'Curry', ingredients: ['2 onions'] };
 const soup = { ...getDinnerSlot('2030-01-08'), dish: 'Soup', ingredients: ['1 onion'] };
-
-/** Runs each of editFunctions on its own offline device, in order, then reconnects them. Resolves to the sessions. */
-async function runOfflineEdits(testContext, editFunctions) {
-  const { server, timers, device: firstDevice } = await startSimulation(testContext);
-  const devices = [firstDevice, createSimulatedDevice({ server, timers, userId: 'ben' })];
-  await devices[1].launch();
-  const sessions = devices.map((device) => ({
-    device,
-    sync: device.engine,
-    documentStore: { getState: () => device.views },
-  }));
-  for (const [index, device] of devices.entries()) {
-    device.engine.subscribeToSource(SLOT_SOURCE);
-    await device.runAllTasks();
-    device.disconnect();
-    timers.tick(10);
-    editFunctions[index](sessions[index]);
-  }
-  devices.forEach((device) => device.reconnect());
-  for (const device of [...devices, firstDevice]) await device.runAllTasks();
-  for (const device of devices) assert.deepEqual([device.status.pendingCount, device.status.rejections], [0, []]);
-  return sessions;
-}
 
 const addSlots = (session, slots) => addIngredientsToList(session, SPACE_ID, planIngredientAdditions(slots, []));
 const getIngredientItems = ({ device }) => [...device.getItems().values()].filter(({ id }) => id !== 'milk');

@@ -9,7 +9,14 @@ import {
 } from '@porchlight/common/lists';
 import { addToItemHistory, parseItemLine, planListAdditions } from '@porchlight/common/shopping';
 import { getDeviceValue, setDeviceValue } from './deviceValues.js';
-import { buildCreateEdit, buildUpdateEdit, deleteDocuments, enqueueEdits, updateDocument } from './documents.js';
+import {
+  buildCreateEdit,
+  buildRestoreEdit,
+  buildUpdateEdit,
+  deleteDocuments,
+  enqueueEdits,
+  updateDocument,
+} from './documents.js';
 import { parseTextLines } from './textLines.js';
 import { getView } from './views.js';
 
@@ -34,6 +41,14 @@ export function getListItems(session, { spaceId, listId }) {
   return documents.filter((item) => item.listId === listId);
 }
 
+function buildExistingItemEdits(item, qty) {
+  return [
+    // Another member can have cleared a checked item, and an update of a tombstone is rejected.
+    item.checked ? buildRestoreEdit(listItemDefinition, item) : null,
+    buildUpdateEdit(listItemDefinition, item, { checked: false, qty: qty ?? item.qty }),
+  ];
+}
+
 /**
  * Adds each line of `text`. A line that names an item of the list unchecks it instead, and sets its quantity if the
  * line has one. Only the shopping list reads quantities. Returns `{ id, text, qty, item }` for each distinct line,
@@ -45,25 +60,19 @@ export function addListItems(session, { spaceId, listId, text: typedText }) {
   );
   const items = getListItems(session, { spaceId, listId });
   const firstPosition = getAppendPosition(items);
-  const additions = planListAdditions(entries, items).map((addition) => ({
-    ...addition,
-    id: addition.item?.id ?? session.services.createId(),
-  }));
+  const additions = planListAdditions(listId, entries, items);
   enqueueEdits(
     session,
-    additions.map(({ id, text, qty, item }, index) => {
-      if (item) return buildUpdateEdit(listItemDefinition, item, { checked: false, qty: qty ?? item.qty });
+    additions.flatMap(({ id, text, qty, item }, index) => {
+      if (item) return buildExistingItemEdits(item, qty);
       const position = firstPosition + index * POSITION_SPACING;
-      return buildCreateEdit(listItemDefinition, { spaceId, id }, { listId, text, qty, position });
+      // If another member has created this id, the merge unchecks that item, and an omitted qty keeps its quantity.
+      const fields = { listId, text, position, checked: false, ...(qty && { qty }) };
+      return buildCreateEdit(listItemDefinition, { spaceId, id }, fields);
     }),
   );
   recordItemHistory(session, { spaceId, listId }, additions);
   return additions;
-}
-
-/** Like addListItems; returns the id of the first line's item. */
-export function addListItem(session, { spaceId, listId, text }) {
-  return addListItems(session, { spaceId, listId, text })[0]?.id;
 }
 
 export function updateListItem(session, item, newFields) {
