@@ -8,6 +8,9 @@ import { createBackendDriver } from '../../dev/server/createBackendDriver.js';
 import { createSyncTransport } from '../../mobile/src/api/createSyncTransport.js';
 import { createClient, createIsolatedBackend, matchRejection } from '../support/emulators.js';
 
+const CREATION_EVENT = { before: { data: () => undefined } };
+const OPEN_POLL_UPDATE_EVENT = { before: { data: () => ({ results: null }) } };
+
 async function createPollFixture(backend = createIsolatedBackend()) {
   const [owner, child, guest] = await Promise.all(['Owner', 'Child', 'Guest'].map((name) => backend.createUser(name)));
   const spaceId = await backend.createSpace(owner, { enabledModules: ['polls'], members: { child, guest } });
@@ -77,16 +80,40 @@ test('counts a vote that was accepted before closesAt and committed after closeP
 
 test('notifies each other member once when the creation event is delivered twice', async () => {
   const { backend, child, guest, runTrigger } = await createPollFixture();
-  await runTrigger('handlePollWrite', { before: { exists: false } });
-  await runTrigger('handlePollWrite', { before: { exists: false } });
+  await runTrigger('handlePollWrite', CREATION_EVENT);
+  await runTrigger('handlePollWrite', CREATION_EVENT);
   const sends = backend.pushGateway.sends.filter(({ payload }) => payload.type === 'pollCreated');
   assert.deepEqual(sends.map(({ userId }) => userId).sort(), [child.userId, guest.userId].sort());
 });
 
+for (const { optionIndexes, results, ...expectedParams } of [
+  { optionIndexes: [1, 1, 0], results: [1, 2, 0], context: 'winner', winningOptions: 'Zoo' },
+  { optionIndexes: [2, 0], results: [1, 0, 1], context: 'tie', winningOptions: 'Beach · Park' },
+  { optionIndexes: [], results: [0, 0, 0], context: 'noVotes', winningOptions: '' },
+]) {
+  test(`closeDuePolls closes a poll, and each member is notified once with context=${expectedParams.context}`, async () => {
+    const { backend, owner, child, guest, pollPath, closesAt, castVote, runTrigger } = await createPollFixture();
+    const users = [owner, child, guest];
+    await Promise.all(optionIndexes.map((optionIndex, userIndex) => castVote(users[userIndex], optionIndex)));
+    backend.setTime(closesAt - 1);
+    await backend.runJob('closeDuePolls');
+    assert.equal((await backend.getDocument(pollPath)).results, null);
+
+    backend.setTime(closesAt);
+    await backend.runJob('closeDuePolls');
+    assert.deepEqual((await backend.getDocument(pollPath)).results, results);
+    await runTrigger('handlePollWrite', OPEN_POLL_UPDATE_EVENT);
+    await runTrigger('handlePollWrite', OPEN_POLL_UPDATE_EVENT);
+    const sends = backend.pushGateway.sends.filter(({ payload }) => payload.type === 'pollClosed');
+    assert.deepEqual(sends.map(({ userId }) => userId).sort(), users.map(({ userId }) => userId).sort());
+    assert.deepEqual(sends[0].payload.params, { question: 'Where?', ...expectedParams });
+  });
+}
+
 test('accepts a queued vote and notifies no one while the module is off', async () => {
   const { backend, child, spaceId, castVote, runTrigger } = await createPollFixture();
   await backend.firestore.doc(`spaces/${spaceId}`).update({ enabledModules: [] });
-  await runTrigger('handlePollWrite', { before: { exists: false } });
+  await runTrigger('handlePollWrite', CREATION_EVENT);
   assert.equal(await castVote(child, 0), 'applied');
   assert.deepEqual(
     backend.pushGateway.sends.filter(({ payload }) => payload.moduleId === 'polls'),
@@ -99,7 +126,7 @@ test('erases the votes of a deleted poll, and rejects further votes with poll-de
   await castVote(child, 0);
   backend.advanceTime(1);
   await commitEdit(owner, { spaceId, collection: 'polls', documentId: pollId, operation: 'delete' });
-  await runTrigger('handlePollWrite', { before: { exists: true } });
+  await runTrigger('handlePollWrite', OPEN_POLL_UPDATE_EVENT);
   assert.equal(await castVote(owner, 0), 'poll-deleted');
   assert.deepEqual(await backend.getDocuments(`spaces/${spaceId}/votes`), []);
 });

@@ -1,3 +1,4 @@
+export { closeDuePolls } from './closeDuePolls.js';
 export { closePoll } from './closePoll.js';
 export { handlePollWrite } from './handlePollWrite.js';
 export { handleVoteWrite } from './handleVoteWrite.js';
