@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@porchlight/common/limits';
 import { purgeExpiredCodes } from '../accounts/purgeExpiredCodes.js';
 import { purgeAbandonedAttachments } from '../attachments/purgeAbandonedAttachments.js';
+import { deleteOrphanedItems } from '../checklists/deleteOrphanedItems.js';
 import { defineJob } from '../functions/defineJob.js';
 import { purgeOldNotifications } from '../notifications/purgeOldNotifications.js';
 import { readPages } from './paging.js';
@@ -12,7 +13,13 @@ import { removeAllMemberships } from './spaceDeletion.js';
 /** A request that was authorized before access ended can write until it times out, so a purge waits this long. */
 const PURGE_DELAY_MS = HOUR_MS;
 
-const EXPIRY_STEPS = [purgeExpiredCodes, purgeOldNotifications, purgeAbandonedAttachments, purgeTombstones];
+const EXPIRY_STEPS = [
+  purgeExpiredCodes,
+  purgeOldNotifications,
+  purgeAbandonedAttachments,
+  deleteOrphanedItems,
+  purgeTombstones,
+];
 
 /** The run that ends the members' access leaves the documents to a later run. */
 async function processDueSpace(context, spaceSnapshot) {
