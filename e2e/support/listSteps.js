@@ -9,7 +9,7 @@ export async function submitItemText(page, text) {
 }
 
 /** Resolves to the names of the mounted rows from top to bottom, with "✓ " before a checked one. */
-export function getItemLabels(page) {
+function getItemLabels(page) {
   // FlashList recycles rows, so the DOM order is not the visual order.
   return page
     .getByRole('checkbox')

@@ -4,7 +4,7 @@ import { addMonthsToDate, getMonthStartDate } from './months.js';
 export const MINUTES_PER_DAY = 24 * 60;
 
 /** Returns the dates of a range whose endDate is exclusive. */
-export function listRangeDates({ startDate, endDate }) {
+function listRangeDates({ startDate, endDate }) {
   return Array.from({ length: countDaysBetween(startDate, endDate) }, (_, index) => addDaysToDate(startDate, index));
 }
 

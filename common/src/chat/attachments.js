@@ -13,7 +13,7 @@ const EXTENSION_PATTERN = /\.\w{1,16}$/;
 /** The id of a file or of its thumbnail. */
 export const attachmentIdSchema = v.pipe(v.string(), v.regex(/^[0-9a-f-]{36}(-thumbnail)?$/));
 export const fileNameSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(LIMITS.fileNameBytes));
-export const mimeSchema = v.pipe(v.string(), v.regex(MIME_PATTERN));
+const mimeSchema = v.pipe(v.string(), v.regex(MIME_PATTERN));
 
 export const attachmentSchema = v.strictObject({
   /** Relative to the functions' base URL, so a message cannot direct a reader's token to another host. */

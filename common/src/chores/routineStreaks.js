@@ -7,7 +7,7 @@ import { getRoutineDayId } from './ticks.js';
 // each recent scheduled day up to settledDate, fixed when that day ended, so that no later edit rewrites it. `base` is
 // the `{ streak, lastCompletedDate }` before the first of them.
 
-export function isRoutineScheduled(routine, date) {
+function isRoutineScheduled(routine, date) {
   return routine.days.includes(getWeekdayIndex(date)) && !findPause(routine, date);
 }
 

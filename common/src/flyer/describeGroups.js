@@ -104,7 +104,7 @@ function describeGroup(group, page) {
     hasArrivalColumn: page.hasArrivalColumn || (layout === 'columns' && !page.hasEndColumn),
     hasEndTime: page.hasEndColumn || dateLine.spans.some(({ endDate }) => endDate),
   };
-  const describe = (title, lines, titleScore) => {
+  const createDescription = (title, lines, titleScore) => {
     const times = selectTimes(lines, options);
     const location = findLocation(lines, title) ?? (layout === 'poster' ? page.location : null);
     const sittings = (times.length > 0 ? times : page.sharedTimes).slice(0, MAXIMUM_SITTING_COUNT);
@@ -112,13 +112,16 @@ function describeGroup(group, page) {
   };
   const describeProgramLine = (line) => {
     const { text, score } = selectPhrase(line) ?? line.phrases[0];
-    return describe(text, [line], score);
+    return createDescription(text, [line], score);
   };
   const programLines = findProgramLines(group);
   if (programLines.length > 0) return programLines.map(describeProgramLine);
   const lines = [...new Set([dateLine, titleLine ?? dateLine, ...detailLines])];
   const titleScore = (titleLine && selectPhrase(titleLine)?.score) ?? 0;
-  return [describe(getTitle(group, page), lines, titleScore), ...findSameDayRows(group).map(describeProgramLine)];
+  return [
+    createDescription(getTitle(group, page), lines, titleScore),
+    ...findSameDayRows(group).map(describeProgramLine),
+  ];
 }
 
 /** Returns `{ title, titleScore, location, layout, spans, times }` for each event of groups. */

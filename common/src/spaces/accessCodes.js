@@ -5,7 +5,7 @@ export const ACCESS_CODE_ALPHABET = 'ACDEFHJKMNPRTVWXY23456789';
 export const ACCESS_CODE_LENGTH = 6;
 
 /** Removes white space, zero-width characters and dashes of any width, and converts to upper case. */
-export function normalizeAccessCode(typedCode) {
+function normalizeAccessCode(typedCode) {
   return typedCode
     .normalize('NFKC')
     .replace(/[\s\u200b-\u2015\u2212-]/g, '')

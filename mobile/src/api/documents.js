@@ -20,7 +20,7 @@ const TIMESTAMP_FIELDS = ['createdAt', 'updatedAt'];
 const LISTENER_OPTIONS = { includeMetadataChanges: true };
 
 /** The exact inverse of `toMillis()` at Firestore's microsecond precision; `Timestamp.fromMillis` rounds down. */
-export function createTimestamp(epochMs) {
+function createTimestamp(epochMs) {
   const epochMicroseconds = Math.round(epochMs * 1000);
   return new Timestamp(Math.floor(epochMicroseconds / 1e6), (epochMicroseconds % 1e6) * 1000);
 }
@@ -51,7 +51,7 @@ function createPageCursor(order) {
 }
 
 /** Builds a query from the data form that a collection definition's getReadPlan describes. */
-export function createQuery({ firestore }, { path, filters = [], anyOf, ...order }) {
+function createQuery({ firestore }, { path, filters = [], anyOf, ...order }) {
   const conditions = [...filters.map(createFilter), ...(anyOf ? [or(...anyOf.map(createFilter))] : [])];
   return query(
     collection(firestore, path),

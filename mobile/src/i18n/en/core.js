@@ -39,7 +39,6 @@ export default {
   'member.you': 'You',
   'member.former': 'Former member',
   'member.everyone': 'Everyone',
-  'member.showAll': 'Show all {{count}}',
   'role.owner': 'Owner',
   'role.adult': 'Adult',
   'role.child': 'Child',

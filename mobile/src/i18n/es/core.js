@@ -40,7 +40,6 @@ export default {
   'member.you': 'Tú',
   'member.former': 'Antiguo miembro',
   'member.everyone': 'Todos',
-  'member.showAll': 'Mostrar los {{count}}',
   'role.owner': 'Propietario',
   'role.adult': 'Adulto',
   'role.child': 'Menor',

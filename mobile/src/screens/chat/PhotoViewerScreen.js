@@ -52,7 +52,7 @@ function PhotoPage({ message, photos, index, onStep }) {
         )}
         {original.errorMessage ? (
           <Notice tone="error" message={original.errorMessage}>
-            <Button variant="secondary" isCompact label={t('action.retry')} onPress={original.retry} />
+            <Button variant="secondary" isCompact label={t('action.retry')} onPress={original.retryDownload} />
           </Notice>
         ) : (
           <ExportButtons message={message} file={photo} shareLabel={t('action.share')} />

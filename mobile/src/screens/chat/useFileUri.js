@@ -6,7 +6,7 @@ import { loadMessageFile } from '../../store/chat/cachedFiles.js';
 import { getUnsentFilePath } from '../../store/chat/filePaths.js';
 
 /**
- * Returns `{ uri, errorMessage, retry }` for the device's copy of a file. messageId is null for a file in a draft or
+ * Returns `{ uri, errorMessage, retryDownload }` for the device's copy of a file. messageId is null for a file in a draft or
  * the outbox. A failed download is repeated when the connection returns.
  */
 export function useFileUri({ messageId, fileId, sizeBytes = 0 }) {
@@ -31,11 +31,11 @@ export function useFileUri({ messageId, fileId, sizeBytes = 0 }) {
     };
   }, [session, describeError, spaceId, messageId, fileId, sizeBytes, isOnline, attemptCount]);
 
-  function retry() {
+  function retryDownload() {
     setResult({});
     setAttemptCount(attemptCount + 1);
   }
 
   // A recycled list row holds the result for its previous file until the effect has run.
-  return { ...(result.fileId === fileId && result), retry };
+  return { ...(result.fileId === fileId && result), retryDownload };
 }

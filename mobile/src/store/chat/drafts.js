@@ -6,7 +6,7 @@ import { getDeviceValue, selectDeviceValue, setDeviceValue } from '../deviceValu
 
 export const EMPTY_DRAFT = Object.freeze({ text: '', replyToId: null, files: [], failure: null });
 
-export const getDraftsKey = (spaceId) => ({ spaceId, name: 'chatDrafts' });
+const getDraftsKey = (spaceId) => ({ spaceId, name: 'chatDrafts' });
 
 export function selectDraft(deviceState, { spaceId, threadId }) {
   return selectDeviceValue(deviceState, getDraftsKey(spaceId))?.[threadId] ?? EMPTY_DRAFT;

@@ -6,7 +6,7 @@ import { createMemoryStorage } from './createMemoryStorage.js';
 import { SPACE_ID } from './createSimulatedServer.js';
 import { createSimulatedTransport } from './createSimulatedTransport.js';
 
-export const ITEMS_SOURCE = { spaceId: SPACE_ID, definition: listItemDefinition };
+const ITEMS_SOURCE = { spaceId: SPACE_ID, definition: listItemDefinition };
 const NETWORK_TASK_KINDS = ['probe', 'request', 'response', 'snapshot'];
 
 export const flushMicrotasks = () => new Promise(setImmediate);

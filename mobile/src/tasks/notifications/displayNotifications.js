@@ -7,7 +7,7 @@ import { selectSpace, selectSpaceAccess } from '../../store/spaces.js';
 import { getView, selectView, subscribeToSource } from '../../store/views.js';
 import { waitForState } from '../../store/waitForState.js';
 
-export const MAX_DISPLAYED_PER_RUN = 5;
+const MAX_DISPLAYED_PER_RUN = 5;
 const NAME_TIMEOUT_MS = 4000;
 const SUMMARY_IDENTIFIER = 'summary';
 
