@@ -5,8 +5,8 @@ import dictionary from '@porchlight/mobile/src/i18n/en/index.js';
 import { createIsolatedBackend, matchRejection } from '../support/emulators.js';
 import { readProductSources } from '../support/readProductSources.js';
 
-/** The callables that run before a user has signed in. */
-const PUBLIC_CALLABLE_NAMES = ['redeemEmailCode', 'redeemPairingCode', 'requestEmailCode'];
+/** The callables that run before a user has signed in, or after they have signed out. */
+const PUBLIC_CALLABLE_NAMES = ['redeemEmailCode', 'redeemPairingCode', 'requestEmailCode', 'revokeLocationSharing'];
 
 const backend = createIsolatedBackend();
 const callableNames = Object.keys(backend.functions).filter(
