@@ -48,6 +48,8 @@ async function createFixture(context) {
       async setSharing(isOn) {
         await setLocationSharing(session, spaceId, isOn);
         await locationTask.refresh(session);
+        // A reading in the same millisecond could be rounded to before switchedAt, and so be discarded.
+        elapsedMs += 1000;
       },
       reportLatitude(lat, { afterMs = 0, ageMs = 0 } = {}) {
         elapsedMs += afterMs;
@@ -79,8 +81,9 @@ async function createFixture(context) {
 
 test('reports from a headless start, still throttled, and never stores an older reading', async (context) => {
   const { restartDevice, fetchLatitude } = await createFixture(context);
+  const firstReportTime = Date.now();
   const device = await restartDevice();
-  await device.reportLatitude(2);
+  await device.reportLatitude(2, { afterMs: 15_000, ageMs: Date.now() - firstReportTime });
   assert.equal(await fetchLatitude(), 1);
   await device.reportLatitude(3, { afterMs: 120_000 });
   await device.reportLatitude(4, { ageMs: 60_000 });

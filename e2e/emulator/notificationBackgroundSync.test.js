@@ -30,6 +30,8 @@ async function startHeadless(user, services) {
     ...services,
   });
   const stopFunctions = TASKS.map((task) => task.start(session));
+  // A second concurrent probe would start another emulator worker, which can take longer than the probe's timeout.
+  await waitUntil(() => session.syncStatusStore.getState().connectionStatus === 'online');
   return {
     session,
     runTask: (tasks = TASKS) => runBackgroundSync({ waitForSession: async () => session }, tasks),

@@ -12,6 +12,7 @@ import { createBackendDriver } from '../../dev/server/createBackendDriver.js';
 import { getMiddayTimeZone } from '../support/createChoreFixture.js';
 import { loadAndroidWidgetHost } from '../support/loadAndroidWidgetHost.js';
 import { disconnectSession, killSession, openSession, restoreConnection, waitForSync } from '../support/openSession.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 initializeTranslations({ languageTag: 'en-GB' });
 const backend = createBackendDriver();
@@ -33,6 +34,8 @@ async function createFamily({ startOffset = 0 } = {}) {
   await backend.commitAs(owner.userId, [
     { spaceId, collection: 'routines', documentId: 'routine', operation: 'create', fields, editedAt },
   ]);
+  // handleChoreWrite settles an overdue chore and then notifies, so it cannot write while a listener is being attached.
+  await waitUntil(async () => (await backend.getDocuments(`users/${child.userId}/notifications`)).length > 0);
   const getField = async (path, fieldName) => (await backend.getDocument(`spaces/${spaceId}/${path}`))[fieldName];
   const getServerState = async () => ({
     status: await getField('chores/chore', 'status'),

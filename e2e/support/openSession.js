@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { createSyncTransport } from '@porchlight/mobile/src/api/createSyncTransport.js';
 import { createSession } from '@porchlight/mobile/src/store/createSession.js';
 import { selectSyncPhase } from '@porchlight/mobile/src/store/syncStatus.js';
 import { getView, subscribeToSource } from '@porchlight/mobile/src/store/views.js';
 import { createMemoryStorage } from '@porchlight/mobile/src/sync/testing/createMemoryStorage.js';
 import { disableNetwork, enableNetwork, terminate } from 'firebase/firestore';
 import { createClient } from './emulators.js';
+import { preventListenerRace } from './preventListenerRace.js';
 import { waitUntil } from './waitUntil.js';
 
 /** The services that the sync layer needs. Without a user, `firebase` is signed out. */
@@ -23,10 +25,14 @@ export async function createSessionServices(user) {
  * Opens the app's real session for `user` against the emulators, with in-memory storage and no session tasks.
  * To restart a device, close its session and pass its `services.asyncStorage`. Other options replace services.
  */
-export async function openSession(user, { isOffline = false, ...services } = {}) {
+export async function openSession(user, { isOffline = false, ...serviceOverrides } = {}) {
+  const services = { ...(await createSessionServices(user)), ...serviceOverrides };
   const session = await createSession({
     userId: user.userId,
-    services: { ...(await createSessionServices(user)), ...services },
+    services,
+    transport: preventListenerRace(createSyncTransport(services.firebase, user.userId), {
+      isAnyListenerWaiting: () => session.syncStatusStore.getState().isCatchingUp,
+    }),
     onSessionExpired: () => session.sync.stop(),
   });
   if (isOffline) await disconnectSession(session);

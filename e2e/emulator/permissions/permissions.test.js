@@ -4,13 +4,15 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { before, test } from 'node:test';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { COLLECTION_DEFINITIONS } from '@porchlight/common/collections';
-import { createSerialRunner } from '@porchlight/mobile/src/sync/createSerialRunner.js';
 import { setLogLevel } from 'firebase/firestore/lite';
 import { readProductSources } from '../../support/readProductSources.js';
 import { createIsolatedBackend } from '../../support/emulators.js';
 import { createAccessCells } from './createAccessCells.js';
 import { createFixture } from './createFixture.js';
 import { createValidationCells } from './createValidationCells.js';
+
+/** Hundreds of concurrent requests delay the emulator past its lock timeout, for every test file. */
+const CONCURRENT_FIXTURE_COUNT = 8;
 
 const rules = readFileSync(new URL('../../../backend/firestore.rules', import.meta.url), 'utf8');
 const cases = await Promise.all(
@@ -19,26 +21,32 @@ const cases = await Promise.all(
 const selectedCollections = process.env.PERMISSION_COLLECTIONS?.split(',');
 const backend = createIsolatedBackend();
 
+/** A denied request changes nothing, so those cells share a fixture. Each allowed cell has its own. */
+function groupCellsByFixture(cells) {
+  const cellsByKey = new Map();
+  for (const cell of cells) {
+    const key = cell.isExpected ? cell : `${cell.actor}/${cell.isOwn}/${cell.state}`;
+    cellsByKey.set(key, [...(cellsByKey.get(key) ?? []), cell]);
+  }
+  return cellsByKey;
+}
+
 /** Resolves to a description of each cell whose result differs from the expected one. */
 async function findMismatches(permissionCase, cells) {
-  // A denied request changes nothing, so those cells share a fixture. They run in order, since each write locks it.
-  const sharedFixtures = new Map();
-  async function runCell(cell) {
-    if (cell.isExpected) return cell.tryRequest(await createFixture(backend, permissionCase, cell));
-    const key = `${cell.actor}/${cell.isOwn}/${cell.state}`;
-    if (!sharedFixtures.has(key)) {
-      sharedFixtures.set(key, {
-        fixture: createFixture(backend, permissionCase, cell),
-        runInOrder: createSerialRunner(),
-      });
+  const mismatches = [];
+  const groupIterator = groupCellsByFixture(cells).values();
+  async function runRemainingGroups() {
+    for (const groupCells of groupIterator) {
+      const fixture = await createFixture(backend, permissionCase, groupCells[0]);
+      // In order, since each write locks the fixture's document.
+      for (const { title, actor, isExpected, tryRequest } of groupCells) {
+        if ((await tryRequest(fixture)) === isExpected) continue;
+        mismatches.push(`${title} as ${actor}: expected ${isExpected ? 'allowed' : 'denied'}`);
+      }
     }
-    const { fixture, runInOrder } = sharedFixtures.get(key);
-    return runInOrder(async () => cell.tryRequest(await fixture));
   }
-  const results = await Promise.all(cells.map(runCell));
-  return cells
-    .filter(({ isExpected }, index) => results[index] !== isExpected)
-    .map(({ title, actor, isExpected }) => `${title} as ${actor}: expected ${isExpected ? 'allowed' : 'denied'}`);
+  await Promise.all(Array.from({ length: CONCURRENT_FIXTURE_COUNT }, runRemainingGroups));
+  return mismatches.sort();
 }
 
 /** Returns the collections in the literal paths that the functions pass to the Admin SDK. */

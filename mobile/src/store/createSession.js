@@ -7,7 +7,12 @@ import { createPersistedStore } from './createPersistedStore.js';
 import { eraseDeviceValues } from './deviceValues.js';
 
 /** Loads one signed-in user's state from the device. Store actions take this object as their first parameter. */
-export async function createSession({ userId, services, onSessionExpired }) {
+export async function createSession({
+  userId,
+  services,
+  onSessionExpired,
+  transport = createSyncTransport(services.firebase, userId),
+}) {
   const storage = createScopedStorage(services.asyncStorage, `porchlight/users/${userId}/`);
   const documentStore = createStore(() => ({}));
   const syncStatusStore = createStore(() => ({}));
@@ -19,7 +24,7 @@ export async function createSession({ userId, services, onSessionExpired }) {
   const sync = createSyncEngine({
     userId,
     storage,
-    transport: createSyncTransport(services.firebase, userId),
+    transport,
     clock: services.clock,
     createId: services.createId,
     handlers: {
