@@ -1,6 +1,6 @@
 import { RRuleTemporal } from 'rrule-temporal';
 import * as v from 'valibot';
-import { addDaysToDate, getDayStartInstant, getInstant, getLocalDate } from '../time/index.js';
+import { addDaysToDate, getDayStartInstant, getInstant, getLocalDate, getUtcDate } from '../time/index.js';
 import { getEventStartDate, moveEventToDate } from './eventTimes.js';
 
 // Rules are no finer than daily, so they are evaluated on dates alone. The time of day is applied afterwards.
@@ -86,7 +86,7 @@ function queryDates(dateRule, fromDate, toDate) {
   try {
     return dateRule
       .between(new Date(fromDate), new Date(toDate), true)
-      .map(({ epochMilliseconds }) => new Date(epochMilliseconds).toISOString().slice(0, 10));
+      .map(({ epochMilliseconds }) => getUtcDate(epochMilliseconds));
   } catch {
     // The library throws after MAX_PERIOD_COUNT periods, which ends a rule whose COUNT is never reached.
     return [];

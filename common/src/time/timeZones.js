@@ -1,6 +1,6 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
 import { DAY_MS, MINUTE_MS } from '../limits/index.js';
-import { addDaysToDate } from './calendarDates.js';
+import { addDaysToDate, getUtcDate } from './calendarDates.js';
 
 // A local time is a `YYYY-MM-DDTHH:mm` string. An instant is a number of epoch milliseconds.
 
@@ -48,7 +48,7 @@ export function getLocalTime(instant, timeZone) {
 }
 
 export function getLocalDate(instant, timeZone) {
-  return getLocalTime(instant, timeZone).slice(0, 10);
+  return getUtcDate(instant + getOffsetMs(instant, timeZone));
 }
 
 /**
@@ -59,6 +59,7 @@ export function getInstant(localTime, timeZone) {
   const wallClockMs = Date.parse(`${localTime}Z`);
   const earlierOffsetMs = getOffsetMs(wallClockMs - DAY_MS, timeZone);
   const laterOffsetMs = getOffsetMs(wallClockMs + DAY_MS, timeZone);
+  if (earlierOffsetMs === laterOffsetMs) return wallClockMs - earlierOffsetMs;
   const isOffsetInEffect = (offsetMs) => getOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs;
   return wallClockMs - ([earlierOffsetMs, laterOffsetMs].find(isOffsetInEffect) ?? earlierOffsetMs);
 }

@@ -1,7 +1,7 @@
 import { NavigationRouteContext } from '@react-navigation/native';
 import { useContext, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SheetContext } from '../context/contexts.js';
+import { i18n } from '../i18n/index.js';
 import { openSheet, requestConfirmation, showToast } from '../store/overlays.js';
 import { useRuntime } from './useRuntime.js';
 import { useSpace } from './useSpace.js';
@@ -12,7 +12,6 @@ import { useSpace } from './useSpace.js';
  */
 export function useOverlays() {
   const { overlayStore } = useRuntime();
-  const { t } = useTranslation();
   const spaceId = useSpace()?.spaceId;
   const routeKey = useContext(NavigationRouteContext)?.key;
   return useMemo(
@@ -20,10 +19,10 @@ export function useOverlays() {
       openSheet: (Component, props = {}) => openSheet(overlayStore, { Component, props, spaceId, routeKey }),
       showToast: (message, tone = 'success') => showToast(overlayStore, { message, tone }),
       showUndoToast: (message, onAction) =>
-        showToast(overlayStore, { message, actionLabel: t('action.undo'), onAction }),
+        showToast(overlayStore, { message, actionLabel: i18n.t('action.undo'), onAction }),
       requestConfirmation: (dialog) => requestConfirmation(overlayStore, dialog),
     }),
-    [overlayStore, spaceId, routeKey, t],
+    [overlayStore, spaceId, routeKey],
   );
 }
 

@@ -6,11 +6,26 @@ import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { pickers } from './pickers.js';
 
-function getLocaleSettings() {
+const LOCALE_SETTINGS_LIFETIME_MS = 1000;
+
+function readLocaleSettings() {
   const [{ languageTag }] = getLocales();
   const [{ timeZone, uses24hourClock, firstWeekday }] = getCalendars();
   // expo-localization numbers Sunday as 1.
   return { languageTag, timeZone, uses24HourClock: uses24hourClock, firstWeekdayIndex: (firstWeekday ?? 1) - 1 };
+}
+
+/** A read makes two synchronous native calls, and many components ask for the time zone in each render. */
+function createLocaleSettingsGetter() {
+  let settings;
+  let expiresAt = -Infinity;
+  return function getLocaleSettings() {
+    if (performance.now() > expiresAt) {
+      settings = readLocaleSettings();
+      expiresAt = performance.now() + LOCALE_SETTINGS_LIFETIME_MS;
+    }
+    return settings;
+  };
 }
 
 function createStopFunction(subscription) {
@@ -23,7 +38,7 @@ export function createPortableServices() {
     asyncStorage: AsyncStorage,
     clock: { now: () => Date.now(), getMonotonicTime: () => performance.now() },
     createId: randomUUID,
-    getLocaleSettings,
+    getLocaleSettings: createLocaleSettingsGetter(),
     haptics: { playTick: selectionAsync, playSuccess: () => notificationAsync(NotificationFeedbackType.Success) },
     lifecycle: {
       isActive: () => AppState.currentState === 'active',

@@ -8,8 +8,15 @@ const MAX_KEYS_PER_READ = 500;
  * the cache and the queue rely on to stay consistent when the app is killed between two writes.
  */
 export function createScopedStorage(asyncStorage, keyPrefix) {
-  const runInOrder = createSerialRunner();
+  const runSerially = createSerialRunner();
   let isClosed = false;
+  let openReadBatch = null;
+
+  /** Ends the open batch, so that a later read cannot overtake this operation. */
+  function runInOrder(runOperation) {
+    openReadBatch = null;
+    return runSerially(runOperation);
+  }
 
   async function findKeys(prefix) {
     return (await asyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix + prefix));
@@ -46,11 +53,28 @@ export function createScopedStorage(asyncStorage, keyPrefix) {
     return [...(await readKeys(fullKeys.slice(0, middleIndex))), ...(await readKeys(fullKeys.slice(middleIndex)))];
   }
 
+  /** Consecutive reads share one multiGet, because start-up reads a few rows for each of up to 50 spaces. */
+  function createReadBatch() {
+    const fullKeys = [];
+    const values = runInOrder(() => {
+      if (openReadBatch?.fullKeys === fullKeys) openReadBatch = null;
+      return readKeys(fullKeys);
+    });
+    return { fullKeys, values };
+  }
+
   return {
     listKeys: (prefix) => runInOrder(async () => (await findKeys(prefix)).map((key) => key.slice(keyPrefix.length))),
 
     /** Resolves to the value of each key: undefined for a missing row, null for one that is unreadable or not JSON. */
-    readRows: (keys) => runInOrder(() => (keys.length === 0 ? [] : readKeys(keys.map((key) => keyPrefix + key)))),
+    async readRows(keys) {
+      if (keys.length === 0) return [];
+      openReadBatch ??= createReadBatch();
+      const { fullKeys, values } = openReadBatch;
+      const indexes = keys.map((key) => fullKeys.push(keyPrefix + key) - 1);
+      const batchValues = await values;
+      return indexes.map((index) => batchValues[index]);
+    },
 
     /** Writes `[key, jsonText]` pairs. */
     writeRows(rows) {

@@ -1,7 +1,15 @@
+import { memo, useDeferredValue } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/index.js';
 import Chip from './Chip.js';
 import FieldFrame from './FieldFrame.js';
+
+/** More than fit on one line. */
+const FIRST_FRAME_CHIP_COUNT = 8;
+
+const OptionChip = memo(function OptionChip({ value, onSelect, ...chipProps }) {
+  return <Chip onPress={() => onSelect(value)} {...chipProps} />;
+});
 
 /**
  * `options` are `{ value, label, iconName?, dotColor? }`. With isMultiple, `value` is an array. With isScrollable,
@@ -15,6 +23,8 @@ export default function ChipField({
   isScrollable = false,
   ...frameProps
 }) {
+  const chipCount = useDeferredValue(Infinity, isScrollable ? FIRST_FRAME_CHIP_COUNT : Infinity);
+
   function toggleValue(optionValue) {
     onChange(
       value.includes(optionValue) ? value.filter((element) => element !== optionValue) : [...value, optionValue],
@@ -27,12 +37,13 @@ export default function ChipField({
       aria-label={frameProps.label}
       style={[styles.row, !isScrollable && styles.wrappingRow]}
     >
-      {options.map(({ value: optionValue, ...chipProps }) => (
-        <Chip
+      {options.slice(0, chipCount).map(({ value: optionValue, ...chipProps }) => (
+        <OptionChip
           key={String(optionValue)}
           role={isMultiple ? 'checkbox' : 'radio'}
           isSelected={isMultiple ? value.includes(optionValue) : value === optionValue}
-          onPress={() => (isMultiple ? toggleValue(optionValue) : onChange(optionValue))}
+          value={optionValue}
+          onSelect={isMultiple ? toggleValue : onChange}
           {...chipProps}
         />
       ))}

@@ -1,6 +1,7 @@
 import { addMonthsToDate } from '@porchlight/common/calendar';
+import { addDaysToDate } from '@porchlight/common/time';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button.js';
@@ -17,6 +18,7 @@ import { useCalendarDays } from './useCalendarDays.js';
 import { useOpenOccurrence } from './useOpenOccurrence.js';
 
 const MONTHS_PER_PAGE = 3;
+const FIRST_FRAME_DAY_COUNT = 14;
 
 function listDayItems({ date, occurrences }) {
   const items = occurrences.map((occurrence) => ({ key: `${date}/${occurrence.key}`, date, occurrence }));
@@ -28,10 +30,11 @@ function AgendaList({ startDate, memberId }) {
   const contentPadding = useContentPadding();
   const openOccurrence = useOpenOccurrence();
   const [monthCount, setMonthCount] = useState(MONTHS_PER_PAGE);
-  const { days, members, timeZone, today } = useCalendarDays(
-    { startDate, endDate: addMonthsToDate(startDate, monthCount) },
-    memberId,
-  );
+  const isFirstFrame = useDeferredValue(false, true);
+  const endDate = isFirstFrame
+    ? addDaysToDate(startDate, FIRST_FRAME_DAY_COUNT)
+    : addMonthsToDate(startDate, monthCount);
+  const { days, members, timeZone, today } = useCalendarDays({ startDate, endDate }, memberId);
   const items = useMemo(() => days.flatMap(listDayItems), [days]);
 
   function renderItem({ item: { date, occurrence } }) {
@@ -53,6 +56,7 @@ function AgendaList({ startDate, memberId }) {
     );
   }
 
+  if (isFirstFrame && items.length === 0) return null;
   return (
     <FlashList
       data={items}
@@ -67,16 +71,18 @@ function AgendaList({ startDate, memberId }) {
         />
       }
       ListFooterComponent={
-        <View style={styles.footer}>
-          <Typography variant="secondary" tone="muted" align="center">
-            {t('calendar.agendaEnd', { date: formatDate(days.at(-1).date, 'shortWithYear') })}
-          </Typography>
-          <Button
-            variant="text"
-            label={t('calendar.showLater')}
-            onPress={() => setMonthCount(monthCount + MONTHS_PER_PAGE)}
-          />
-        </View>
+        !isFirstFrame && (
+          <View style={styles.footer}>
+            <Typography variant="secondary" tone="muted" align="center">
+              {t('calendar.agendaEnd', { date: formatDate(days.at(-1).date, 'shortWithYear') })}
+            </Typography>
+            <Button
+              variant="text"
+              label={t('calendar.showLater')}
+              onPress={() => setMonthCount(monthCount + MONTHS_PER_PAGE)}
+            />
+          </View>
+        )
       }
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ ...contentPadding, paddingTop: 0 }}

@@ -16,6 +16,7 @@ import { isHeaderOccurrence } from './WeekHeader.js';
 // One minute is one point high.
 export const HOUR_HEIGHT = 60;
 const LAYOUT_OPTIONS = { minimumBlockMinutes: 15, minimumGroupMinutes: SIZES.touchTarget };
+const MAX_DESCRIBED_BLOCK_COUNT = 10;
 const MIN_WRAPPED_TEXT_WIDTH = 40;
 const MIN_LANE_WIDTH = 15;
 
@@ -68,6 +69,7 @@ function FreeTimeButton({ date, onAddEvent }) {
 
 /** Events that are too close together for a thumb share one button, which opens the day's list. */
 export default function WeekDayColumn({ day, width, isToday, timeZone, members, onOpenDay, onAddEvent }) {
+  const { t } = useTranslation();
   const palette = usePalette();
   const openOccurrence = useOpenOccurrence();
   const { date } = day;
@@ -75,6 +77,10 @@ export default function WeekDayColumn({ day, width, isToday, timeZone, members, 
   const maxLaneCount = Math.floor(width / MIN_LANE_WIDTH);
   const groups = layOutDayColumn({ date, occurrences }, { timeZone, maxLaneCount, ...LAYOUT_OPTIONS });
   const describeBlock = ({ occurrence }) => `${occurrence.title}, ${describeOccurrenceTime(occurrence, timeZone)}`;
+  const describeGroup = (blocks) =>
+    blocks.length > MAX_DESCRIBED_BLOCK_COUNT
+      ? t('calendar.dayWithEvents', { date: formatDate(date, 'long'), count: blocks.length })
+      : blocks.map(describeBlock).join('; ');
 
   function renderBlock({ occurrence, from, to, laneIndex, laneCount }, groupTop) {
     const lineCount = Math.max(1, Math.floor((to - from) / BLOCK_LINE_HEIGHT));
@@ -103,7 +109,7 @@ export default function WeekDayColumn({ day, width, isToday, timeZone, members, 
       {groups.map(({ from, to, blocks, overflows }) => (
         <PressableArea
           key={blocks[0].occurrence.key}
-          aria-label={blocks.map(describeBlock).join('; ')}
+          aria-label={describeGroup(blocks)}
           onPress={() => (blocks.length === 1 ? openOccurrence(blocks[0].occurrence) : onOpenDay(date))}
           style={[styles.group, { top: from, height: to - from }]}
         >

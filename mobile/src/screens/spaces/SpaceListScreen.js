@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState.js';
 import FeatureSlot from '../../components/FeatureSlot.js';
@@ -7,6 +8,7 @@ import ScreenScrollView from '../../components/layout/ScreenScrollView.js';
 import ListRow from '../../components/ListRow.js';
 import RowGroup from '../../components/RowGroup.js';
 import Section from '../../components/Section.js';
+import { useHasAppeared } from '../../hooks/useHasAppeared.js';
 import { useOpenRoute } from '../../hooks/useOpenRoute.js';
 import { useOverlays } from '../../hooks/useOverlays.js';
 import { useDocumentList, useDocumentState } from '../../hooks/useSession.js';
@@ -16,11 +18,15 @@ import JoinSpaceSheet from './JoinSpaceSheet.js';
 import NewSpaceSheet from './NewSpaceSheet.js';
 import SpaceCard from './SpaceCard.js';
 
-export default function SpaceListScreen() {
+/** As many as fit on a phone below My day. */
+const FIRST_FRAME_CARD_COUNT = 6;
+
+function SpaceList() {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
   const { openSheet } = useOverlays();
   const spaces = useDocumentList(selectSpaces);
+  const cardCount = useDeferredValue(Infinity, FIRST_FRAME_CARD_COUNT);
   const isLoading = useDocumentState(selectIsSpaceListLoading) && spaces.length === 0;
   const isChildProfile = useDocumentState((state) => Boolean(selectUser(state)?.childProfileSpaceId));
 
@@ -45,7 +51,7 @@ export default function SpaceListScreen() {
           <>
             <FeatureSlot name="spaceList" />
             <Section title={t('spaces.yourSpaces')}>
-              {spaces.map((space) => (
+              {spaces.slice(0, cardCount).map((space) => (
                 <SpaceCard key={space.id} space={space} />
               ))}
             </Section>
@@ -73,4 +79,9 @@ export default function SpaceListScreen() {
       </ScreenScrollView>
     </ScreenLayout>
   );
+}
+
+/** The app starts with this screen beneath the last space, and must not load every other space for it. */
+export default function SpaceListScreen() {
+  return useHasAppeared() && <SpaceList />;
 }
