@@ -22,8 +22,13 @@ function isOwnLocationWrite(userId, fieldNames) {
 }
 
 match /locationPoints/{userId} {
+  function isValidTimeList(times) {
+    return times is list && times.size() <= 2
+      && (times.size() == 0 || (isPastInstant(times[0]) && isPastInstant(times[times.size() - 1])));
+  }
   function isValidPoint(data) {
     return hasValidPosition(data) && isNumberInRange(data.accuracyM, 0, 100000) && data.needsConfirmation is bool
+      && isValidTimeList(data.extraUploadTimes)
       && isPastInstant(data.recordedAt) && isPastInstant(data.sharingStartedAt)
       && (resource == null
         || (data.recordedAt > resource.data.recordedAt && data.sharingStartedAt >= resource.data.sharingStartedAt));
@@ -31,7 +36,8 @@ match /locationPoints/{userId} {
   allow read: if hasMapAccess();
   allow create, update: if hasMapAccess()
     && 'map' in get(/databases/$(database)/documents/spaces/$(spaceId)).data.enabledModules
-    && isOwnLocationWrite(userId, ['lat', 'lng', 'accuracyM', 'recordedAt', 'sharingStartedAt', 'needsConfirmation'])
+    && isOwnLocationWrite(userId,
+      ['lat', 'lng', 'accuracyM', 'recordedAt', 'sharingStartedAt', 'needsConfirmation', 'extraUploadTimes'])
     && isValidPoint(request.resource.data);
   allow delete: if isMember(spaceId) && isCaller(userId);
 }
@@ -41,7 +47,8 @@ match /locationSwitches/{userId} {
   allow get: if isMember(spaceId) && isCaller(userId);
   allow create, update: if isMember(spaceId) && isOwnLocationWrite(userId, ['switchedAt', 'revocationKey'])
     && isPastInstant(request.resource.data.switchedAt)
-    && (request.resource.data.revocationKey == null || isId(request.resource.data.revocationKey))
+    && (request.resource.data.revocationKey == null
+      || request.resource.data.revocationKey.matches('[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}'))
     && (resource == null || request.resource.data.switchedAt >= resource.data.switchedAt);
 }
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@porchlight/common/limits';
 import { offsetPosition } from '@porchlight/common/location';
 
@@ -28,6 +29,14 @@ export async function seedLocation(backend, { users, homeSpaceId: spaceId }) {
       recordedAt,
       sharingStartedAt: recordedAt,
       needsConfirmation: false,
+      extraUploadTimes: [],
+      updatedAt: new Date(recordedAt),
+    });
+    await backend.firestore.doc(`spaces/${spaceId}/locationSwitches/${point.userId}`).set({
+      userId: point.userId,
+      spaceId,
+      switchedAt: recordedAt,
+      revocationKey: randomUUID(),
       updatedAt: new Date(recordedAt),
     });
   }

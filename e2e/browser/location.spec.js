@@ -128,7 +128,7 @@ test('validates, moves, deletes and restores a zone, and marks an old point as l
   await expect(getTile(guestPage, 'Map')).toBeHidden();
 });
 
-test('shares with one space from Settings, and deletes the point after an offline sign-out', async ({
+test('shares with one space from Settings, stops from a second device, and deletes the point after an offline sign-out', async ({
   backend,
   openDevice,
 }) => {
@@ -139,11 +139,23 @@ test('shares with one space from Settings, and deletes the point after an offlin
     () => (globalThis.porchlightLocationPermission = { isBackgroundAllowed: false, isPrecise: false }),
   );
   await getButton(page, 'Settings').click();
-  await getSharingSwitch(page).filter({ hasText: 'Home' }).click();
+  const homeSwitch = getSharingSwitch(page).filter({ hasText: 'Home' });
+  await homeSwitch.click();
   await getButton(page, 'Not now').click();
   await expect(page.getByText(/only while Porchlight is open.+safe-zone alerts won’t work/s)).toBeVisible();
   await expectPointCount(1);
   expect(await backend.getDocuments(`spaces/${teamId}/locationPoints`)).toEqual([]);
+
+  const secondPage = await openDevice({ user: owner });
+  await getButton(secondPage, 'Settings').click();
+  await expect(secondPage.getByText('Another of your devices is sharing')).toHaveCount(1);
+  await getButton(secondPage, 'Stop sharing').click();
+  await expect(homeSwitch).not.toBeChecked();
+  await expectPointCount(0);
+  await homeSwitch.click();
+  await getButton(page, 'Not now').click();
+  await expectPointCount(1);
+  await expect(page.getByText('Another of your devices is sharing')).toBeHidden();
 
   await setOffline(page, true);
   await getButton(page, 'Sign out').click();

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { revokeSessions } from '@porchlight/backend/src/accounts/sessions.js';
+import { planUpload } from '@porchlight/common/location';
 import { writeLocationPoint } from '@porchlight/mobile/src/api/location.js';
 import { initializeTranslations } from '@porchlight/mobile/src/i18n/index.js';
 import { sendRevocations } from '@porchlight/mobile/src/store/location/revocations.js';
@@ -115,12 +117,46 @@ test('stops the first device when a second takes over, even if the second has si
 
 test('deletes the point at sign-out only with the revocationKey of the reporting device', async (context) => {
   const { key, device, fetchLatitude } = await createFixture(context);
-  await backend.callAs(null, 'revokeLocationSharing', { ...key, revocationKey: 'anotherDevice' });
+  const revokeSharing = (args) => backend.callAs(null, 'revokeLocationSharing', { ...key, ...args });
+  const { revocationKey } = device.getSwitch();
+  for (const args of [
+    { revocationKey: randomUUID() },
+    { revocationKey, userId: 'other' },
+    { revocationKey, spaceId: 'other' },
+  ])
+    assert.equal((await revokeSharing(args)) ?? null, null);
+  for (const args of [{ revocationKey: null }, { revocationKey: '' }, { revocationKey, userId: 'a/b/c' }])
+    await assert.rejects(revokeSharing(args), matchRejection('invalid-argument'));
+  assert.equal((await backend.getDocuments(`spaces/${key.spaceId}/locationSwitches`)).length, 1);
   assert.equal(await fetchLatitude(), 1);
   await device.stopApp();
   await locationTask.erase(device.session);
   assert.equal(await sendRevocations(device.session.services), true);
   assert.deepEqual([await fetchLatitude(), device.location.isRunning], [null, false]);
+});
+
+test('ignores the revocationKey of a device that another has superseded', async (context) => {
+  const { key, device, startDevice, fetchLatitude } = await createFixture(context);
+  const { revocationKey } = device.getSwitch();
+  const secondDevice = await startDevice();
+  secondDevice.advanceTime(20_000);
+  await secondDevice.setSharing(true);
+  await secondDevice.reportLatitude(2);
+  await backend.callAs(null, 'revokeLocationSharing', { ...key, revocationKey });
+  assert.equal(await fetchLatitude(), 2);
+});
+
+test('does not resume sharing on a device that was offline while the module was off', async (context) => {
+  const { key, device, fetchLatitude } = await createFixture(context);
+  const spaceRef = backend.firestore.doc(`spaces/${key.spaceId}`);
+  const switchPath = `${spaceRef.path}/locationSwitches/${key.userId}`;
+  await disconnectSession(device.session);
+  await spaceRef.update({ enabledModules: [] });
+  await waitUntil(async () => (await backend.getDocument(switchPath)).revocationKey === null);
+  await spaceRef.update({ enabledModules: ['map'] });
+  await restoreConnection(device.session);
+  await device.reportLatitude(2, { afterMs: 60_000 });
+  assert.deepEqual([await fetchLatitude(), device.getSwitch()], [null, undefined]);
 });
 
 test('ends sharing when the permission is withdrawn', async (context) => {
@@ -137,7 +173,7 @@ test('deletes the points, ends sharing and rejects a new point once the module i
   await disconnectSession(device.session);
   await backend.firestore.doc(`spaces/${key.spaceId}`).update({ enabledModules: [] });
   await waitUntil(async () => (await fetchLatitude()) === null);
-  const selectPoint = () => ({ lat: 2, lng: 0, accuracyM: 10, recordedAt: Date.now(), needsConfirmation: true });
+  const selectPoint = () => planUpload({ reading: { lat: 2, lng: 0, accuracyM: 10, recordedAt: Date.now() } });
   await assert.rejects(
     writeLocationPoint(firebase, key, { ...device.getSwitch(), selectPoint }),
     matchRejection('role-not-permitted'),

@@ -2,14 +2,23 @@ import { evaluateZone } from '@porchlight/common/location';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { addUpdatedAt } from '../firestore/documents.js';
 import { defineTrigger } from '../functions/defineTrigger.js';
-import { getMemberStatesQuery, getPointRef, getWatchingZonesQuery } from './locationDocuments.js';
+import { getMemberStatesQuery, getPointRef, getSwitchRef, getWatchingZonesQuery } from './locationDocuments.js';
 import { sendZoneAlerts } from './sendZoneAlerts.js';
+
+/** Without this, a device that was offline while its point was deleted would resume sharing unasked. */
+async function endStoredSharing(firestore, transaction, key, deletedPoint) {
+  const switchRef = getSwitchRef(firestore, key);
+  const storedSwitch = (await transaction.get(switchRef)).data();
+  if (storedSwitch?.revocationKey && storedSwitch.switchedAt === deletedPoint.sharingStartedAt)
+    transaction.update(switchRef, addUpdatedAt({ revocationKey: null }));
+}
 
 /** Resolves to `{ stateRef, zone, transitions }` for each zone with an unsent transition, this write's or an older one. */
 async function updateZoneStates(firestore, transaction, { key, point, replacedPoint }) {
   const currentPoint = (await transaction.get(getPointRef(firestore, key))).data();
   const { docs: stateSnapshots } = await transaction.get(getMemberStatesQuery(firestore, key));
   if (!currentPoint) {
+    if (!point) await endStoredSharing(firestore, transaction, key, replacedPoint);
     // A state tells where a member is, so it ends with their point.
     for (const { ref } of stateSnapshots) transaction.delete(ref);
     return [];

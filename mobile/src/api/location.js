@@ -1,3 +1,4 @@
+import { isSwitchSuperseded } from '@porchlight/common/location';
 import { doc, runTransaction, serverTimestamp } from 'firebase/firestore';
 import { AppError } from './AppError.js';
 import { applyTimeout } from './applyTimeout.js';
@@ -46,13 +47,12 @@ async function runLocationTransaction(firebase, { spaceId, userId, timeoutMs = L
 export function writeLocationPoint(firebase, target, { switchedAt, revocationKey, selectPoint }) {
   return runLocationTransaction(firebase, target, async ({ getPoint, getSwitch, setPoint, setSwitch }) => {
     const [storedPoint, storedSwitch] = await Promise.all([getPoint(), getSwitch()]);
-    const isReporter = storedSwitch?.revocationKey === revocationKey && storedSwitch.switchedAt === switchedAt;
-    if (!isReporter && storedSwitch?.switchedAt >= switchedAt) return { isSuperseded: true };
+    if (isSwitchSuperseded({ switchedAt, revocationKey }, storedSwitch)) return { isSuperseded: true };
 
     const lastPoint = storedPoint?.sharingStartedAt === switchedAt ? storedPoint : undefined;
     const point = selectPoint(lastPoint);
     if (!point || point.recordedAt <= storedPoint?.recordedAt) return { lastPoint };
-    if (!isReporter) setSwitch({ switchedAt, revocationKey });
+    if (storedSwitch?.switchedAt !== switchedAt) setSwitch({ switchedAt, revocationKey });
     setPoint({ ...point, sharingStartedAt: switchedAt });
     return { lastPoint: point };
   });

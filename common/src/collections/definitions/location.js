@@ -16,6 +16,7 @@ export const locationPointDefinition = defineCollection({
     /** The switchedAt of the reporting device. */
     sharingStartedAt: v.optional(epochMsSchema, 0),
     needsConfirmation: v.optional(v.boolean(), false),
+    extraUploadTimes: v.optional(v.array(epochMsSchema), []),
   }),
   ownerField: 'userId',
   operations: [],

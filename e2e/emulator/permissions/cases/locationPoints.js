@@ -13,6 +13,7 @@ export default defineCase({
     recordedAt: 2000,
     sharingStartedAt: 1000,
     needsConfirmation: false,
+    extraUploadTimes: [1000, 2000],
   }),
   getChangedFields: () => ({ lat: 51.47, recordedAt: 2001 }),
   isQueued: false,
@@ -29,6 +30,8 @@ export default defineCase({
   invalidFields: [
     { lat: NaN },
     { accuracyM: -1 },
+    { extraUploadTimes: [1, 2, 3] },
+    { extraUploadTimes: [1, 'text'] },
     ({ now }) => ({ recordedAt: now + HOUR_MS }),
     ({ now }) => ({ sharingStartedAt: now + HOUR_MS }),
   ],

@@ -1,7 +1,7 @@
 import { safeZoneDefinition } from '@porchlight/common/collections';
 import { fitCamera } from '@porchlight/common/location';
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState.js';
 import IconButton from '../../components/IconButton.js';
@@ -25,10 +25,13 @@ function useCamera(shapes) {
     .map(({ id }) => id)
     .sort()
     .join();
-  const [state, setState] = useState({ shapeIds: '', camera: fitCamera([]) });
-  const showShapes = (shownShapes) => setState({ shapeIds, camera: fitCamera(shownShapes) });
-  if (state.shapeIds !== shapeIds) showShapes(shapes);
-  return [state.camera, showShapes];
+  const [camera, setCamera] = useState(() => fitCamera(shapes));
+  const [fittedShapeIds, setFittedShapeIds] = useState(shapeIds);
+  if (fittedShapeIds !== shapeIds) {
+    setFittedShapeIds(shapeIds);
+    setCamera(fitCamera(shapes));
+  }
+  return [camera, setCamera];
 }
 
 export default function MapScreen() {
@@ -37,18 +40,23 @@ export default function MapScreen() {
   const { MapView } = useServices();
   const { openSheet } = useOverlays();
   const contentPadding = useContentPadding();
-  const { loadState, zones, points, ownPoint, memberRows, zoneRows } = useMapRows(spaceId);
+  const { loadState, zones, points, memberRows, zoneRows } = useMapRows(spaceId);
   const shapes = [...points, ...zones];
-  const [camera, showShapes] = useCamera(shapes);
+  const [camera, setCamera] = useCamera(shapes);
   const canEditZones = canWriteDocument(safeZoneDefinition, membership);
 
-  const handleShow = MapView ? (shape) => showShapes([shape]) : undefined;
-  const handleEdit = canEditZones ? (zone) => openSheet(ZoneFormSheet, { zone, overviewCamera: camera }) : undefined;
+  const showShape = useCallback((shape) => setCamera(fitCamera([shape])), [setCamera]);
+  const editZone = useCallback(
+    (zone) => openSheet(ZoneFormSheet, { zone, overviewCamera: camera }),
+    [openSheet, camera],
+  );
+  const handleShow = MapView ? showShape : undefined;
+  const handleEdit = canEditZones ? editZone : undefined;
 
-  function renderRow({ item }) {
-    if (item.type === 'heading') return <ListHeading title={item.title} />;
-    if (item.type === 'member') return <MemberLocationRow row={item} onShow={handleShow} />;
-    return <ZoneRow row={item} onShow={handleShow} onEdit={handleEdit} />;
+  function renderRow({ item: { type, key: _key, ...rowProps } }) {
+    if (type === 'heading') return <ListHeading {...rowProps} />;
+    if (type === 'member') return <MemberLocationRow {...rowProps} onShow={handleShow} />;
+    return <ZoneRow {...rowProps} onShow={handleShow} onEdit={handleEdit} />;
   }
 
   return (
@@ -60,7 +68,12 @@ export default function MapScreen() {
       }
     >
       {MapView && (
-        <OverviewMap camera={camera} memberRows={memberRows} zones={zones} onShowAll={() => showShapes(shapes)} />
+        <OverviewMap
+          camera={camera}
+          memberRows={memberRows}
+          zones={zones}
+          onShowAll={() => setCamera(fitCamera(shapes))}
+        />
       )}
       <FlashList
         data={[
@@ -72,7 +85,7 @@ export default function MapScreen() {
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         renderItem={renderRow}
-        ListHeaderComponent={<SharingPanel ownPoint={ownPoint} />}
+        ListHeaderComponent={<SharingPanel />}
         ListFooterComponent={
           zones.length === 0 && loadState === 'ready' ? (
             <EmptyState

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Avatar from '../../components/Avatar.js';
@@ -7,7 +8,7 @@ import { usePalette } from '../../hooks/useAppearance.js';
 import { RADII, SIZES } from '../../theme/index.js';
 
 /** onShow is undefined where there is no map. */
-export default function MemberLocationRow({ row: { member, point, isOwn, isStale, subtitle }, onShow }) {
+function MemberLocationRow({ member, point, isOwn, isStale, subtitle, onShow }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const canShow = Boolean(point && onShow);
@@ -33,6 +34,8 @@ export default function MemberLocationRow({ row: { member, point, isOwn, isStale
     />
   );
 }
+
+export default memo(MemberLocationRow);
 
 const styles = StyleSheet.create({
   dot: { position: 'absolute', right: -1, bottom: -1, width: 14, height: 14, borderRadius: RADII.pill, borderWidth: 2 },

@@ -11,7 +11,7 @@ import { RADII, SPACING } from '../../theme/index.js';
 import MapFrame from './MapFrame.js';
 
 const WINDOW_HEIGHT_RATIO = 0.36;
-const SAME_PLACE_DISTANCE_M = 40;
+const CLUSTER_DISTANCE_M = 40;
 const MAX_AVATARS_PER_MARKER = 3;
 
 function FloatingPill({ style, children }) {
@@ -39,7 +39,7 @@ function createZoneMarker(zone) {
   };
 }
 
-/** Members in one place share a marker, so that no one's pin hides another's. */
+/** Members within CLUSTER_DISTANCE_M share a marker, so that no marker hides another. */
 function createMemberMarker(rows) {
   const [{ lat, lng }] = rows;
   const hiddenCount = rows.length - MAX_AVATARS_PER_MARKER;
@@ -71,7 +71,7 @@ export default function OverviewMap({ camera, memberRows, zones, onShowAll }) {
   const locatedRows = memberRows.flatMap((row) => (row.point ? [{ ...row.point, ...row }] : []));
   const markers = [
     ...zones.map(createZoneMarker),
-    ...groupNearbyPositions(locatedRows, SAME_PLACE_DISTANCE_M).map(createMemberMarker),
+    ...groupNearbyPositions(locatedRows, CLUSTER_DISTANCE_M).map(createMemberMarker),
   ];
   return (
     <MapFrame style={[styles.frame, { height: height * WINDOW_HEIGHT_RATIO }]}>

@@ -7,13 +7,14 @@ import { useDeviceValue, useSession } from '../../hooks/useSession.js';
 import { requireForegroundPermission } from '../../store/location/permission.js';
 import { getSharingKey, setLocationSharing } from '../../store/location/sharing.js';
 import { formatNames } from './describeLocations.js';
+import SharingStatusNotice from './SharingStatusNotice.js';
 import { useBackgroundPermissionRequest } from './useBackgroundPermissionRequest.js';
 
 export default function SharingSwitch({ space }) {
   const { t } = useTranslation();
   const session = useSession();
   const { members } = useMembers(space.id);
-  const isOn = useDeviceValue(getSharingKey(space.id))?.isOn ?? false;
+  const sharingSwitch = useDeviceValue(getSharingKey(space.id));
   const askForBackgroundPermission = useBackgroundPermissionRequest();
   const viewerNames = members
     .filter((member) => member.userId !== session.userId && hasMapAccess(member))
@@ -26,15 +27,18 @@ export default function SharingSwitch({ space }) {
   });
 
   return (
-    <SwitchRow
-      label={t('location.share')}
-      subtitle={
-        viewerNames.length > 0
-          ? t('location.viewers', { spaceName: space.name, names: formatNames(viewerNames) })
-          : t('location.unnamedViewers', { spaceName: space.name })
-      }
-      value={isOn}
-      onChange={handleChange}
-    />
+    <>
+      <SwitchRow
+        label={t('location.share')}
+        subtitle={
+          viewerNames.length > 0
+            ? t('location.viewers', { spaceName: space.name, names: formatNames(viewerNames) })
+            : t('location.unnamedViewers', { spaceName: space.name })
+        }
+        value={sharingSwitch?.isOn ?? false}
+        onChange={handleChange}
+      />
+      <SharingStatusNotice spaceId={space.id} sharingSwitch={sharingSwitch} />
+    </>
   );
 }

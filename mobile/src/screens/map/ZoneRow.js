@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../components/IconButton.js';
 import ListRow from '../../components/ListRow.js';
 
 /** onShow is undefined where there is no map, and onEdit for everyone but the owner. */
-export default function ZoneRow({ row: { zone, watchesUser, subtitle }, onShow, onEdit }) {
+function ZoneRow({ zone, watchesUser, subtitle, onShow, onEdit }) {
   const { t } = useTranslation();
   return (
     <View style={styles.container}>
@@ -28,5 +29,7 @@ export default function ZoneRow({ row: { zone, watchesUser, subtitle }, onShow, 
     </View>
   );
 }
+
+export default memo(ZoneRow);
 
 const styles = StyleSheet.create({ container: { flexDirection: 'row', alignItems: 'center' }, row: { flex: 1 } });

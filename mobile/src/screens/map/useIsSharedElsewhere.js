@@ -1,17 +1,20 @@
+import { isSwitchSuperseded, ownSwitchDefinition } from '@porchlight/common/location';
 import { useEffect, useState } from 'react';
+import { useCollection } from '../../hooks/useCollection.js';
 import { useSession } from '../../hooks/useSession.js';
 import { removeSharingSwitch } from '../../store/location/sharing.js';
 
-/** Whether ownPoint comes from a device that began to share after this one's last change. If so, this one stops. */
-export function useIsSharedElsewhere(spaceId, sharingSwitch, ownPoint) {
+/** Whether another device reports for the user. It also removes sharingSwitch, this device's, once it is superseded. */
+export function useIsSharedElsewhere(spaceId, sharingSwitch) {
   const session = useSession();
-  // A switch is removed once its point is deleted, which the listener can report a moment later.
+  const [storedSwitch] = useCollection(spaceId, ownSwitchDefinition).documents;
+  // sharingSwitch is removed once the server has stored "off", which the listener can report a moment later.
   const [lastSwitchedAt, setLastSwitchedAt] = useState(-1);
   if (sharingSwitch?.switchedAt > lastSwitchedAt) setLastSwitchedAt(sharingSwitch.switchedAt);
-  const isSharedElsewhere = ownPoint?.sharingStartedAt > lastSwitchedAt;
 
   useEffect(() => {
-    if (isSharedElsewhere && sharingSwitch) removeSharingSwitch(session, { ...sharingSwitch, spaceId });
-  }, [isSharedElsewhere, session, sharingSwitch, spaceId]);
-  return isSharedElsewhere;
+    if (sharingSwitch?.isOn && isSwitchSuperseded(sharingSwitch, storedSwitch))
+      removeSharingSwitch(session, { ...sharingSwitch, spaceId });
+  }, [session, sharingSwitch, spaceId, storedSwitch]);
+  return Boolean(storedSwitch?.revocationKey) && storedSwitch.switchedAt > lastSwitchedAt;
 }

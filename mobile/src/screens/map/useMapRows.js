@@ -53,7 +53,6 @@ export function useMapRows(spaceId) {
     loadState,
     zones,
     points: pointView.documents,
-    ownPoint: pointView.documentsById.get(session.userId),
     memberRows: members
       .filter(hasMapAccess)
       .map(createMemberRow)
