@@ -61,7 +61,7 @@ async function purgePage(context, snapshots, target) {
 async function purgeUserFromSpace(context, deletionRef, { spaceId, cursor }) {
   const spaceRef = context.firestore.doc(`spaces/${spaceId}`);
   for (const definition of getRemainingDefinitions(cursor)) {
-    // A message names only its sender, whose messages eraseUserMessages has found by index.
+    // A message names only its sender, and eraseUserMessages finds those by index.
     if (definition === messageDefinition) continue;
     for await (const snapshots of readPages(getScanQuery(spaceRef, definition, cursor))) {
       await purgePage(context, snapshots, { definition, spaceId, userId: deletionRef.id });
@@ -75,9 +75,9 @@ async function purgeUserFromSpace(context, deletionRef, { spaceId, cursor }) {
 export async function purgeAccount(context, deletionSnapshot) {
   const { firestore } = context;
   const { id: userId, ref: deletionRef } = deletionSnapshot;
-  const { spaceIds, cursor } = deletionSnapshot.data();
+  const { spaceIds, cursor, keepsMessages } = deletionSnapshot.data();
   await closeAccount(context, userId);
-  await eraseUserMessages(context, userId);
+  if (!keepsMessages) await eraseUserMessages(context, userId);
   for (const [index, spaceId] of spaceIds.entries()) {
     await purgeUserFromSpace(context, deletionRef, { spaceId, cursor: index === 0 ? cursor : null });
   }

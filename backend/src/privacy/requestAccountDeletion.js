@@ -1,9 +1,12 @@
-import { getSpacePurgeTime, selectSuccessor } from '@porchlight/common/privacy';
+import { DELETED_USER_ID, getSpacePurgeTime, selectSuccessor } from '@porchlight/common/privacy';
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { warn as logWarning } from 'firebase-functions/logger';
 import * as v from 'valibot';
+import { authorizeNewAccount } from '../accounts/authorizeNewAccount.js';
+import { createUserDocument } from '../accounts/createUserDocument.js';
 import { getUserMemberships } from '../accounts/getUserMemberships.js';
 import { addUpdatedAt, getRequiredDocument } from '../firestore/documents.js';
+import { authorizeCaller } from '../functions/authorizeCaller.js';
 import { createRejection } from '../functions/createRejection.js';
 import { defineCallable } from '../functions/defineCallable.js';
 import { defineTrigger } from '../functions/defineTrigger.js';
@@ -32,7 +35,7 @@ function writeSuccession(transaction, { spaceRef, successorId, spaceFields }) {
 async function writeDeletionRequest({ firestore, clock }, transaction, userId) {
   const requestedAt = clock.now();
   const { user, userRef, membershipSnapshots } = await getUserMemberships(firestore, transaction, userId);
-  if (user.deletionRequestedAt) return;
+  if (user?.deletionRequestedAt) return;
   const successions = await Promise.all(
     membershipSnapshots
       .filter((snapshot) => snapshot.get('role') === 'owner')
@@ -46,22 +49,31 @@ async function writeDeletionRequest({ firestore, clock }, transaction, userId) {
     transaction.delete(spaceRef.collection('locationPoints').doc(userId));
     addAccessChange(firestore, transaction, { spaceId: spaceRef.id, userIds: [userId] });
   }
-  transaction.update(
-    userRef,
-    addUpdatedAt({ deletionRequestedAt: requestedAt, tokensValidAfter: MAX_TOKENS_VALID_AFTER, spaceIds: [] }),
-  );
+  const userFields = { deletionRequestedAt: requestedAt, tokensValidAfter: MAX_TOKENS_VALID_AFTER, spaceIds: [] };
+  // Without a profile, the new document keeps a concurrent createProfile from reopening the account.
+  if (user) transaction.update(userRef, addUpdatedAt(userFields));
+  else transaction.create(userRef, createUserDocument(userId, { displayName: DELETED_USER_ID, ...userFields }));
   const ownedSpaces = successions.map(({ spaceRef, successorId }) => ({ spaceId: spaceRef.id, successorId }));
   transaction.create(
     getAccountDeletionRef(firestore, userId),
-    createAccountDeletion({ requestedAt, spaceIds: getAllSpaceIds(user), ownedSpaces }),
+    createAccountDeletion({ requestedAt, spaceIds: user ? getAllSpaceIds(user) : [], ownedSpaces }),
   );
 }
 
-export const requestAccountDeletion = defineCallable({ argumentSchema: v.strictObject({}) }, async (_args, context) => {
-  const { userId, user } = context.caller;
-  if (user.childProfileSpaceId) {
-    throw createRejection('permission-denied', 'role-not-permitted', `userId=${userId} is a child profile`);
+/** Also admits an account that never completed its profile, and so has no user document. */
+async function authorizeDeletion({ firestore, auth, caller }) {
+  const { exists: hasProfile } = await firestore.doc(`users/${caller.userId}`).get();
+  const { user } = await (hasProfile ? authorizeCaller(firestore, caller) : authorizeNewAccount(auth, caller));
+  if (user?.childProfileSpaceId) {
+    throw createRejection('permission-denied', 'role-not-permitted', `userId=${caller.userId} is a child profile`);
   }
+}
+
+const REQUEST_OPTIONS = { argumentSchema: v.strictObject({}), access: 'token' };
+
+export const requestAccountDeletion = defineCallable(REQUEST_OPTIONS, async (_args, context) => {
+  const { userId } = context.caller;
+  await authorizeDeletion(context);
   await context.firestore.runTransaction((transaction) => writeDeletionRequest(context, transaction, userId));
   await closeAccount(context, userId).catch((error) =>
     logWarning(`Left userId=${userId} to retryAccountClosure after an error with code=${error.code}`),

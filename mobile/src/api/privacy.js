@@ -28,6 +28,14 @@ export function requestAccountDeletion(firebase) {
   return callFunction(firebase, 'requestAccountDeletion');
 }
 
+export function fetchAccountStatus(firebase, userId) {
+  return callFunction(firebase, 'getAccountStatus', { userId });
+}
+
+export function deleteChildProfile(firebase, { spaceId, userId }) {
+  return callFunction(firebase, 'deleteChildProfile', { spaceId, userId });
+}
+
 export function requestSpaceDeletion(firebase, spaceId) {
   return callFunction(firebase, 'requestSpaceDeletion', { spaceId });
 }

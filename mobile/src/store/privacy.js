@@ -23,6 +23,10 @@ export function deleteAccount({ services, signOutAfterRequest }) {
   return signOutAfterRequest(() => privacyApi.requestAccountDeletion(services.firebase));
 }
 
+export function deleteChildProfile({ firebase }, member) {
+  return privacyApi.deleteChildProfile(firebase, member);
+}
+
 export function deleteSpace({ firebase }, spaceId) {
   return privacyApi.requestSpaceDeletion(firebase, spaceId);
 }

@@ -64,6 +64,7 @@ export default {
   'accountDeletion.outcome.delayed_pending': 'No other adult, so its deletion goes ahead',
   'accountDeletion.promote': 'Make a guest an adult',
   'accountDeletion.promoteHint': 'They can then keep the space',
+  'accountDeletion.promotePrompt': 'Choose who keeps {{spaceName}} when you go.',
   'accountDeletion.promoteTitle': 'Make {{name}} an adult?',
   'accountDeletion.promoteMessage':
     'From now on they can edit the calendar and see the map. When you delete your data, they become the owner and manage any child profiles.',
@@ -71,6 +72,12 @@ export default {
   'accountDeletion.confirmTitle': 'Delete your data for good?',
   'accountDeletion.confirmMessage': 'Your account closes now, on every device. This can’t be undone.',
   'accountDeletion.requested': 'Your account is closed, and your data is being deleted.',
+
+  'childDeletion.title': 'Delete profile and data',
+  'childDeletion.hint': 'Its messages are erased too',
+  'childDeletion.confirmTitle': 'Delete {{name}}’s profile and data?',
+  'childDeletion.confirmMessage':
+    'Its devices are signed out now. Its messages, files, routines and points are erased, usually within hours. This can’t be undone.',
 
   'spaceDeletion.title': 'Delete space',
   'spaceDeletion.hint': 'For everyone, with all that’s in it',

@@ -65,6 +65,7 @@ export default {
   'accountDeletion.outcome.delayed_pending': 'No hay otro adulto, así que su eliminación sigue adelante',
   'accountDeletion.promote': 'Hacer adulto a un invitado',
   'accountDeletion.promoteHint': 'Así podrá conservar el espacio',
+  'accountDeletion.promotePrompt': 'Elige quién se queda con {{spaceName}} cuando te vayas.',
   'accountDeletion.promoteTitle': '¿Dar el rol de adulto a {{name}}?',
   'accountDeletion.promoteMessage':
     'Desde ahora podrá editar el calendario y ver el mapa. Cuando elimines tus datos, el espacio será suyo y gestionará los perfiles infantiles.',
@@ -72,6 +73,12 @@ export default {
   'accountDeletion.confirmTitle': '¿Eliminar tus datos para siempre?',
   'accountDeletion.confirmMessage': 'Tu cuenta se cierra ahora, en todos los dispositivos. No se puede deshacer.',
   'accountDeletion.requested': 'Tu cuenta está cerrada y tus datos se están eliminando.',
+
+  'childDeletion.title': 'Eliminar perfil y datos',
+  'childDeletion.hint': 'También se borran sus mensajes',
+  'childDeletion.confirmTitle': '¿Eliminar el perfil y los datos de {{name}}?',
+  'childDeletion.confirmMessage':
+    'Sus sesiones se cierran ahora. Sus mensajes, archivos, rutinas y puntos se borran, normalmente en unas horas. No se puede deshacer.',
 
   'spaceDeletion.title': 'Eliminar espacio',
   'spaceDeletion.hint': 'Para todos, con todo su contenido',

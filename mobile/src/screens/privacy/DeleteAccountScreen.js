@@ -4,40 +4,23 @@ import ScreenLayout from '../../components/layout/ScreenLayout.js';
 import ScreenScrollView from '../../components/layout/ScreenScrollView.js';
 import Notice from '../../components/Notice.js';
 import Section from '../../components/Section.js';
-import { useOverlays } from '../../hooks/useOverlays.js';
-import { useRuntime } from '../../hooks/useRuntime.js';
 import { useDocumentList, useSyncStatus } from '../../hooks/useSession.js';
-import { deleteAccount } from '../../store/privacy.js';
 import { selectOwnMembership, selectSpaces } from '../../store/spaces.js';
 import { selectSyncPhase } from '../../store/syncStatus.js';
 import { SPACING } from '../../theme/index.js';
-import { useConfirmedAction } from '../members/useConfirmedAction.js';
 import ExportButton from './ExportButton.js';
 import OwnedSpaceCard from './OwnedSpaceCard.js';
 import TopicCard from './TopicCard.js';
+import { useAccountDeletion } from './useAccountDeletion.js';
 
 const selectOwnedSpaces = (state) =>
   selectSpaces(state).filter(({ id }) => selectOwnMembership(state, id).role === 'owner');
 
 export default function DeleteAccountScreen() {
   const { t } = useTranslation();
-  const runtime = useRuntime();
-  const { showToast } = useOverlays();
   const ownedSpaces = useDocumentList(selectOwnedSpaces);
   const isOffline = useSyncStatus(selectSyncPhase) === 'offline';
-
-  const [handleDelete, isDeleting] = useConfirmedAction(
-    {
-      title: t('accountDeletion.confirmTitle'),
-      message: t('accountDeletion.confirmMessage'),
-      confirmLabel: t('action.delete'),
-      iconName: 'trash-outline',
-    },
-    async () => {
-      await deleteAccount(runtime);
-      showToast(t('accountDeletion.requested'));
-    },
-  );
+  const [handleDelete, isDeleting] = useAccountDeletion();
 
   return (
     <ScreenLayout title={t('accountDeletion.title')}>

@@ -1,7 +1,6 @@
 import { hasOtherAccountHolders, selectSuccessor, SPACE_DELETION_GRACE_DAYS } from '@porchlight/common/privacy';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../components/ListRow.js';
-import ActionSheet from '../../components/overlays/ActionSheet.js';
 import RowGroup from '../../components/RowGroup.js';
 import SpaceAvatar from '../../components/SpaceAvatar.js';
 import { useAction } from '../../hooks/useAction.js';
@@ -9,6 +8,7 @@ import { useMembers } from '../../hooks/useMembers.js';
 import { useOverlays } from '../../hooks/useOverlays.js';
 import { useSession } from '../../hooks/useSession.js';
 import { updateMembership } from '../../store/members.js';
+import GuestPickerSheet from './GuestPickerSheet.js';
 
 function describeOutcome(t, { space, members, successor }) {
   if (members.length === 0) return t('accountDeletion.outcome.unknown');
@@ -37,17 +37,7 @@ export default function OwnedSpaceCard({ space }) {
     if (isConfirmed) await updateMembership(session, guest, { role: 'adult' });
   });
 
-  function openGuestSheet() {
-    openSheet(ActionSheet, {
-      title: t('accountDeletion.promote'),
-      actions: guests.map((guest) => ({
-        id: guest.userId,
-        label: guest.displayName,
-        iconName: 'person',
-        onPress: () => promoteGuest(guest),
-      })),
-    });
-  }
+  const openGuestSheet = () => openSheet(GuestPickerSheet, { spaceName: space.name, guests, onSelect: promoteGuest });
 
   return (
     <RowGroup role="group" aria-label={space.name}>
