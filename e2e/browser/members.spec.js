@@ -58,7 +58,7 @@ test('acceptance membership: invite by mailed link, pair a child profile, remove
   await openSpace(childPage, 'Maple Street');
   await expect(adultPage.getByRole('listitem')).toHaveCount(3);
 
-  await getButton(ownerPage, 'Remove from space').click();
+  await getButton(ownerPage, /^Remove from space/).click();
   await confirmDialog(ownerPage, 'Remove');
   await expect(getButton(childPage, 'Create account')).toBeVisible();
   await expect.poll(() => childPage.evaluate(() => JSON.stringify(localStorage))).not.toContain('porchlight/users/');

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { purgeAccount } from '@porchlight/backend/src/privacy/purgeAccount.js';
 import { expect, test } from '../support/fixtures.js';
 import { confirmDialog, getHeading, openMenuScreen } from '../support/memberSteps.js';
-import { getButton, openSpace, openTab, setOffline, waitUntilSynced } from '../support/steps.js';
+import { getButton, getField, openSpace, openTab, setOffline, waitUntilSynced } from '../support/steps.js';
 
 const readDeviceStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
@@ -24,6 +24,12 @@ test('acceptance 12: data deletion', async ({ backend, openDevice }) => {
   await getButton(adultPage, /^General/).click();
   await waitUntilSynced(adultPage);
   await expect.poll(() => readDeviceStorage(adultPage)).toContain(text);
+
+  await openSpace(secondPage, 'Home');
+  await openTab(secondPage, 'Chat');
+  await getButton(secondPage, /^General/).click();
+  await getField(secondPage, 'Message').fill('Unsent draft');
+  await expect.poll(() => readDeviceStorage(secondPage)).toContain('Unsent draft');
 
   await getButton(page, 'Settings').click();
   const { profile, spaces } = await downloadExport(page);
@@ -49,6 +55,7 @@ test('acceptance 12: data deletion', async ({ backend, openDevice }) => {
   await expect(page.getByText('Your account is closed')).toBeVisible();
   for (const devicePage of [page, secondPage]) await expect(getButton(devicePage, 'Sign in')).toBeVisible();
   expect(await readDeviceStorage(page)).not.toContain(owner.userId);
+  await expect.poll(() => readDeviceStorage(secondPage)).not.toMatch(new RegExp(`Unsent draft|${owner.userId}`));
   const { deletionRequestedAt } = await backend.getDocument(`users/${owner.userId}`);
   expect(deletionRequestedAt).toBeGreaterThanOrEqual(confirmedAt);
   expect(deletionRequestedAt).toBeLessThanOrEqual(Date.now());
@@ -90,6 +97,21 @@ test('tells members of a pending space deletion, lets them export, and lets the 
   await confirmDialog(ownerPage, 'Delete');
   await expect(getButton(ownerPage, /^New space/)).toBeVisible();
   expect(await backend.getDocuments(`spaces/${spaceId}/memberships`)).toEqual([]);
+});
+
+test('deletes an account that never completed its profile', async ({ backend, openDevice }) => {
+  const user = await backend.createUser('Maya');
+  await backend.firestore.doc(`users/${user.userId}`).delete();
+  const page = await openDevice();
+  await getButton(page, 'Sign in').click();
+  await getField(page, 'E-mail').fill(user.email);
+  await getField(page, 'Password').fill(user.password);
+  await page.keyboard.press('Enter');
+  await expect(getHeading(page, 'What should we call you?')).toBeVisible();
+  await getButton(page, 'Delete my data').click();
+  await confirmDialog(page, 'Delete');
+  await expect(page.getByText('Your account is closed')).toBeVisible();
+  await expect(backend.auth.getUser(user.userId)).rejects.toMatchObject({ code: 'auth/user-not-found' });
 });
 
 test('opens the privacy page before sign-up', async ({ openDevice }) => {

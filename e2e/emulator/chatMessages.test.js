@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { eraseUserMessages } from '@porchlight/backend/src/chat/eraseUserMessages.js';
+import { eraseUserMessages, QUERY_PAGE_SIZE } from '@porchlight/backend/src/chat/eraseUserMessages.js';
 import { handleChatAccessChange } from '@porchlight/backend/src/chat/handleChatAccessChange.js';
 import { countUnreadMessages } from '@porchlight/common/chat';
+import { Query } from 'firebase-admin/firestore';
 import { writeBackdatedMessages } from '../../dev/server/writeBackdatedMessages.js';
 import { createChatFixture } from '../support/createChatFixture.js';
 
@@ -108,16 +109,28 @@ test('leaves no notification of a message that is deleted while its notification
 test("tombstones all of a user's messages, across query pages, and keeps the others", async () => {
   const { backend, spaceId, owner, adult, getGeneralThread } = await createChatFixture();
   const keptMessage = { sender: owner, threadId: 'general', text: 'Kept', sentAt: 5 };
-  await writeBackdatedMessages(backend, spaceId, [keptMessage, ...createHistory(adult, 210)]);
+  await writeBackdatedMessages(backend, spaceId, [keptMessage, ...createHistory(adult, QUERY_PAGE_SIZE + 1)]);
   await eraseUserMessages(backend.context, adult.userId);
   await eraseUserMessages(backend.context, adult.userId);
   const messages = await backend.getDocuments(`spaces/${spaceId}/messages`);
-  assert.equal(messages.filter(({ deletedAt }) => deletedAt !== null).length, 210);
+  assert.equal(messages.filter(({ deletedAt }) => deletedAt !== null).length, QUERY_PAGE_SIZE + 1);
   assert.deepEqual(
     messages.flatMap(({ text }) => text ?? []),
     ['Kept'],
   );
   assert.equal((await getGeneralThread()).lastMessage.text, 'Kept');
+});
+
+test('the message trigger queries nothing for a tombstone of the account purge', async (context) => {
+  const { backend, spaceId, adult } = await createChatFixture();
+  const [messageId] = await writeBackdatedMessages(backend, spaceId, createHistory(adult, 1));
+  const messageRef = backend.firestore.doc(`spaces/${spaceId}/messages/${messageId}`);
+  const before = await messageRef.get();
+  await eraseUserMessages(backend.context, adult.userId);
+  const after = await messageRef.get();
+  const { mock } = context.mock.method(Query.prototype, 'get');
+  await backend.functions.processMessageWrite.run({ data: { before, after } });
+  assert.equal(mock.callCount(), 0);
 });
 
 test("erases a member's read marks and mutes on removal, but not on a role change", async () => {

@@ -7,7 +7,7 @@ import { DAY_MS, HOUR_MS } from '@porchlight/common/limits';
 import { SPACE_CONTENT_DEFINITIONS } from '@porchlight/common/privacy';
 import { WriteBatch } from 'firebase-admin/firestore';
 import { createPrivacyFixture, runCleanupAfter } from '../support/createPrivacyFixture.js';
-import { createIsolatedBackend } from '../support/emulators.js';
+import { createIsolatedBackend, matchRejection } from '../support/emulators.js';
 import { containsAnyText, findPathsContaining, scanDatabase } from '../support/scanDatabase.js';
 import { sendMarkedMessage } from '../support/writeMarkedData.js';
 
@@ -151,18 +151,42 @@ test('a deleted space stays for 14 days, then leaves no document, code or child 
   await assert.rejects(backend.auth.getUser(childKey.userId), { code: 'auth/user-not-found' });
 });
 
-test('removing a child profile purges its messages and files, and reserves its id until then', async () => {
+async function createChildFixture() {
   const backend = createIsolatedBackend();
-  const owner = await backend.createUser('Owner');
-  const childKey = { spaceId: await backend.createSpace(owner), userId: randomUUID() };
-  const marker = 'childMarker';
-  const createProfile = () => backend.callAs(owner.userId, 'createChildProfile', { ...childKey, displayName: marker });
+  const [owner, adult] = await Promise.all([backend.createUser('Owner'), backend.createUser('Adult')]);
+  const childKey = { spaceId: await backend.createSpace(owner, { members: { adult } }), userId: randomUUID() };
+  const createProfile = () =>
+    backend.callAs(owner.userId, 'createChildProfile', { ...childKey, displayName: 'nameMarker' });
   await createProfile();
-  await sendMarkedMessage(backend, childKey.spaceId, { ...childKey, marker });
-  await backend.callAs(owner.userId, 'removeMember', childKey);
+  await sendMarkedMessage(backend, childKey.spaceId, { ...childKey, marker: 'messageMarker' });
+  return { backend, owner, adult, childKey, createProfile };
+}
+
+test('deleting a child profile purges its messages and files, and reserves its id until then', async () => {
+  const { backend, owner, adult, childKey, createProfile } = await createChildFixture();
+  const deleteProfile = (caller, key) => backend.callAs(caller.userId, 'deleteChildProfile', key);
+  const isRefused = matchRejection('role-not-permitted');
+  await assert.rejects(deleteProfile(adult, childKey), isRefused);
+  await assert.rejects(deleteProfile(owner, { ...childKey, userId: adult.userId }), isRefused);
+  await deleteProfile(owner, childKey);
+  await deleteProfile(owner, childKey);
   await assert.rejects(createProfile(), { code: 'already-exists' });
   await runCleanupAfter(backend);
-  assert.deepEqual(findPathsContaining(await scanDatabase(backend), [marker, childKey.userId]), []);
+  const childTexts = ['nameMarker', 'messageMarker', childKey.userId];
+  assert.deepEqual(findPathsContaining(await scanDatabase(backend), childTexts), []);
+});
+
+test('removing a child profile purges its name, keeps its messages and files, and reserves its id', async () => {
+  const { backend, owner, childKey, createProfile } = await createChildFixture();
+  const selectChatEntries = (documents) => [...documents].filter(([path]) => /\/(messages|attachments)\//.test(path));
+  const expectedEntries = selectChatEntries(await scanDatabase(backend));
+  assert.ok(containsAnyText(expectedEntries, ['messageMarker']));
+  await backend.callAs(owner.userId, 'removeMember', childKey);
+  await runCleanupAfter(backend);
+  const documents = await scanDatabase(backend);
+  assert.deepEqual(selectChatEntries(documents), expectedEntries);
+  assert.deepEqual(findPathsContaining(documents, ['nameMarker', 'accountDeletions']), []);
+  await assert.rejects(createProfile(), { code: 'already-exists' });
 });
 
 test('removes a tombstone 30 days after the server received it, whatever its edit time', async () => {

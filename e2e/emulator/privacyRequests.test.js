@@ -41,6 +41,25 @@ test('the rules refuse an unexpired ID token as soon as deletion is requested', 
   await terminate(firestore);
 });
 
+test('deletes an account that has no profile, unless its token is revoked', async () => {
+  const backend = createIsolatedBackend();
+  const { uid: userId } = await backend.auth.createUser({ email: 'new@example.com' });
+  const getStatus = () => backend.callAs(null, 'getAccountStatus', { userId });
+  const isExpired = matchRejection('session-expired');
+  await revokeSessions(backend.context, userId, backend.clock.now() + DAY_MS);
+  await assert.rejects(backend.callAs(userId, 'requestAccountDeletion'), isExpired);
+  assert.deepEqual(await getStatus(), { isDeleted: false });
+
+  backend.advanceTime(DAY_MS);
+  await backend.callAs(userId, 'requestAccountDeletion');
+  await assert.rejects(backend.auth.getUser(userId), { code: 'auth/user-not-found' });
+  await assert.rejects(backend.createSpace({ userId }), isExpired);
+  assert.deepEqual(await getStatus(), { isDeleted: true });
+  await runCleanupAfter(backend);
+  assert.deepEqual(await backend.firestore.listCollections(), []);
+  assert.deepEqual(await getStatus(), { isDeleted: true });
+});
+
 test('records the request, deletes the location and passes ownership to the adult who joined earliest', async () => {
   const fixture = await createSpaceFixture(['guest', 'child', 'adult', 'adult']);
   const { backend, owner, spaceId } = fixture;

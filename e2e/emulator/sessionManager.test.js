@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { listItemDefinition } from '@porchlight/common/collections';
-import { signInWithPassword } from '@porchlight/mobile/src/api/authentication.js';
+import { signInWithPassword, signOutUser } from '@porchlight/mobile/src/api/authentication.js';
 import { createPersistedStore } from '@porchlight/mobile/src/store/createPersistedStore.js';
 import { createSessionManager } from '@porchlight/mobile/src/store/createSessionManager.js';
 import { buildCreateEdit, enqueueEdits } from '@porchlight/mobile/src/store/documents.js';
@@ -59,6 +59,24 @@ test('keeps the queue of an expired token and sends it only when the same user s
   assert.deepEqual(await getAuthorIds(), [firstUser.userId]);
   await manager.signOut();
   assert.deepEqual(getStoredKeys(), ['app/app']);
+});
+
+test('erases the unsent edits and files of an expired session only once its account is deleted', async (context) => {
+  const user = await backend.createUser('User');
+  const eraseUnsentData = context.mock.fn();
+  const { manager, signIn, getStoredKeys } = await startManager({ sessionTasks: [{ eraseUnsentData }] });
+  const session = await signIn(user);
+  await session.deviceStore.setState({ draft: 'Unsent' });
+  eraseUnsentData.mock.resetCalls();
+  await signOutUser(session.firebase);
+  await manager.retrySession();
+  assert.ok(getStoredKeys().includes(`porchlight/users/${user.userId}/device`));
+  assert.equal(eraseUnsentData.mock.callCount(), 0);
+
+  await backend.callAs(user.userId, 'requestAccountDeletion');
+  await manager.retrySession();
+  assert.deepEqual(getStoredKeys(), ['app/app']);
+  assert.ok(eraseUnsentData.mock.callCount() > 0);
 });
 
 test('opens the session and reports the error when a session task throws', async () => {

@@ -4,9 +4,11 @@ import { applyMutation, getFieldEditedAt } from '@porchlight/common/mutations';
 import { DELETED_USER_ID } from '@porchlight/common/privacy';
 import { eraseUserAttachments } from '../attachments/eraseAttachments.js';
 import { addUpdatedAt } from '../firestore/documents.js';
+import { readPages } from '../privacy/paging.js';
 import { rebuildThreadSummary } from './threadSummaries.js';
 
-const QUERY_PAGE_SIZE = 200;
+export const QUERY_PAGE_SIZE = 2000;
+const WRITE_BATCH_SIZE = 500;
 
 function createTombstone(message, now) {
   const editedAt = Math.max(now, getFieldEditedAt(message, 'deletedAt') + 1);
@@ -15,16 +17,14 @@ function createTombstone(message, now) {
   return { ...document, senderId: DELETED_USER_ID };
 }
 
-async function erasePage(context, snapshots) {
-  const batch = context.firestore.batch();
-  const messagesByThreadKey = new Map();
-  for (const snapshot of snapshots) {
-    const message = snapshot.data();
-    batch.set(snapshot.ref, addUpdatedAt(createTombstone(message, context.clock.now())));
-    messagesByThreadKey.set(getThreadKey(message), message);
+async function writeTombstones({ firestore, clock }, snapshots) {
+  for (let startIndex = 0; startIndex < snapshots.length; startIndex += WRITE_BATCH_SIZE) {
+    const batch = firestore.batch();
+    for (const snapshot of snapshots.slice(startIndex, startIndex + WRITE_BATCH_SIZE)) {
+      batch.set(snapshot.ref, addUpdatedAt(createTombstone(snapshot.data(), clock.now())));
+    }
+    await batch.commit();
   }
-  await batch.commit();
-  await Promise.all([...messagesByThreadKey.values()].map((message) => rebuildThreadSummary(context, message)));
 }
 
 /**
@@ -33,10 +33,14 @@ async function erasePage(context, snapshots) {
  */
 export async function eraseUserMessages(context, userId) {
   await eraseUserAttachments(context, userId);
-  const query = context.firestore.collectionGroup('messages').where('senderId', '==', userId).limit(QUERY_PAGE_SIZE);
-  let snapshots = (await query.get()).docs;
-  while (snapshots.length > 0) {
-    await erasePage(context, snapshots);
-    snapshots = (await query.startAfter(snapshots.at(-1)).get()).docs;
+  const query = context.firestore.collectionGroup('messages').where('senderId', '==', userId);
+  const threadsByKey = new Map();
+  for await (const snapshots of readPages(query, QUERY_PAGE_SIZE)) {
+    await writeTombstones(context, snapshots);
+    for (const snapshot of snapshots) {
+      const thread = { spaceId: snapshot.get('spaceId'), threadId: snapshot.get('threadId') };
+      threadsByKey.set(getThreadKey(thread), thread);
+    }
   }
+  for (const thread of threadsByKey.values()) await rebuildThreadSummary(context, thread);
 }

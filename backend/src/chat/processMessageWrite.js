@@ -1,5 +1,6 @@
 import { getMessageFiles, getStoredFileIds } from '@porchlight/common/chat';
 import { isTombstone, messageDefinition, parseDocument } from '@porchlight/common/collections';
+import { DELETED_USER_ID } from '@porchlight/common/privacy';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { claimAttachments } from '../attachments/attachmentRecords.js';
 import { eraseOwnAttachments } from '../attachments/eraseAttachments.js';
@@ -73,6 +74,8 @@ export const processMessageWrite = defineTrigger(
     const previousMessage = readMessage(data.before);
     const message = readMessage(data.after);
     if (!message || isTombstone(previousMessage)) return;
+    // The account purge erases the files, summaries and notifications of its tombstones in bulk.
+    if (message.senderId === DELETED_USER_ID) return;
     if (!previousMessage && !isTombstone(message)) await processCreation(context, message);
     if (previousMessage && isTombstone(message)) await processDeletion(context, previousMessage, message);
   },

@@ -1,3 +1,4 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { ignoreMissingAccount } from '../accounts/ignoreMissingAccount.js';
 import { createRejection } from '../functions/createRejection.js';
 import { createAccountDeletion, getAccountDeletionRef } from '../privacy/accountDeletions.js';
@@ -29,9 +30,13 @@ export async function removeLinkedCredentials(auth, userId) {
 export async function deleteChildAccount({ firestore, auth, clock }, { spaceId, userId }) {
   const userRef = firestore.doc(`users/${userId}`);
   if ((await userRef.get()).get('childProfileSpaceId') !== spaceId) return;
-  // The clean-up job purges what the profile wrote.
-  const deletion = createAccountDeletion({ requestedAt: clock.now(), spaceIds: [spaceId] });
-  await getAccountDeletionRef(firestore, userId).set(deletion);
+  const deletion = createAccountDeletion({ requestedAt: clock.now(), spaceIds: [spaceId], keepsMessages: true });
+  // The record exists after deleteChildProfile, and on a retry.
+  await getAccountDeletionRef(firestore, userId)
+    .create(deletion)
+    .catch((error) => {
+      if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
+    });
   await deletePairingCodes(firestore, userId);
   await auth.deleteUser(userId).catch(ignoreMissingAccount);
   // The user document goes last, because a retry needs it.

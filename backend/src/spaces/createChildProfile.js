@@ -28,7 +28,9 @@ export const createChildProfile = defineCallable(
       const existingUser = (await transaction.get(userRef)).data();
       if (existingUser?.childProfileSpaceId === spaceId) return;
       const isBeingPurged = (await transaction.get(getAccountDeletionRef(firestore, userId))).exists;
-      if (existingUser || isBeingPurged)
+      // A new profile with the id of a removed one would own the messages that it left.
+      const messageQuery = firestore.collectionGroup('messages').where('senderId', '==', userId).limit(1);
+      if (existingUser || isBeingPurged || !(await messageQuery.get()).empty)
         throw createRejection('already-exists', 'invalid-argument', `userId=${userId} is in use`);
 
       const { docs } = await transaction.get(firestore.collection(`spaces/${spaceId}/memberships`));

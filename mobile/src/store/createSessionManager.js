@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { getSignedInUserId, listenToSignedInUser, signOutUser } from '../api/authentication.js';
 import { createSerialRunner } from '../sync/createSerialRunner.js';
 import { createSession } from './createSession.js';
+import { eraseDeletedAccountRows, listStoredUserIds } from './deletedAccounts.js';
 
 /**
  * Keeps one session open for the signed-in user. `sessionStore` holds `{ status, session }`, where status is
@@ -58,8 +59,18 @@ export function createSessionManager({ services, appStore, sessionTasks }) {
     if (userId) await openSession(userId);
   }
 
+  /** The requests run outside a transition, so that a slow connection delays no sign-in. */
+  async function eraseDeletedAccounts() {
+    await eraseDeletedAccountRows(services, getSignedInUserId(firebase));
+    await runTransition(async () => {
+      if (getSignedInUserId(firebase) || (await listStoredUserIds(services)).length > 0) return;
+      await Promise.all(sessionTasks.map((task) => task.eraseUnsentData?.(services)));
+    });
+  }
+
   const eraseAndSignOut = () => closeSession({ keepsUnsentEdits: false }).finally(() => signOutUser(firebase));
-  const syncWithAuthState = () => runTransition(matchSignedInUser).catch(crashReporter.reportError);
+  const syncWithAuthState = () =>
+    runTransition(matchSignedInUser).then(eraseDeletedAccounts).catch(crashReporter.reportError);
 
   return {
     sessionStore,

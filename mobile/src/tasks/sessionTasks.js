@@ -15,6 +15,7 @@ const exportCleanupTask = { erase: ({ services }) => services.files.eraseExports
  * - `refresh(session)` resolves once its output is current. The background task awaits it after synchronizing.
  * - `erase(session, { keepsUnsentEdits })` removes what it keeps outside the app's storage. It runs at sign-out, before
  *   the user's token is discarded. keepsUnsentEdits is true when the session ends because its token expired.
+ * - `eraseUnsentData(services)` removes what `erase` kept, once the device holds no user's unsent edits.
  */
 export const SESSION_TASKS = [
   connectivityTask,

@@ -81,7 +81,8 @@ export default {
   'childProfile.signOutMessage': 'The profile keeps its chores and points. Each device will need a new pairing code.',
   'childProfile.signedOut': '{{name}} is signed out everywhere',
   'childProfile.removeMessage':
-    'This signs its devices out and deletes the profile for good, with its messages, photos, routines and points.',
+    'This signs its devices out and ends the profile for good, with its routines and points. Its messages and files stay, shown as “Former member”.',
+  'childProfile.removeHint': 'Its messages stay',
   'error.invite-used': 'Code already used',
   'error.invite-expired': 'This code has expired. Ask for a new one.',
   'error.invite-unknown': 'We don’t know that code. Check it and try again.',

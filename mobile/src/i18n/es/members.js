@@ -82,7 +82,8 @@ export default {
   'childProfile.signOutMessage': 'El perfil conserva sus tareas y puntos. Cada dispositivo necesitará un código nuevo.',
   'childProfile.signedOut': 'Se han cerrado las sesiones de {{name}}',
   'childProfile.removeMessage':
-    'Se cerrarán sus sesiones y el perfil se eliminará para siempre, con sus mensajes, fotos, rutinas y puntos.',
+    'Se cerrarán sus sesiones y el perfil se eliminará para siempre, con sus rutinas y puntos. Sus mensajes y archivos se conservan como «Antiguo miembro».',
+  'childProfile.removeHint': 'Sus mensajes se conservan',
   'error.invite-used': 'Código ya usado',
   'error.invite-expired': 'Este código ha caducado. Pide uno nuevo.',
   'error.invite-unknown': 'No reconocemos ese código. Revísalo y vuelve a intentarlo.',

@@ -1,5 +1,6 @@
 import { titleSchema } from '@porchlight/common/schemas';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import * as v from 'valibot';
 import Button from '../../components/Button.js';
 import FormField from '../../components/forms/FormField.js';
@@ -8,6 +9,7 @@ import { useRuntime } from '../../hooks/useRuntime.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useSession } from '../../hooks/useSession.js';
 import { createProfile } from '../../store/authentication.js';
+import { useAccountDeletion } from '../privacy/useAccountDeletion.js';
 import AuthenticationLayout from './AuthenticationLayout.js';
 
 const profileSchema = v.object({ displayName: titleSchema });
@@ -17,6 +19,7 @@ export default function CompleteProfileScreen() {
   const { t, i18n } = useTranslation();
   const { signOut } = useRuntime();
   const session = useSession();
+  const [handleDelete, isDeleting] = useAccountDeletion();
   const form = useSchemaForm({
     schema: profileSchema,
     defaultValues: { displayName: '' },
@@ -26,7 +29,12 @@ export default function CompleteProfileScreen() {
   return (
     <AuthenticationLayout
       title={t('auth.profileTitle')}
-      footer={<Button variant="text" label={t('settings.signOut')} onPress={signOut} />}
+      footer={
+        <View>
+          <Button variant="text" label={t('settings.signOut')} onPress={signOut} />
+          <Button variant="text" label={t('accountDeletion.title')} isBusy={isDeleting} onPress={handleDelete} />
+        </View>
+      }
     >
       <FormField
         form={form}

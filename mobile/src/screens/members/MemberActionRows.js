@@ -4,6 +4,7 @@ import RowGroup from '../../components/RowGroup.js';
 import { useCloseSheet, useOverlays } from '../../hooks/useOverlays.js';
 import { useSession } from '../../hooks/useSession.js';
 import { removeMember, transferOwnership } from '../../store/members.js';
+import DeleteChildProfileRow from '../privacy/DeleteChildProfileRow.js';
 import { useConfirmedAction } from './useConfirmedAction.js';
 
 export default function MemberActionRows({ member }) {
@@ -55,9 +56,11 @@ export default function MemberActionRows({ member }) {
         iconTone="error"
         titleTone="error"
         title={t('members.remove')}
+        subtitle={member.isChildProfile ? t('childProfile.removeHint') : undefined}
         isDisabled={isRemoving}
         onPress={handleRemove}
       />
+      {member.isChildProfile && <DeleteChildProfileRow member={member} isDisabled={isRemoving} />}
     </RowGroup>
   );
 }

@@ -53,4 +53,6 @@ export const fileCleanupTask = {
     const areas = keepsUnsentEdits ? [CACHE_AREA] : AREAS;
     return Promise.all(areas.map((area) => services.attachmentFiles.removePath([area])));
   },
+
+  eraseUnsentData: ({ attachmentFiles }) => attachmentFiles.removePath([UNSENT_AREA]),
 };
