@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { useTextScale } from '../hooks/useAppearance.js';
 import { SPACING } from '../theme/index.js';
 import Icon from './Icon.js';
 import IconSquare from './IconSquare.js';
 import PressableArea from './PressableArea.js';
 import Typography from './Typography.js';
+
+const TITLE_LINE_COUNT = 4;
 
 /** With onPress the row is one control, so `leading` and `trailing` must not contain another. */
 export default function ListRow({
@@ -19,12 +22,13 @@ export default function ListRow({
   ...containerProps
 }) {
   const Container = containerProps.onPress ? PressableArea : View;
+  const titleLineCount = Math.ceil(TITLE_LINE_COUNT * useTextScale() * PixelRatio.getFontScale());
   return (
     <Container style={[styles.row, style]} {...containerProps}>
       {iconName && <IconSquare iconName={iconName} tone={iconTone} size={subtitle ? 44 : 34} />}
       {leading}
       <View style={styles.textColumn}>
-        <Typography variant="rowTitle" tone={titleTone} numberOfLines={3}>
+        <Typography variant="rowTitle" tone={titleTone} numberOfLines={titleLineCount}>
           {title}
         </Typography>
         {Boolean(subtitle) && (

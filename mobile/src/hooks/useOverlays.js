@@ -1,5 +1,6 @@
 import { NavigationRouteContext } from '@react-navigation/native';
 import { useContext, useMemo } from 'react';
+import { Keyboard } from 'react-native';
 import { SheetContext } from '../context/contexts.js';
 import { i18n } from '../i18n/index.js';
 import { openSheet, requestConfirmation, showToast } from '../store/overlays.js';
@@ -16,7 +17,11 @@ export function useOverlays() {
   const routeKey = useContext(NavigationRouteContext)?.key;
   return useMemo(
     () => ({
-      openSheet: (Component, props = {}) => openSheet(overlayStore, { Component, props, spaceId, routeKey }),
+      openSheet(Component, props = {}) {
+        // A sheet avoids the keyboard only for its own inputs, so one that is already open would cover it.
+        Keyboard.dismiss();
+        openSheet(overlayStore, { Component, props, spaceId, routeKey });
+      },
       showToast: (message, tone = 'success') => showToast(overlayStore, { message, tone }),
       showUndoToast: (message, onAction) =>
         showToast(overlayStore, { message, actionLabel: i18n.t('action.undo'), onAction }),

@@ -12,7 +12,7 @@ export default function Chip({ label, iconName, dotColor, role = 'button', isSel
   const colors = isSelected
     ? { backgroundColor: palette.accentFill, borderColor: palette.accentFill }
     : { backgroundColor: palette.card, borderColor: palette.border };
-  const shownIconName = isSelected && role === 'checkbox' ? 'checkmark' : iconName;
+  const shownIconName = isSelected && (role === 'checkbox' || dotColor) ? 'checkmark' : iconName;
   return (
     <PressableArea
       role={role}

@@ -13,7 +13,7 @@ const OptionChip = memo(function OptionChip({ value, onSelect, ...chipProps }) {
 
 /**
  * `options` are `{ value, label, iconName?, dotColor? }`. With isMultiple, `value` is an array. With isScrollable,
- * the chips stay on one line, as in a filter bar.
+ * the chips stay on one line, as in a filter bar. `children` follow the last chip.
  */
 export default function ChipField({
   options,
@@ -21,6 +21,7 @@ export default function ChipField({
   onChange,
   isMultiple = false,
   isScrollable = false,
+  children,
   ...frameProps
 }) {
   const chipCount = useDeferredValue(Infinity, isScrollable ? FIRST_FRAME_CHIP_COUNT : Infinity);
@@ -47,6 +48,7 @@ export default function ChipField({
           {...chipProps}
         />
       ))}
+      {children}
     </View>
   );
   return (

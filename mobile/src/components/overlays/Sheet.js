@@ -12,6 +12,7 @@ import { RADII, SIZES, SPACING } from '../../theme/index.js';
 import IconButton from '../IconButton.js';
 import Typography from '../Typography.js';
 import Backdrop from './Backdrop.js';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput.js';
 
 export const SHEET_ANIMATION = { duration: 200 };
 const MAX_HEIGHT_RATIO = 0.9;
@@ -30,19 +31,30 @@ function SheetHandle() {
   );
 }
 
-/** The frame of a component opened with openSheet. With hasUnsavedChanges, closing asks first. */
-export default function Sheet({ title, hasUnsavedChanges = false, children }) {
+/**
+ * The frame of a component opened with openSheet. With hasUnsavedChanges, closing asks first. onOpen is called once,
+ * when the opening animation ends.
+ */
+export default function Sheet({ title, hasUnsavedChanges = false, onOpen, children }) {
   const { t } = useTranslation();
   const { closeSheet, isClosing, isTopmost } = useContext(SheetContext);
   const confirmDiscard = useConfirmDiscard();
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const sheetRef = useRef(null);
+  const hasOpenedRef = useRef(false);
+  const { scrollViewRef, contentRef, handleLayout } = useScrollToFocusedInput(isTopmost);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }));
 
   async function requestClose() {
     if (!hasUnsavedChanges || (await confirmDiscard())) closeSheet();
+  }
+
+  function handleIndexChange(index) {
+    if (index < 0 || hasOpenedRef.current) return;
+    hasOpenedRef.current = true;
+    if (isTopmost) onOpen?.();
   }
 
   useHardwareBack(isTopmost, requestClose);
@@ -67,13 +79,16 @@ export default function Sheet({ title, hasUnsavedChanges = false, children }) {
           maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
           enablePanDownToClose={!hasUnsavedChanges}
           enableContentPanningGesture={false}
+          // A factor above 0 adds padding below the window, which focusing an input can scroll into view.
+          overDragResistanceFactor={0}
           keyboardBlurBehavior="restore"
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
+          onChange={handleIndexChange}
           onClose={closeSheet}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: bottom + SPACING.xl }]}>
+          <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" onLayout={handleLayout}>
+            <View ref={contentRef} style={[styles.content, { paddingBottom: bottom + SPACING.xl }]}>
               <View style={styles.header}>
                 <Typography role="heading" aria-level={2} variant="sheetTitle" style={styles.title}>
                   {title}
@@ -102,6 +117,6 @@ const styles = StyleSheet.create({
   handleArea: { alignItems: 'center', paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   handle: { width: 40, height: 4, borderRadius: RADII.pill },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.xl },
-  header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md, marginBottom: -SPACING.xs },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', marginRight: -SPACING.md, marginBottom: -SPACING.xs },
+  title: { flex: 1, alignSelf: 'center' },
 });

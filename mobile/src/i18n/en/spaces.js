@@ -19,6 +19,7 @@ export default {
   'spaces.defaultModules': 'Starts with {{moduleNames}}. You can change this at any time.',
   'spaces.memberCount_one': '{{count}} member',
   'spaces.memberCount_other': '{{count}} members',
+  'spaces.showAllMembers': 'Show all {{count}}',
   'spaces.aloneTitle': 'Bring your people in',
   'spaces.aloneMessage': 'It’s just you here so far',
   'spaces.modules': 'Modules',

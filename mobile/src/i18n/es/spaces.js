@@ -19,6 +19,7 @@ export default {
   'spaces.defaultModules': 'Empieza con {{moduleNames}}. Puedes cambiarlo cuando quieras.',
   'spaces.memberCount_one': '{{count}} miembro',
   'spaces.memberCount_other': '{{count}} miembros',
+  'spaces.showAllMembers': 'Mostrar los {{count}}',
   'spaces.aloneTitle': 'Trae a los tuyos',
   'spaces.aloneMessage': 'De momento solo estás tú',
   'spaces.modules': 'Módulos',

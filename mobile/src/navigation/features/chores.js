@@ -1,6 +1,5 @@
 import { isAdultRole } from '@porchlight/common/spaces';
 import ChildHome from '../../screens/chores/childHome/ChildHome.js';
-import ChoreFormSheet from '../../screens/chores/ChoreFormSheet.js';
 import ChoreListScreen from '../../screens/chores/ChoreListScreen.js';
 import MyDayChores from '../../screens/chores/MyDayChores.js';
 import SpaceHomeChores from '../../screens/chores/SpaceHomeChores.js';
@@ -15,7 +14,7 @@ export const choresFeature = defineFeature({
     {
       labelKey: 'chores.quickAdd',
       isAllowed: ({ membership }) => isAdultRole(membership.role),
-      onPress: ({ openSheet }) => openSheet(ChoreFormSheet),
+      onPress: ({ openRoute }) => openRoute('ChoreList', { isAdding: true }),
     },
   ],
   slots: { spaceHomeTop: ChildHome, spaceHome: SpaceHomeChores, myDay: MyDayChores },

@@ -43,7 +43,7 @@ export default function EventFormSheet({ initialValues = {}, onCreated }) {
   });
 
   return (
-    <FormSheet title={t('calendar.newEvent')} form={form}>
+    <FormSheet title={t('calendar.newEvent')} form={form} autoFocusName="title">
       <EventFields form={form} draft={draft} />
     </FormSheet>
   );

@@ -10,6 +10,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import IconButton from '../../components/IconButton.js';
 import { usePalette } from '../../hooks/useAppearance.js';
 import { useDeviceTimeZone } from '../../hooks/useClock.js';
@@ -39,6 +40,7 @@ export default function MessageTimeline({ ref, thread, membersById, onReply }) {
   const { spaceId, id: threadId } = thread;
   const { t } = useTranslation();
   const palette = usePalette();
+  const isMotionReduced = useReducedMotion();
   const { userId } = useSession();
   const { openSheet } = useOverlays();
   const timeZone = useDeviceTimeZone();
@@ -73,9 +75,9 @@ export default function MessageTimeline({ ref, thread, membersById, onReply }) {
     (message) => {
       const index = messagesRef.current.findIndex(({ id }) => id === message.id);
       if (index === -1) openMenu(message);
-      else listRef.current.scrollToIndex({ index, viewPosition: 0.3, animated: true });
+      else listRef.current.scrollToIndex({ index, viewPosition: 0.3, animated: !isMotionReduced });
     },
-    [openMenu],
+    [openMenu, isMotionReduced],
   );
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {

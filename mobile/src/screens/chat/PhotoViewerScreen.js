@@ -29,7 +29,12 @@ function PhotoPage({ message, photos, index, onStep }) {
   const original = useFileUri({ messageId: message.id, fileId: photo.id, sizeBytes: photo.sizeBytes });
   return (
     <>
-      <ZoomableImage uri={original.uri ?? thumbnail.uri} label={photo.name} onSwipe={onStep} />
+      <ZoomableImage
+        uri={original.uri ?? thumbnail.uri}
+        label={photo.name}
+        isLoading={!original.uri && !original.errorMessage}
+        onSwipe={onStep}
+      />
       <View style={[contentPadding, styles.footer]}>
         {photos.length > 1 && (
           <View style={styles.pager}>

@@ -33,6 +33,7 @@ export default function ThreadFormSheet({ thread }) {
     <FormSheet
       title={thread ? t('chat.renameThread') : t('chat.newThread')}
       form={form}
+      autoFocusName="name"
       submitLabel={thread ? t('action.save') : t('chat.createThread')}
     >
       <FormField

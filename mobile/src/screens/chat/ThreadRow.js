@@ -20,6 +20,13 @@ import { RADII, SPACING } from '../../theme/index.js';
 import { describePreview, getSenderName, getThreadName } from './describeChat.js';
 import { useDraft } from './useDraft.js';
 
+const MAX_FULL_NAME_LENGTH = 16;
+
+/** A longer name would leave no room for the message, so only its first word is shown. */
+function shortenName(name) {
+  return name.length > MAX_FULL_NAME_LENGTH ? name.split(' ')[0] : name;
+}
+
 function useActivityTime(message) {
   const timeZone = useDeviceTimeZone();
   const today = useToday(timeZone);
@@ -47,7 +54,8 @@ function ThreadRow({ thread, lastMessage, sender, unreadCount }) {
       return { text: t('chat.draftPreview', { preview }), tone: 'accent' };
     }
     if (!lastMessage) return { text: t('chat.noMessages'), tone: 'muted' };
-    const text = t('chat.preview', { name: getSenderName(sender, userId), preview: describePreview(lastMessage) });
+    const senderName = shortenName(getSenderName(sender, userId));
+    const text = t('chat.preview', { name: senderName, preview: describePreview(lastMessage) });
     return { text, tone: unreadCount > 0 ? 'text' : 'muted' };
   }
 

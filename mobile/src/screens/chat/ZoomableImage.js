@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import LoadingState from '../../components/LoadingState.js';
 import { usePalette } from '../../hooks/useAppearance.js';
 
 const MAX_SCALE = 5;
@@ -20,7 +21,7 @@ function clampOffset({ x, y }, scale, { width, height }) {
 }
 
 /** Zooms on a pinch or a double tap. When it is not zoomed, a swipe calls onSwipe with 1 (leftward) or -1. */
-export default function ZoomableImage({ uri, label, onSwipe }) {
+export default function ZoomableImage({ uri, label, isLoading, onSwipe }) {
   const palette = usePalette();
   const scale = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
@@ -56,6 +57,7 @@ export default function ZoomableImage({ uri, label, onSwipe }) {
         style={[styles.frame, { backgroundColor: palette.backdrop }]}
       >
         <Animated.View style={[styles.image, imageStyle]}>
+          {!uri && isLoading && <LoadingState />}
           {uri && (
             <Image
               source={{ uri }}

@@ -42,6 +42,7 @@ export default function ChoreFormSheet({ chore, assigneeId }) {
     <FormSheet
       title={chore ? t('chores.edit') : t('chores.create')}
       form={form}
+      autoFocusName="title"
       deleteLabel={chore?.rrule && !chore.nextDueDate ? t('chores.deleteSeries') : undefined}
       onDelete={chore && handleDelete}
     >

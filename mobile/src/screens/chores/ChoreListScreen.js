@@ -11,6 +11,7 @@ import ScreenLayout from '../../components/layout/ScreenLayout.js';
 import { useContentPadding } from '../../hooks/useContentPadding.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useOverlays } from '../../hooks/useOverlays.js';
+import { useQuickAddRequest } from '../../hooks/useQuickAddRequest.js';
 import { useSpace } from '../../hooks/useSpace.js';
 import ChoreFormSheet from './ChoreFormSheet.js';
 import ChoreRow from './ChoreRow.js';
@@ -43,6 +44,7 @@ export default function ChoreListScreen() {
   const isAdult = isAdultRole(membership.role);
 
   const handleCreate = () => openSheet(ChoreFormSheet, { assigneeId });
+  useQuickAddRequest(isAdult ? handleCreate : undefined);
 
   function renderItem({ item }) {
     const { sectionId } = item;

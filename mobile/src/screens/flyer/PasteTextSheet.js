@@ -19,7 +19,7 @@ export default function PasteTextSheet({ initialText = '', onSubmit }) {
   });
 
   return (
-    <FormSheet title={t('flyer.pasteText')} form={form} submitLabel={t('flyer.findEvents')}>
+    <FormSheet title={t('flyer.pasteText')} form={form} autoFocusName="text" submitLabel={t('flyer.findEvents')}>
       <FormField
         form={form}
         name="text"

@@ -38,7 +38,12 @@ export default function RewardFormSheet({ reward }) {
   }
 
   return (
-    <FormSheet title={reward ? t('rewards.edit') : t('rewards.create')} form={form} onDelete={reward && handleDelete}>
+    <FormSheet
+      title={reward ? t('rewards.edit') : t('rewards.create')}
+      form={form}
+      autoFocusName="title"
+      onDelete={reward && handleDelete}
+    >
       <FormField form={form} name="title" label={t('chores.title')} placeholder={t('rewards.titlePlaceholder')} />
       <FormField form={form} name="iconName" as={IconField} iconNames={REWARD_ICON_NAMES} />
       <FormField

@@ -22,7 +22,7 @@ export default function JoinSpaceSheet({ initialCode = '' }) {
   });
 
   return (
-    <FormSheet title={t('spaces.join')} form={form} submitLabel={t('spaces.joinSubmit')}>
+    <FormSheet title={t('spaces.join')} form={form} autoFocusName="code" submitLabel={t('spaces.joinSubmit')}>
       <FormField
         form={form}
         name="code"

@@ -34,7 +34,7 @@ export default function NewSpaceSheet() {
     .join(', ');
 
   return (
-    <FormSheet title={t('spaces.create')} form={form} submitLabel={t('spaces.createSubmit')}>
+    <FormSheet title={t('spaces.create')} form={form} autoFocusName="name" submitLabel={t('spaces.createSubmit')}>
       <FormField
         form={form}
         name="name"
