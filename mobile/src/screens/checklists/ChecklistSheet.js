@@ -37,6 +37,7 @@ export default function ChecklistSheet({ checklist }) {
     <FormSheet
       title={checklist ? t('checklists.edit') : t('checklists.create')}
       form={form}
+      autoFocusName="name"
       onDelete={checklist && handleDelete}
     >
       <FormField

@@ -41,6 +41,7 @@ export default function CountdownSheet({ countdown }) {
     <FormSheet
       title={countdown ? t('countdowns.edit') : t('countdowns.create')}
       form={form}
+      autoFocusName="title"
       onDelete={countdown && handleDelete}
     >
       <FormField

@@ -92,7 +92,7 @@ export default function NewPollSheet() {
   };
 
   return (
-    <FormSheet title={t('polls.create')} form={form} submitLabel={t('polls.start')}>
+    <FormSheet title={t('polls.create')} form={form} autoFocusName="question" submitLabel={t('polls.start')}>
       <FormField form={form} name="question" label={t('polls.question')} placeholder={t('polls.questionPlaceholder')} />
       <OptionFields form={form} />
       <View style={styles.closingFields}>
