@@ -20,8 +20,8 @@ import { useDragReorder } from './useDragReorder.js';
 import { useItemHighlight } from './useItemHighlight.js';
 import { useItemSections } from './useItemSections.js';
 
-/** Its id is not a valid document id. */
-const CHECKED_HEADER_ROW = { id: '_checkedHeader' };
+/** Not a valid document id. */
+const CHECKED_HEADER_ID = '_checkedHeader';
 const SCROLL_ANCHORING = { disabled: true };
 
 const getRowKey = ({ id }) => id;
@@ -49,10 +49,10 @@ export default function ItemList({ list, items, checkedActionLabel, onCheckedAct
   const canEdit = canWriteDocument(listItemDefinition, useSpace().membership);
   const listRef = useRef(null);
   const { upperItems, lowerItems, holdItem } = useItemSections(items);
-  const rows = useMemo(
-    () => (lowerItems.length > 0 ? [...upperItems, CHECKED_HEADER_ROW, ...lowerItems] : upperItems),
-    [upperItems, lowerItems],
-  );
+  const rows = useMemo(() => {
+    const headerRow = { id: CHECKED_HEADER_ID, count: lowerItems.length, onAction: onCheckedAction };
+    return lowerItems.length > 0 ? [...upperItems, headerRow, ...lowerItems] : upperItems;
+  }, [upperItems, lowerItems, onCheckedAction]);
   const { drag, draggedRowTop, dragHandlers } = useDragReorder(listRef, upperItems);
   const [highlightedId, highlightItem] = useItemHighlight(listRef, rows);
 
@@ -74,26 +74,26 @@ export default function ItemList({ list, items, checkedActionLabel, onCheckedAct
   // A drag outlives the recycling of its row, so a row is recycled only within its section, which keeps its handle.
   const getRowType = (_row, index) => Math.sign(index - upperItems.length);
 
-  function renderRow({ item }) {
-    if (item === CHECKED_HEADER_ROW) {
+  // FlashList renders every cell again when renderItem changes.
+  const renderRow = useCallback(
+    ({ item }) => {
+      if (item.id === CHECKED_HEADER_ID) {
+        return (
+          <CheckedHeader count={item.count} actionLabel={checkedActionLabel} onAction={canEdit && item.onAction} />
+        );
+      }
       return (
-        <CheckedHeader
-          count={lowerItems.length}
-          actionLabel={checkedActionLabel}
-          onAction={canEdit && onCheckedAction}
+        <ListItemRow
+          item={item}
+          canEdit={canEdit}
+          isHighlighted={item.id === highlightedId}
+          onToggle={handleToggle}
+          dragHandlers={dragHandlers}
         />
       );
-    }
-    return (
-      <ListItemRow
-        item={item}
-        canEdit={canEdit}
-        isHighlighted={item.id === highlightedId}
-        onToggle={handleToggle}
-        dragHandlers={dragHandlers}
-      />
-    );
-  }
+    },
+    [canEdit, checkedActionLabel, highlightedId, handleToggle, dragHandlers],
+  );
 
   return (
     <>
