@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { LOOPBACK_HOST, PROJECT_ID } from '../project.js';
@@ -17,18 +17,6 @@ export function readFirebaseConfig(configPath) {
   return JSON.parse(readFileSync(configPath, 'utf8'));
 }
 
-export function composeRules() {
-  const directory = join(ROOT_DIRECTORY, 'backend/rules');
-  const readRules = (name) => readFileSync(join(directory, name), 'utf8');
-  const blocks = readdirSync(directory)
-    .filter((name) => name !== '_base.rules')
-    .map((name) => `\n${readRules(name).replace(/^(?=.)/gm, '      ')}`);
-  writeFileSync(
-    join(ROOT_DIRECTORY, 'backend/firestore.rules'),
-    readRules('_base.rules').replace('//FRAGMENTS\n', () => blocks.join('')),
-  );
-}
-
 /**
  * Starts the mail server and the Auth, Firestore and Functions emulators, and points this process and its children at
  * them. Returns `{ ready, exited, stop }`; `ready` rejects, with the emulators' output, if they fail to start.
@@ -36,7 +24,6 @@ export function composeRules() {
 export async function startEmulators({ configPath, smtpPort, inboxPort, extraArguments = [], environment = {} }) {
   const firebasePath = findPrerequisite(['firebase'], 'the Firebase CLI (npm install --global firebase-tools@14)');
   findPrerequisite(['java'], 'Java 17 or later, which runs the Firestore emulator');
-  composeRules();
   const { emulators } = readFirebaseConfig(configPath);
   Object.assign(process.env, OFFLINE_ENVIRONMENT, {
     PORCHLIGHT_EMULATORS: JSON.stringify(emulators),

@@ -1,3 +1,0 @@
-match /invites/{code} {
-  allow read: if hasRole(spaceId, ['owner']);
-}
