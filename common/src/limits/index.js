@@ -18,6 +18,7 @@ export const LIMITS = Object.freeze({
   minimumPasswordLength: 8,
   maximumPasswordLength: 4096,
   avatarSizeBytes: 100 * 1024,
+  inboxSize: 100,
   mutationsPerCall: 100,
   editTimeToleranceMs: 5 * MINUTE_MS,
   tombstoneRetentionMs: 30 * DAY_MS,

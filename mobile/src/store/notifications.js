@@ -1,4 +1,5 @@
 import { notificationDefinition } from '@porchlight/common/collections';
+import { LIMITS } from '@porchlight/common/limits';
 import { writeNotificationReadAt } from '../api/notifications.js';
 import { getDeviceValue, setDeviceValue } from './deviceValues.js';
 import { selectSpace } from './spaces.js';
@@ -6,11 +7,18 @@ import { selectView } from './views.js';
 
 export const NOTIFICATION_SOURCE = { spaceId: null, definition: notificationDefinition };
 
+/** The read notifications too, which only the Inbox screen shows. Nothing is stored, so none outlives its deletion. */
+export const notificationHistoryDefinition = {
+  ...notificationDefinition,
+  cacheName: 'notificationHistory',
+  isEphemeral: true,
+  getReadPlan: () => ({ mode: 'whole', orderBy: [['createdAt', 'desc']], limit: LIMITS.inboxSize }),
+};
+
 /** The ids marked read on this device. They outlive a restart, which a pending updateDoc does not. */
 export const READ_NOTIFICATION_IDS_KEY = { name: 'readNotificationIds' };
 
-/** Twice the size of the inbox. */
-const MAX_READ_ID_COUNT = 200;
+const MAX_READ_ID_COUNT = 2 * LIMITS.inboxSize;
 
 export function filterUnreadNotifications(notifications, readIds = []) {
   const readIdSet = new Set(readIds);

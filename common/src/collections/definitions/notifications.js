@@ -1,8 +1,7 @@
 import * as v from 'valibot';
+import { LIMITS } from '../../limits/index.js';
 import { epochMsSchema, idSchema } from '../../schemas/index.js';
 import { defineCollection } from '../defineCollection.js';
-
-const INBOX_SIZE = 100;
 
 /** `readAt` is written with updateDoc, not through the mutation queue. */
 export const notificationDefinition = defineCollection({
@@ -22,5 +21,11 @@ export const notificationDefinition = defineCollection({
   isSpaceScoped: false,
   operations: [],
   getCollectionPath: ({ userId }) => `users/${userId}/notifications`,
-  getReadPlan: () => ({ mode: 'whole', orderBy: [['createdAt', 'desc']], limit: INBOX_SIZE }),
+  // Every start of the app reads this result again, so it leaves out the notifications that have been read.
+  getReadPlan: () => ({
+    mode: 'whole',
+    filters: [['readAt', '==', null]],
+    orderBy: [['createdAt', 'desc']],
+    limit: LIMITS.inboxSize,
+  }),
 });

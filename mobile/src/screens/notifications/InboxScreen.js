@@ -8,12 +8,13 @@ import IconButton from '../../components/IconButton.js';
 import ScreenLayout from '../../components/layout/ScreenLayout.js';
 import Typography from '../../components/Typography.js';
 import { useDeviceTimeZone, useToday } from '../../hooks/useClock.js';
+import { useCollection } from '../../hooks/useCollection.js';
 import { useContentPadding } from '../../hooks/useContentPadding.js';
 import { useOpenRoute } from '../../hooks/useOpenRoute.js';
 import { useDocumentState, useSession } from '../../hooks/useSession.js';
 import { formatRelativeDate } from '../../i18n/formatDates.js';
 import { selectCanEditPreferences } from '../../store/notificationPreferences.js';
-import { markNotificationsRead } from '../../store/notifications.js';
+import { markNotificationsRead, notificationHistoryDefinition } from '../../store/notifications.js';
 import { SPACING } from '../../theme/index.js';
 import { buildInboxRows } from './buildInboxRows.js';
 import InboxRow from './InboxRow.js';
@@ -35,7 +36,8 @@ export default function InboxScreen() {
   const timeZone = useDeviceTimeZone();
   const today = useToday(timeZone);
   const canEditPreferences = useDocumentState(selectCanEditPreferences);
-  const { notifications, unreadIds, spacesById, loadState } = useInbox();
+  const history = useCollection(null, notificationHistoryDefinition);
+  const { notifications, unreadIds, spacesById } = useInbox(history.documents);
   const [filter, setFilter] = useState('all');
   const rows = useMemo(
     () =>
@@ -93,7 +95,7 @@ export default function InboxScreen() {
     <ScreenLayout
       title={t('notifications.title')}
       subtitle={unreadIds.size > 0 ? t('notifications.unreadCount', { count: unreadIds.size }) : undefined}
-      loadState={loadState}
+      loadState={notifications.length > 0 ? 'ready' : history.loadState}
       actions={
         canEditPreferences && (
           <IconButton

@@ -9,19 +9,20 @@ import {
 } from '../../store/notifications.js';
 import { selectSpaces } from '../../store/spaces.js';
 
-/** Returns the notifications of the user's current spaces, newest first, and the ids of the unread ones. */
-export function useInbox() {
-  const { documents, loadState } = useCollection(null, notificationDefinition);
+const NO_HISTORY = [];
+
+/** Returns the unread notifications and `history` of the user's current spaces, newest first, and the unread ids. */
+export function useInbox(history = NO_HISTORY) {
+  const { documents, documentsById } = useCollection(null, notificationDefinition);
   const spaces = useDocumentList(selectSpaces);
   const readIds = useDeviceValue(READ_NOTIFICATION_IDS_KEY);
-  const inbox = useMemo(() => {
+  return useMemo(() => {
     const spacesById = new Map(spaces.map((space) => [space.id, space]));
-    const notifications = documents
+    const notifications = [...documents, ...history.filter(({ id }) => !documentsById.has(id))]
       .filter(({ spaceId }) => spacesById.has(spaceId))
       .filter((notification) => !isNotificationHidden(notification, spacesById.get(notification.spaceId)))
       .sort((left, right) => right.createdAt - left.createdAt);
     const unreadIds = new Set(filterUnreadNotifications(notifications, readIds).map(({ id }) => id));
     return { notifications, unreadIds, spacesById };
-  }, [documents, spaces, readIds]);
-  return { ...inbox, loadState };
+  }, [documents, documentsById, history, spaces, readIds]);
 }
