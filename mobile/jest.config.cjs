@@ -1,7 +1,7 @@
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
-const TRANSFORMED_PACKAGES = 'firebase|@firebase|@shopify|@formatjs|@sentry|uuid';
+const TRANSFORMED_PACKAGES = 'firebase|@firebase|@gorhom|@shopify|@formatjs|@sentry|uuid';
 
 function createProject({ watchPlugins: _watchPlugins, ...preset }) {
   // Unlike the default preset, the platform presets name no Babel preset.

@@ -12,6 +12,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// Metro bundles the library's source. The worklets of its CommonJS build capture the whole react-native module.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
 jest.mock('@sentry/react-native', () => ({}));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),

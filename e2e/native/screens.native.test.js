@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { SCREEN_CASES } from '../support/screenCases.js';
 import { bootApp, renderScreen, WAIT_OPTIONS } from './bootApp.js';
 
@@ -16,4 +16,15 @@ test.each(SCREEN_CASES)('renders $route with data and no error for user=$user', 
   await renderScreen(screenCase);
   expect(await screen.findAllByText(screenCase.text, {}, WAIT_OPTIONS)).not.toHaveLength(0);
   expect(consoleError).not.toHaveBeenCalled();
+});
+
+test.each([
+  { route: 'SpaceHome', buttonNames: ['Quick add', 'Event'], expectedTitle: 'New event' },
+  { route: 'Map', buttonNames: ['Add a safe zone'], expectedTitle: 'New safe zone' },
+])('opens the sheet $expectedTitle from $route', async ({ route, buttonNames, expectedTitle }) => {
+  await renderScreen(SCREEN_CASES.find((screenCase) => screenCase.route === route));
+  for (const name of buttonNames) fireEvent.press(await screen.findByRole('button', { name }, WAIT_OPTIONS));
+  expect(await screen.findByRole('heading', { name: expectedTitle }, WAIT_OPTIONS)).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  expect(screen.queryByRole('heading', { name: expectedTitle })).toBeNull();
 });
