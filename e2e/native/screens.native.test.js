@@ -20,7 +20,7 @@ test.each(SCREEN_CASES)('renders $route with data and no error for user=$user', 
 
 test.each([
   { route: 'SpaceHome', buttonNames: ['Quick add', 'Event'], expectedTitle: 'New event' },
-  { route: 'Map', buttonNames: ['Add a safe zone'], expectedTitle: 'New safe zone' },
+  { route: 'Map', buttonNames: ['New safe zone'], expectedTitle: 'New safe zone' },
 ])('opens the sheet $expectedTitle from $route', async ({ route, buttonNames, expectedTitle }) => {
   await renderScreen(SCREEN_CASES.find((screenCase) => screenCase.route === route));
   for (const name of buttonNames) fireEvent.press(await screen.findByRole('button', { name }, WAIT_OPTIONS));
