@@ -6,7 +6,13 @@ import { createIsolatedBackend, matchRejection } from '../support/emulators.js';
 import { readProductSources } from '../support/readProductSources.js';
 
 /** The callables that run before a user has signed in, or after they have signed out. */
-const PUBLIC_CALLABLE_NAMES = ['redeemEmailCode', 'redeemPairingCode', 'requestEmailCode', 'revokeLocationSharing'];
+const PUBLIC_CALLABLE_NAMES = [
+  'getAccountStatus',
+  'redeemEmailCode',
+  'redeemPairingCode',
+  'requestEmailCode',
+  'revokeLocationSharing',
+];
 
 const backend = createIsolatedBackend();
 const callableNames = Object.keys(backend.functions).filter(
