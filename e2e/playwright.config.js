@@ -10,10 +10,11 @@ export default defineConfig({
   workers: '50%',
   forbidOnly: true,
   timeout: 240_000,
-  expect: { timeout: 30_000 },
+  // Longer than the 35 s after which the app restarts a listener that the emulator left unanswered.
+  expect: { timeout: 60_000 },
   use: {
     baseURL: process.env.PORCHLIGHT_APP_URL,
-    actionTimeout: 30_000,
+    actionTimeout: 60_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'UTC',
