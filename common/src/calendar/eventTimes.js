@@ -1,7 +1,18 @@
 import * as v from 'valibot';
 import { HOUR_MS } from '../limits/index.js';
 import { isoDateSchema } from '../schemas/index.js';
-import { addDaysToDate, countDaysBetween, getInstant, getLocalDate, getLocalTime, getOffsetMs } from '../time/index.js';
+import {
+  addDaysToDate,
+  countDaysBetween,
+  formatIsoInstant,
+  getInstant,
+  getLocalDate,
+  getLocalTime,
+  getOffsetMs,
+  getUtcDate,
+  getUtcDayStart,
+  resolveWallClock,
+} from '../time/index.js';
 
 // A timing is the editable form of an event's time fields: `{ allDay, start, end }`. start and end are local times
 // even when allDay, so that switching allDay off restores them.
@@ -13,7 +24,6 @@ const MAX_WALL_CLOCK_MS = Date.parse('9999-12-31T23:59Z');
 
 const getDatePart = (localTime) => localTime.slice(0, DATE_LENGTH);
 const parseWallClockMs = (localTime) => Date.parse(`${localTime}Z`);
-const formatIsoInstant = (instant) => new Date(instant).toISOString();
 const addToLocalTime = (localTime, durationMs) =>
   formatIsoInstant(Math.min(parseWallClockMs(localTime) + durationMs, MAX_WALL_CLOCK_MS)).slice(0, 16);
 
@@ -67,22 +77,20 @@ export function getEventStartDate({ start, allDay, timeZone }) {
   return allDay ? start : getLocalDate(Date.parse(start), timeZone);
 }
 
-/** Returns `(date) => time fields` for the event moved to `date`, with the same local start and end times. */
-export function createEventMover(event) {
-  const { start, end, allDay, timeZone } = event;
-  const [localStart, localEnd] = [start, end].map((value) =>
-    allDay ? value : formatIsoInstant(Date.parse(value) + getOffsetMs(Date.parse(value), timeZone)).slice(0, 19),
-  );
-  const dayCount = countDaysBetween(getDatePart(localStart), getDatePart(localEnd));
-  return (date) => {
-    if (localStart.startsWith(date)) return { start, end, allDay, timeZone };
-    const movedStart = date + localStart.slice(DATE_LENGTH);
-    const movedEnd = (dayCount === 0 ? date : addDaysToDate(date, dayCount)) + localEnd.slice(DATE_LENGTH);
-    const range = allDay ? { start: movedStart, end: movedEnd } : convertLocalRange(movedStart, movedEnd, timeZone);
-    return { ...range, allDay, timeZone };
-  };
+/** Returns `(date) => instant` for the start of a timed event that is moved to `date` with the same local start time. */
+export function createStartResolver({ start, timeZone }) {
+  const startMs = Date.parse(start);
+  const wallClockMs = startMs + getOffsetMs(startMs, timeZone);
+  const startDate = getUtcDate(wallClockMs);
+  const timeOfDayMs = wallClockMs - getUtcDayStart(startDate);
+  return (date) => (date === startDate ? startMs : resolveWallClock(getUtcDayStart(date) + timeOfDayMs, timeZone));
 }
 
+/** Returns the time fields of the event moved to `date`. As in RFC 5545 section 3.8.5.3, its exact duration stays. */
 export function moveEventToDate(event, date) {
-  return createEventMover(event)(date);
+  const { start, end, allDay, timeZone } = event;
+  if (allDay) return { start: date, end: addDaysToDate(date, countDaysBetween(start, end)), allDay, timeZone };
+  const startMs = createStartResolver(event)(date);
+  const endMs = startMs + Date.parse(end) - Date.parse(start);
+  return { start: formatIsoInstant(startMs), end: formatIsoInstant(endMs), allDay, timeZone };
 }

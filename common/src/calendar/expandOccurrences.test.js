@@ -45,9 +45,9 @@ testInEachTimeZone('moves a skipped local time forward and keeps its duration', 
   assert.equal(listRanges(event)[1], '2027-03-14T07:30:00.000Z/2027-03-14T08:00:00.000Z');
 });
 
-testInEachTimeZone('keeps the local end time of an occurrence that spans a daylight-saving change', () => {
+testInEachTimeZone('keeps the exact duration of an occurrence that spans a daylight-saving change', () => {
   const event = buildEvent({ start: '2027-03-05T18:00', end: '2027-03-07T18:00', rrule: 'FREQ=WEEKLY;COUNT=2' });
-  assert.equal(listRanges(event)[1], '2027-03-12T23:00:00.000Z/2027-03-14T22:00:00.000Z');
+  assert.equal(listRanges(event)[1], '2027-03-12T23:00:00.000Z/2027-03-14T23:00:00.000Z');
 });
 
 testInEachTimeZone('includes an occurrence that overlaps the range, but not one that only touches it', () => {

@@ -11,5 +11,6 @@ export * from './months.js';
 export * from './planEventChanges.js';
 export * from './recurrenceRules.js';
 export * from './repeatOptions.js';
+export * from './ruleParts.js';
 export * from './series.js';
 export { getSeriesWithFinalEnd } from './seriesParts.js';

@@ -10,7 +10,7 @@ import {
   planUpdate,
 } from './changeSteps.js';
 import { getEventStartDate } from './eventTimes.js';
-import { formatRuleParts, parseRuleParts } from './recurrenceRules.js';
+import { formatRuleParts, parseRuleParts } from './ruleParts.js';
 import { rescheduleSeriesParts } from './rescheduleSeriesParts.js';
 import { getExceptionId, getOccurrenceSeries, getRemainingSeries } from './series.js';
 import { getSeriesWithFinalEnd, listSeriesParts } from './seriesParts.js';

@@ -1,7 +1,8 @@
-import { RRuleTemporal } from 'rrule-temporal';
 import * as v from 'valibot';
-import { addDaysToDate, getDayStartInstant, getInstant, getLocalDate, getUtcDate } from '../time/index.js';
+import { addDaysToDate, getDayStartInstant, getInstant, getLocalDate } from '../time/index.js';
+import { canEvaluateRule, createDateQuery } from './createDateQuery.js';
 import { getEventStartDate, moveEventToDate } from './eventTimes.js';
+import { parseRuleParts } from './ruleParts.js';
 
 // Rules are no finer than daily, so they are evaluated on dates alone. The time of day is applied afterwards.
 
@@ -9,7 +10,6 @@ export const RULE_WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 export const RULE_FREQUENCIES = ['DAILY', 'WEEKLY', 'MONTHLY', 'YEARLY'];
 
 export const MAX_DATE = '9999-12-31';
-const MAX_PERIOD_COUNT = 40_000;
 const WEEKDAY_PATTERN = `(${RULE_WEEKDAY_CODES.join('|')})`;
 
 const createListSchema = (itemPattern) =>
@@ -35,26 +35,7 @@ const rulePartsSchema = v.object({
   ),
 });
 
-/** Splits an RRULE value into `{ FREQ: 'WEEKLY', BYDAY: 'MO,WE', … }`. */
-export function parseRuleParts(rrule) {
-  const entries = rrule
-    .toUpperCase()
-    .replace(/\s/g, '')
-    .split(';')
-    .map((part) => part.split('='));
-  return Object.fromEntries(entries.filter(([, value]) => value));
-}
-
-export function formatRuleParts(parts) {
-  return Object.entries(parts)
-    .filter(([, value]) => value)
-    .map(([name, value]) => `${name}=${value}`)
-    .join(';');
-}
-
-export function replaceRuleEnd(rrule, { COUNT, UNTIL }) {
-  return formatRuleParts({ ...parseRuleParts(rrule), COUNT, UNTIL });
-}
+const supportedPartsByRule = new Map();
 
 /** Returns the UNTIL value that includes all of lastDate, in the type that RFC 5545 requires for the event. */
 export function formatRuleUntil(lastDate, { allDay, timeZone }) {
@@ -77,20 +58,13 @@ export function getRuleUntilDate(until, event) {
   return Date.parse(moveEventToDate(event, date).start) <= untilMs ? date : addDaysToDate(date, -1);
 }
 
-function createDateRule(parts, firstDate) {
-  const rruleString = `DTSTART:${firstDate.replaceAll('-', '')}T000000\nRRULE:${formatRuleParts(parts)}`;
-  return new RRuleTemporal({ rruleString, maxIterations: MAX_PERIOD_COUNT });
-}
-
-function queryDates(dateRule, fromDate, toDate) {
-  try {
-    return dateRule
-      .between(new Date(fromDate), new Date(toDate), true)
-      .map(({ epochMilliseconds }) => getUtcDate(epochMilliseconds));
-  } catch {
-    // The library throws after MAX_PERIOD_COUNT periods, which ends a rule whose COUNT is never reached.
-    return [];
+/** Returns the parts of rrule that select dates, or null if it is unsupported. */
+function getSupportedParts(rrule) {
+  if (!supportedPartsByRule.has(rrule)) {
+    const { success, output } = v.safeParse(rulePartsSchema, parseRuleParts(rrule));
+    supportedPartsByRule.set(rrule, success && canEvaluateRule(output) ? output : null);
   }
+  return supportedPartsByRule.get(rrule);
 }
 
 /**
@@ -98,28 +72,18 @@ function queryDates(dateRule, fromDate, toDate) {
  * event.rrule is missing or unsupported. As in RFC 5545, the event's start is an occurrence even if the rule omits it.
  */
 export function compileRecurrence(event) {
-  if (!event.rrule) return null;
-  const { success, output } = v.safeParse(rulePartsSchema, parseRuleParts(event.rrule));
-  if (!success) return null;
-  const { UNTIL, ...parts } = output;
+  const parts = event.rrule && getSupportedParts(event.rrule);
+  if (!parts) return null;
   const firstDate = getEventStartDate(event);
-  let lastDate = UNTIL ? getRuleUntilDate(UNTIL, event) : MAX_DATE;
-  let dateRule;
-  try {
-    dateRule = createDateRule(parts, firstDate);
-  } catch {
-    return null;
-  }
-  if (parts.COUNT && queryDates(dateRule, firstDate, firstDate).length === 0) {
-    if (parts.COUNT > 1) dateRule = createDateRule({ ...parts, COUNT: parts.COUNT - 1 }, firstDate);
-    else lastDate = firstDate;
-  }
+  const lastDate = parts.UNTIL ? getRuleUntilDate(parts.UNTIL, event) : MAX_DATE;
+  const queryDates = createDateQuery(parts, firstDate);
 
   function listDates(fromDate, toDate) {
     const cappedToDate = toDate < lastDate ? toDate : lastDate;
     if (cappedToDate < fromDate || cappedToDate < firstDate) return [];
-    const dates = queryDates(dateRule, fromDate, cappedToDate);
-    return firstDate >= fromDate && dates[0] !== firstDate ? [firstDate, ...dates] : dates;
+    if (fromDate > firstDate) return queryDates(fromDate, cappedToDate);
+    const dates = queryDates(firstDate, cappedToDate);
+    return dates[0] === firstDate ? dates : [firstDate, ...dates];
   }
 
   return { frequency: parts.FREQ, firstDate, lastDate, listDates };
@@ -127,12 +91,12 @@ export function compileRecurrence(event) {
 
 /** Returns the first date from anchorDate on which a series with this rule could start, or null if there is none. */
 export function findRuleDate(rrule, { anchorDate }) {
-  const { success, output } = v.safeParse(rulePartsSchema, parseRuleParts(rrule));
-  if (!success) return null;
-  const dateRule = createDateRule({ ...output, INTERVAL: null, COUNT: null, UNTIL: null }, anchorDate);
+  const parts = getSupportedParts(rrule);
+  if (!parts) return null;
+  const queryDates = createDateQuery({ ...parts, INTERVAL: null, COUNT: null }, anchorDate);
   // A given weekday falls on 29 February at least once in 40 years.
   for (const dayCount of [7, 62, 366, 40 * 366]) {
-    const [date] = queryDates(dateRule, anchorDate, addDaysToDate(anchorDate, dayCount));
+    const [date] = queryDates(anchorDate, addDaysToDate(anchorDate, dayCount));
     if (date) return date;
   }
   return null;

@@ -1,13 +1,7 @@
 import { dequal } from 'dequal';
 import { addDaysToDate, getWeekdayIndex } from '../time/index.js';
-import {
-  compileRecurrence,
-  formatRuleParts,
-  formatRuleUntil,
-  getRuleUntilDate,
-  parseRuleParts,
-  RULE_WEEKDAY_CODES,
-} from './recurrenceRules.js';
+import { compileRecurrence, formatRuleUntil, getRuleUntilDate, RULE_WEEKDAY_CODES } from './recurrenceRules.js';
+import { formatRuleParts, parseRuleParts } from './ruleParts.js';
 
 // A repeat is the editable form of an rrule. It is relative to a date, so it follows the event when that moves.
 

@@ -1,14 +1,8 @@
 import { addDaysToDate, countDaysBetween, getWeekStartDate } from '../time/index.js';
 import { getEventStartDate, moveEventToDate } from './eventTimes.js';
 import { addMonthsToDate, countMonthsBetween, getMonthStartDate } from './months.js';
-import {
-  findRuleDate,
-  formatRuleParts,
-  formatRuleUntil,
-  getRuleUntilDate,
-  parseRuleParts,
-  RULE_WEEKDAY_CODES,
-} from './recurrenceRules.js';
+import { findRuleDate, formatRuleUntil, getRuleUntilDate, RULE_WEEKDAY_CODES } from './recurrenceRules.js';
+import { formatRuleParts, parseRuleParts } from './ruleParts.js';
 
 /** Returns where to search for the new first date: the series moves by as many periods as the edited occurrence. */
 function getAnchorDate(firstDate, { fromDate, toDate }, { FREQ, BYDAY, BYMONTHDAY, WKST = 'MO' }) {

@@ -1,7 +1,8 @@
 import { dequal } from 'dequal';
 import { addDaysToDate, countDaysBetween } from '../time/index.js';
 import { getEventStartDate, moveEventToDate } from './eventTimes.js';
-import { compileRecurrence, MAX_DATE, parseRuleParts, replaceRuleEnd } from './recurrenceRules.js';
+import { compileRecurrence, MAX_DATE } from './recurrenceRules.js';
+import { parseRuleParts, replaceRuleEnd } from './ruleParts.js';
 import { rescheduleSeries } from './rescheduleSeries.js';
 import { countSeriesDates, endSeriesOnDate } from './seriesParts.js';
 

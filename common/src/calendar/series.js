@@ -1,12 +1,7 @@
 import { addDaysToDate, countDaysBetween } from '../time/index.js';
 import { getEventStartDate, moveEventToDate } from './eventTimes.js';
-import {
-  compileRecurrence,
-  formatRuleParts,
-  formatRuleUntil,
-  parseRuleParts,
-  replaceRuleEnd,
-} from './recurrenceRules.js';
+import { compileRecurrence, formatRuleUntil } from './recurrenceRules.js';
+import { formatRuleParts, parseRuleParts, replaceRuleEnd } from './ruleParts.js';
 
 // A series is an event with an rrule. An exception is the event that replaces or cancels one of its occurrences;
 // its recurrenceId is that occurrence's original date in the series' time zone.

@@ -1,5 +1,6 @@
 import { getEventStartDate } from './eventTimes.js';
-import { compileRecurrence, formatRuleUntil, MAX_DATE, parseRuleParts, replaceRuleEnd } from './recurrenceRules.js';
+import { compileRecurrence, formatRuleUntil, MAX_DATE } from './recurrenceRules.js';
+import { parseRuleParts, replaceRuleEnd } from './ruleParts.js';
 
 // An edit of "this and following" splits a series into parts, which previousSeriesId links into a tree.
 

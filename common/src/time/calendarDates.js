@@ -1,10 +1,11 @@
-import { DAY_MS } from '../limits/index.js';
+import { DAY_MS, MINUTE_MS } from '../limits/index.js';
 
 // A date is a `YYYY-MM-DD` string. Arithmetic runs in UTC, where every day has 24 hours.
 
-// A month of a large calendar converts the same few dates thousands of times.
+// A month of a large calendar converts the same few dates and times thousands of times.
 const datesByDayIndex = new Map();
 const dayStartsByDate = new Map();
+const isoTimesByMinute = new Map();
 
 export function getUtcDate(instant) {
   const dayIndex = Math.floor(instant / DAY_MS);
@@ -13,7 +14,15 @@ export function getUtcDate(instant) {
   return datesByDayIndex.get(dayIndex);
 }
 
-function getUtcDayStart(date) {
+/** Returns what `Date.prototype.toISOString` does for the years 0 to 9999. */
+export function formatIsoInstant(instant) {
+  if (instant % MINUTE_MS !== 0) return new Date(instant).toISOString();
+  const minute = (instant - Math.floor(instant / DAY_MS) * DAY_MS) / MINUTE_MS;
+  if (!isoTimesByMinute.has(minute)) isoTimesByMinute.set(minute, new Date(minute * MINUTE_MS).toISOString().slice(10));
+  return getUtcDate(instant) + isoTimesByMinute.get(minute);
+}
+
+export function getUtcDayStart(date) {
   if (!dayStartsByDate.has(date)) dayStartsByDate.set(date, Date.parse(date));
   return dayStartsByDate.get(date);
 }

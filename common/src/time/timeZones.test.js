@@ -21,6 +21,11 @@ test('getLocalTime changes offset at the exact transition instant', () => {
   assert.equal(getLocalTime(Date.parse('2027-03-28T01:00Z'), 'Europe/London'), '2027-03-28T02:00');
 });
 
+test('getLocalTime follows a daylight-saving period that lasted less than a week', () => {
+  const getHour = (day) => getLocalTime(Date.parse(`2000-10-${day}T12:00Z`), 'America/Recife').slice(11, 13);
+  assert.deepEqual(['07', '08', '11', '14', '15'].map(getHour), ['09', '10', '10', '10', '09']);
+});
+
 test('getNextMidnightInstant returns 01:00 when the time zone skips midnight', () => {
   const instant = getNextMidnightInstant(Date.parse('2024-09-07T15:00Z'), 'America/Santiago');
   assert.equal(getLocalTime(instant, 'America/Santiago'), '2024-09-08T01:00');

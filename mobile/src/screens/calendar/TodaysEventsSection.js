@@ -20,51 +20,47 @@ const EMPTY_TITLE_KEYS = {
   failed: 'state.loadFailed',
 };
 
-export default function TodaysEventsSection() {
+/** Names the next event of the coming week, if there is one. */
+function EmptyDayRow({ today }) {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
+  const { days, loadState } = useCalendarDays({ startDate: today, endDate: addDaysToDate(today, LOOKAHEAD_DAYS) });
+  const nextDay = days.find(({ occurrences }) => occurrences.length > 0);
+  return (
+    <ListRow
+      iconName="sunny"
+      iconTone="warning"
+      title={t(EMPTY_TITLE_KEYS[loadState])}
+      subtitle={
+        nextDay &&
+        t('calendar.nextEvent', { title: nextDay.occurrences[0].title, date: formatRelativeDate(nextDay.date, today) })
+      }
+      hasChevron
+      onPress={() => openRoute('Calendar', { date: nextDay?.date })}
+    />
+  );
+}
+
+export default function TodaysEventsSection() {
+  const { t } = useTranslation();
   const openOccurrence = useOpenOccurrence();
   const today = useToday(useDeviceTimeZone());
-  const { days, members, timeZone, loadState } = useCalendarDays({
-    startDate: today,
-    endDate: addDaysToDate(today, LOOKAHEAD_DAYS),
-  });
-  const nextDay = days.find(({ occurrences }) => occurrences.length > 0);
+  const { days, members, timeZone } = useCalendarDays({ startDate: today, endDate: addDaysToDate(today, 1) });
+  const [{ occurrences }] = days;
+  const rowProps = { date: today, timeZone, members, onPress: openOccurrence };
 
   return (
     <Section title={t('calendar.todaysEvents')}>
-      {nextDay?.date === today ? (
+      {occurrences.length > 0 ? (
         <ExpandableRowGroup
           aria-label={t('calendar.todaysEvents')}
-          items={nextDay.occurrences}
+          items={occurrences}
           initialCount={INITIAL_ROW_COUNT}
-          renderItem={(occurrence) => (
-            <OccurrenceRow
-              key={occurrence.key}
-              occurrence={occurrence}
-              date={today}
-              timeZone={timeZone}
-              members={members}
-              onPress={openOccurrence}
-            />
-          )}
+          renderItem={(occurrence) => <OccurrenceRow key={occurrence.key} occurrence={occurrence} {...rowProps} />}
         />
       ) : (
         <RowGroup>
-          <ListRow
-            iconName="sunny"
-            iconTone="warning"
-            title={t(EMPTY_TITLE_KEYS[loadState])}
-            subtitle={
-              nextDay &&
-              t('calendar.nextEvent', {
-                title: nextDay.occurrences[0].title,
-                date: formatRelativeDate(nextDay.date, today),
-              })
-            }
-            hasChevron
-            onPress={() => openRoute('Calendar', { date: nextDay?.date })}
-          />
+          <EmptyDayRow today={today} />
         </RowGroup>
       )}
     </Section>
