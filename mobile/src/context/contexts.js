@@ -17,3 +17,6 @@ export const SheetContext = createContext(null);
 
 /** The list in navigation/features/index.js. A context, because screens cannot import their own registry. */
 export const FeatureContext = createContext([]);
+
+/** `{ registerErrorView, scrollToFirstError }` inside a sheet, else null. */
+export const FieldErrorContext = createContext(null);

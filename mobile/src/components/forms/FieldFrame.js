@@ -1,6 +1,19 @@
+import { useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FieldErrorContext } from '../../context/contexts.js';
 import { SPACING } from '../../theme/index.js';
 import Typography from '../Typography.js';
+
+function FieldError({ message }) {
+  const fieldErrors = useContext(FieldErrorContext);
+  const textRef = useRef(null);
+  useEffect(() => fieldErrors?.registerErrorView(textRef.current), [fieldErrors]);
+  return (
+    <Typography ref={textRef} role="alert" variant="secondary" tone="error">
+      {message}
+    </Typography>
+  );
+}
 
 /** The visible label, hint and error of a field. The control inside repeats `label` as its accessible name. */
 export default function FieldFrame({ label, isLabelHidden = false, hint, errorMessage, style, children }) {
@@ -12,11 +25,7 @@ export default function FieldFrame({ label, isLabelHidden = false, hint, errorMe
         </Typography>
       )}
       {children}
-      {Boolean(errorMessage) && (
-        <Typography role="alert" variant="secondary" tone="error">
-          {errorMessage}
-        </Typography>
-      )}
+      {Boolean(errorMessage) && <FieldError message={errorMessage} />}
       {Boolean(hint) && !errorMessage && (
         <Typography variant="metadata" tone="muted">
           {hint}

@@ -18,9 +18,13 @@ export default function FormSheet({ title, form, autoFocusName, submitLabel, del
   }
 
   return (
-    <Sheet title={title} hasUnsavedChanges={isDirty} onOpen={autoFocusName && focusInitialField}>
+    <Sheet
+      title={title}
+      hasUnsavedChanges={isDirty}
+      onOpen={autoFocusName && focusInitialField}
+      footer={<SubmitButton form={form} label={submitLabel ?? t('action.save')} />}
+    >
       {children}
-      <SubmitButton form={form} label={submitLabel ?? t('action.save')} />
       {onDelete && (
         <Button
           variant="dangerText"

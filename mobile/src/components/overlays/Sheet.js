@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -12,7 +12,7 @@ import { RADII, SIZES, SPACING } from '../../theme/index.js';
 import IconButton from '../IconButton.js';
 import Typography from '../Typography.js';
 import Backdrop from './Backdrop.js';
-import { useScrollToFocusedInput } from './useScrollToFocusedInput.js';
+import SheetBody from './SheetBody.js';
 
 export const SHEET_ANIMATION = { duration: 200 };
 const MAX_HEIGHT_RATIO = 0.9;
@@ -33,17 +33,16 @@ function SheetHandle() {
 
 /**
  * The frame of a component opened with openSheet. With hasUnsavedChanges, closing asks first. onOpen is called once,
- * when the opening animation ends.
+ * when the opening animation ends. `footer` is the main action, which stays in view while the content scrolls.
  */
-export default function Sheet({ title, hasUnsavedChanges = false, onOpen, children }) {
+export default function Sheet({ title, hasUnsavedChanges = false, onOpen, footer, children }) {
   const { t } = useTranslation();
   const { closeSheet, isClosing, isTopmost } = useContext(SheetContext);
   const confirmDiscard = useConfirmDiscard();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const sheetRef = useRef(null);
   const hasOpenedRef = useRef(false);
-  const { scrollViewRef, contentRef, handleLayout } = useScrollToFocusedInput(isTopmost);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }));
 
@@ -87,17 +86,15 @@ export default function Sheet({ title, hasUnsavedChanges = false, onOpen, childr
           onChange={handleIndexChange}
           onClose={closeSheet}
         >
-          <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" onLayout={handleLayout}>
-            <View ref={contentRef} style={[styles.content, { paddingBottom: bottom + SPACING.xl }]}>
-              <View style={styles.header}>
-                <Typography role="heading" aria-level={2} variant="sheetTitle" style={styles.title}>
-                  {title}
-                </Typography>
-                <IconButton iconName="close" tone="muted" label={t('action.close')} onPress={requestClose} />
-              </View>
-              {children}
+          <SheetBody footer={footer} isTopmost={isTopmost}>
+            <View style={styles.header}>
+              <Typography role="heading" aria-level={2} variant="sheetTitle" style={styles.title}>
+                {title}
+              </Typography>
+              <IconButton iconName="close" tone="muted" label={t('action.close')} onPress={requestClose} />
             </View>
-          </BottomSheetScrollView>
+            {children}
+          </SheetBody>
         </BottomSheet>
       </View>
     </View>
@@ -116,7 +113,6 @@ const styles = StyleSheet.create({
   },
   handleArea: { alignItems: 'center', paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   handle: { width: 40, height: 4, borderRadius: RADII.pill },
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.xl },
   header: { flexDirection: 'row', marginRight: -SPACING.md, marginBottom: -SPACING.xs },
   title: { flex: 1, alignSelf: 'center' },
 });
