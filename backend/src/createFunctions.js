@@ -6,7 +6,6 @@ import * as chat from './chat/index.js';
 import * as chores from './chores/index.js';
 import * as invites from './invites/index.js';
 import * as location from './location/index.js';
-import * as mail from './mail/index.js';
 import * as mutations from './mutations/index.js';
 import * as notifications from './notifications/index.js';
 import * as polls from './polls/index.js';
@@ -22,7 +21,6 @@ const FUNCTION_DEFINITIONS = {
   ...chores,
   ...invites,
   ...location,
-  ...mail,
   ...mutations,
   ...notifications,
   ...polls,

@@ -46,6 +46,15 @@ test('rejects a valid code for an hour after 10 failed attempts', async () => {
   assert.equal((await redeemCode(invitee)).role, 'guest');
 });
 
+test('checks only 10 of 15 concurrent wrong codes of one account', async () => {
+  const { invitee, redeemCode } = await createInviteFixture();
+  const results = await Promise.allSettled(Array.from({ length: 15 }, () => redeemCode(invitee, 'OOOOOO')));
+  assert.deepEqual(results.map(({ reason }) => reason.details.errorCode).sort(), [
+    ...Array(10).fill('invite-unknown'),
+    ...Array(5).fill('too-many-attempts'),
+  ]);
+});
+
 test('rejects createInvite from an adult or a non-member, and for role=owner', async () => {
   const { backend, owner, adult, invitee, spaceId } = await createInviteFixture();
   const createInvite = (user, role) => backend.callAs(user.userId, 'createInvite', { spaceId, role });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { Query } from 'firebase-admin/firestore';
 import { createIsolatedBackend, matchRejection } from '../support/emulators.js';
 
 const ADULT_COLLECTIONS = ['countdowns', 'checklists', 'polls', 'threads'];
@@ -100,9 +101,9 @@ test('removes the member when the clean-up fails, and completes it in retryAcces
   const { backend, owner, adult, callOnMember, getMembership, createSamples, getCreatorIds } =
     await createSpaceFixture();
   await createSamples(adult, ADULT_COLLECTIONS);
-  const runTransaction = mock.method(backend.firestore, 'runTransaction');
-  runTransaction.mock.mockImplementationOnce(() => Promise.reject(new Error('Injected failure')), 1);
+  mock.method(Query.prototype, 'get', () => Promise.reject(new Error('Injected failure')));
   await callOnMember(owner, 'removeMember', adult);
+  mock.restoreAll();
   assert.equal(await getMembership(adult), undefined);
   assert.deepEqual(await getCreatorIds(ADULT_COLLECTIONS), new Set([adult.userId]));
 

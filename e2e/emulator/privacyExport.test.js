@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { PAGE_SIZE } from '@porchlight/backend/src/privacy/paging.js';
+import { PAGE_SIZE } from '@porchlight/backend/src/firestore/readPages.js';
 import { SPACE_CONTENT_DEFINITIONS } from '@porchlight/common/privacy';
 import { collectExport } from '@porchlight/mobile/src/api/privacy.js';
 import { writeBackdatedMessages } from '../../dev/server/writeBackdatedMessages.js';

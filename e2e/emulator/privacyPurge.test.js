@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { PAGE_SIZE } from '@porchlight/backend/src/privacy/paging.js';
+import { PAGE_SIZE } from '@porchlight/backend/src/firestore/readPages.js';
 import { getCollectionDefinition, parseDocument } from '@porchlight/common/collections';
 import { DAY_MS, HOUR_MS } from '@porchlight/common/limits';
 import { SPACE_CONTENT_DEFINITIONS } from '@porchlight/common/privacy';
@@ -177,7 +177,7 @@ test('deleting a child profile purges its messages and files, and reserves its i
 });
 
 test('removing a child profile purges its name, keeps its messages and files, and reserves its id', async () => {
-  const { backend, owner, childKey, createProfile } = await createChildFixture();
+  const { backend, owner, adult, childKey, createProfile } = await createChildFixture();
   const selectChatEntries = (documents) => [...documents].filter(([path]) => /\/(messages|attachments)\//.test(path));
   const expectedEntries = selectChatEntries(await scanDatabase(backend));
   assert.ok(containsAnyText(expectedEntries, ['messageMarker']));
@@ -187,7 +187,26 @@ test('removing a child profile purges its name, keeps its messages and files, an
   assert.deepEqual(selectChatEntries(documents), expectedEntries);
   assert.deepEqual(findPathsContaining(documents, ['nameMarker', 'accountDeletions']), []);
   await assert.rejects(createProfile(), { code: 'already-exists' });
+  const otherProfile = { ...childKey, spaceId: await backend.createSpace(adult), displayName: 'Other' };
+  await assert.rejects(backend.callAs(adult.userId, 'createChildProfile', otherProfile), { code: 'already-exists' });
 });
+
+for (const requestTime of ['before', 'during', 'after']) {
+  test(`erases a removed child profile's messages at the owner's request ${requestTime} its purge`, async ({
+    mock,
+  }) => {
+    const { backend, owner, adult, childKey } = await createChildFixture();
+    const requestErasure = ({ userId }) =>
+      backend.callAs(userId, 'eraseRemovedChildMessages', { spaceId: childKey.spaceId });
+    await backend.callAs(owner.userId, 'removeMember', childKey);
+    await assert.rejects(requestErasure(adult), matchRejection('role-not-permitted'));
+    if (requestTime === 'during') mock.method(backend.auth, 'deleteUser', () => requestErasure(owner), { times: 1 });
+    if (requestTime !== 'before') await runCleanupAfter(backend);
+    if (requestTime !== 'during') await requestErasure(owner);
+    await runCleanupAfter(backend);
+    assert.deepEqual(findPathsContaining(await scanDatabase(backend), ['messageMarker', childKey.userId]), []);
+  });
+}
 
 test('removes a tombstone 30 days after the server received it, whatever its edit time', async () => {
   const backend = createIsolatedBackend(Date.now() - 20 * DAY_MS);

@@ -16,8 +16,6 @@ export async function revokeSessions({ firestore, auth, clock }, userId, tokensV
   await auth.setCustomUserClaims(userId, { tokensValidAfter });
   await firestore.runTransaction(async (transaction) => {
     const { user, userRef, membershipSnapshots } = await getUserMemberships(firestore, transaction, userId);
-    // A deletion request has refused all future tokens.
-    if (user?.deletionRequestedAt) return;
     // A concurrent revocation or an account deletion can have stored a later time.
     if (!user || user.tokensValidAfter > tokensValidAfter) return;
     transaction.update(userRef, addUpdatedAt({ tokensValidAfter }));

@@ -4,7 +4,7 @@ import { applyMutation, getFieldEditedAt } from '@porchlight/common/mutations';
 import { DELETED_USER_ID } from '@porchlight/common/privacy';
 import { eraseUserAttachments } from '../attachments/eraseAttachments.js';
 import { addUpdatedAt } from '../firestore/documents.js';
-import { readPages } from '../privacy/paging.js';
+import { readPages } from '../firestore/readPages.js';
 import { rebuildThreadSummary } from './threadSummaries.js';
 
 export const QUERY_PAGE_SIZE = 2000;

@@ -1,6 +1,7 @@
 import { getMessagePreview, NEWEST_FIRST_ORDER, RECENT_MESSAGE_COUNT } from '@porchlight/common/chat';
 import { isTombstone } from '@porchlight/common/collections';
-import { GrpcStatus, Timestamp } from 'firebase-admin/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
+import { retryOnContention } from '../firestore/contention.js';
 import { addUpdatedAt, serializeDocument } from '../firestore/documents.js';
 
 // A summary is always derived from a query, never from an event, so repeated and reordered events cannot corrupt it.
@@ -36,19 +37,16 @@ async function buildSummary(threadSnapshot, startTime) {
  * `getStartTime(threadSnapshot)` returns null if the summary needs no write. A precondition takes no lock, so senders
  * never wait for it, and one successful write covers a whole burst of messages.
  */
-async function writeSummary(threadRef, getStartTime) {
-  const threadSnapshot = await threadRef.get();
-  if (!threadSnapshot.exists) return false;
-  const startTime = getStartTime(threadSnapshot);
-  if (startTime === null) return true;
-  const summary = await buildSummary(threadSnapshot, startTime);
-  try {
+function writeSummary(threadRef, getStartTime) {
+  return retryOnContention(async () => {
+    const threadSnapshot = await threadRef.get();
+    if (!threadSnapshot.exists) return false;
+    const startTime = getStartTime(threadSnapshot);
+    if (startTime === null) return true;
+    const summary = await buildSummary(threadSnapshot, startTime);
     await threadRef.update(addUpdatedAt(summary), { lastUpdateTime: threadSnapshot.updateTime });
     return true;
-  } catch (error) {
-    if (error.code !== GrpcStatus.FAILED_PRECONDITION) throw error;
-    return writeSummary(threadRef, getStartTime);
-  }
+  });
 }
 
 function getStartTimeForMessage(threadSnapshot, message) {

@@ -2,8 +2,8 @@ import { checklistDefinition, isTombstone, listItemDefinition } from '@porchligh
 import { DAY_MS, LIMITS } from '@porchlight/common/limits';
 import { applyMutation } from '@porchlight/common/mutations';
 import { addUpdatedAt } from '../firestore/documents.js';
+import { readPages } from '../firestore/readPages.js';
 import { getTombstoneQuery } from '../privacy/definitionQueries.js';
-import { readPages } from '../privacy/paging.js';
 
 async function deleteChecklistItems({ firestore, clock }, checklistSnapshot) {
   const { spaceId, createdBy: userId } = checklistSnapshot.data();

@@ -3,9 +3,23 @@ import { addSyncFields } from '../firestore/documents.js';
 /** The tombstones name no user, and tell delta listeners to drop the documents. */
 async function replaceWithTombstones(query, { spaceId, now }) {
   const { docs: snapshots } = await query.get();
+  if (snapshots.length === 0) return;
   const writer = query.firestore.bulkWriter();
   const writes = snapshots.map(({ ref }) => writer.set(ref, addSyncFields({ spaceId, deletedAt: now })));
   await Promise.all([...writes, writer.close()]);
+}
+
+async function reconcileAssignedChores(context, { spaceId, userId }) {
+  const { firestore } = context;
+  const { docs } = await firestore.collection(`spaces/${spaceId}/chores`).where('closedAt', '==', null).get();
+  const snapshots = docs.filter(
+    (snapshot) => snapshot.get('assigneeId') === userId || snapshot.get('rotationIds')?.includes(userId),
+  );
+  if (snapshots.length === 0) return;
+  const { reconcileChore } = await import('./choreDocuments.js');
+  const { fetchDayContext } = await import('./storedDocuments.js');
+  const dayContext = await fetchDayContext(context, spaceId, 'chores');
+  if (dayContext) await Promise.all(snapshots.map(({ ref }) => reconcileChore(firestore, ref, dayContext)));
 }
 
 /**
@@ -14,17 +28,8 @@ async function replaceWithTombstones(query, { spaceId, now }) {
  */
 export async function handleChoreAccessChange(context, { spaceId, userId, membership }) {
   if (membership) return;
-  const { reconcileChore } = await import('./choreDocuments.js');
-  const { fetchDayContext } = await import('./storedDocuments.js');
-  const dayContext = await fetchDayContext(context, spaceId, 'chores');
-  if (!dayContext) return;
-  const { firestore } = context;
-  const { now } = dayContext;
-  const spaceRef = firestore.doc(`spaces/${spaceId}`);
-  const unfinishedChores = await spaceRef.collection('chores').where('closedAt', '==', null).get();
-  const affectedChores = unfinishedChores.docs.filter(
-    (snapshot) => snapshot.get('assigneeId') === userId || snapshot.get('rotationIds')?.includes(userId),
-  );
+  const now = context.clock.now();
+  const spaceRef = context.firestore.doc(`spaces/${spaceId}`);
   const personalQueries = [
     spaceRef.collection('routines').where('childId', '==', userId),
     spaceRef.collection('routineDays').where('childId', '==', userId),
@@ -32,7 +37,7 @@ export async function handleChoreAccessChange(context, { spaceId, userId, member
     spaceRef.collection('pointEntries').where('userId', '==', userId),
   ];
   await Promise.all([
-    ...affectedChores.map(({ ref }) => reconcileChore(firestore, ref, dayContext)),
+    reconcileAssignedChores(context, { spaceId, userId }),
     ...personalQueries.map((query) => replaceWithTombstones(query, { spaceId, now })),
   ]);
 }

@@ -3,7 +3,7 @@ import { notifyUsers } from '../notifications/notifyUsers.js';
 import { reconcileChore, replaceSuccessor } from './choreDocuments.js';
 import { fetchDayContext, isLiveDocument, readSnapshot } from './storedDocuments.js';
 
-/** A further instance for the same assignee is no news; a turn in a rotation is. */
+/** A further instance notifies its assignee only if the chore has rotationIds. */
 function notifyAssignee(context, chore, previousChore) {
   const { id, spaceId, assigneeId, title, dueDate } = chore;
   const assignedAt = chore.fieldEditedAt.assigneeId;
@@ -27,7 +27,7 @@ function hasLateEdit(chore, previousChore) {
   return chore.editedAt !== previousChore.editedAt && chore.editedAt < previousChore.closedAt;
 }
 
-/** Notifies a new assignee, brings the status into line with a new dueDate, and passes a late edit on. */
+/** Notifies a new assignee, updates the status for a new dueDate, and copies a late edit to the next instance. */
 export async function handleChoreWrite({ data: { before, after } }, context) {
   const { firestore } = context;
   const [previousChore, chore] = [before, after].map(readSnapshot);

@@ -1,5 +1,6 @@
 import { createDayContext, getModuleDisabledRanges } from '@porchlight/common/chores';
 import { getNextMidnightInstant } from '@porchlight/common/time';
+import { readPages } from '../firestore/readPages.js';
 import { reconcileChore } from './choreDocuments.js';
 import { reconcileRoutine } from './routineDocuments.js';
 import { updateChangedFields } from './storedDocuments.js';
@@ -41,19 +42,16 @@ async function rollOverSpace({ firestore, clock }, spaceSnapshot) {
   }));
 }
 
-/** A space that fails does not hold up the others. */
+/** A space that fails does not block the others. */
 export async function rollOverDueSpaces(context) {
-  const dueSpaces = context.firestore
+  const dueQuery = context.firestore
     .collection('spaces')
     .where('nextRolloverAt', '<=', context.clock.now())
-    .orderBy('nextRolloverAt')
-    .limit(CONCURRENT_SPACE_COUNT);
+    .orderBy('nextRolloverAt');
   const errors = [];
-  let page = await dueSpaces.get();
-  while (!page.empty) {
-    const results = await Promise.allSettled(page.docs.map((snapshot) => rollOverSpace(context, snapshot)));
+  for await (const snapshots of readPages(dueQuery, CONCURRENT_SPACE_COUNT)) {
+    const results = await Promise.allSettled(snapshots.map((snapshot) => rollOverSpace(context, snapshot)));
     errors.push(...results.filter(({ status }) => status === 'rejected').map(({ reason }) => reason));
-    page = await dueSpaces.startAfter(page.docs.at(-1)).get();
   }
   if (errors.length > 0) throw new AggregateError(errors, `Rollover failed for spaceCount=${errors.length}`);
 }

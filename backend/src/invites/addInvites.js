@@ -19,7 +19,7 @@ async function generateUnusedCodes(firestore, transaction, codeCount) {
  * `inviteCodes/{code}` is the server-private index that makes a code unique across spaces.
  */
 export async function addInvites({ firestore, clock }, transaction, { spaceId, role, labels, batchId = null }) {
-  await validateSpaceAcceptsMembers(firestore, transaction, spaceId);
+  validateSpaceAcceptsMembers(await transaction.get(firestore.doc(`spaces/${spaceId}`)));
   const expiresAt = clock.now() + LIMITS.inviteLifetimeMs;
   const codes = await generateUnusedCodes(firestore, transaction, labels.length);
   return codes.map((code, index) => {

@@ -6,6 +6,7 @@ import { defineCallable } from '../functions/defineCallable.js';
 import { validateSpaceAcceptsMembers } from '../privacy/validateSpaceAcceptsMembers.js';
 import { limitFailedCodeAttempts } from '../rateLimits/limitFailedCodeAttempts.js';
 import { addMembership } from '../spaces/addMembership.js';
+import { getMemberships } from '../spaces/getMemberships.js';
 
 function validateInvite(invite, { userId, existingMemberships, now }) {
   if (!invite) throw createRejection('not-found', 'invite-revoked', 'The invite of code is deleted');
@@ -30,12 +31,14 @@ async function redeemCode(code, context) {
 
   return firestore.runTransaction(async (transaction) => {
     const inviteRef = firestore.doc(`spaces/${spaceId}/invites/${code}`);
-    const invite = (await transaction.get(inviteRef)).data();
-    const user = await getRequiredDocument(transaction, firestore.doc(`users/${caller.userId}`));
-    const { docs } = await transaction.get(firestore.collection(`spaces/${spaceId}/memberships`));
-    const existingMemberships = docs.map((snapshot) => snapshot.data());
+    const [[inviteSnapshot, spaceSnapshot], user, existingMemberships] = await Promise.all([
+      transaction.getAll(inviteRef, firestore.doc(`spaces/${spaceId}`)),
+      getRequiredDocument(transaction, firestore.doc(`users/${caller.userId}`)),
+      getMemberships(firestore, spaceId, transaction),
+    ]);
+    const invite = inviteSnapshot.data();
     validateInvite(invite, { userId: caller.userId, existingMemberships, now: clock.now() });
-    await validateSpaceAcceptsMembers(firestore, transaction, spaceId);
+    validateSpaceAcceptsMembers(spaceSnapshot);
 
     addMembership(context, transaction, { spaceId, user, role: invite.role, existingMemberships });
     transaction.update(inviteRef, addUpdatedAt({ usedBy: caller.userId }));

@@ -1,12 +1,9 @@
-const PAGE_SIZE = 500;
+import { readPages } from '../firestore/readPages.js';
 
-/** Deletes every notification that `query` matches, a page at a time. */
 export async function deleteNotifications(query) {
-  let page;
-  do {
-    page = await query.select().limit(PAGE_SIZE).get();
+  for await (const snapshots of readPages(query)) {
     const batch = query.firestore.batch();
-    page.docs.forEach(({ ref }) => batch.delete(ref));
-    if (!page.empty) await batch.commit();
-  } while (page.size === PAGE_SIZE);
+    for (const { ref } of snapshots) batch.delete(ref);
+    await batch.commit();
+  }
 }

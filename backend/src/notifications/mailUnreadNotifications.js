@@ -1,3 +1,4 @@
+import { readPages } from '../firestore/readPages.js';
 import { defineJob } from '../functions/defineJob.js';
 import { mailPendingNotifications } from './mailPendingNotifications.js';
 
@@ -15,17 +16,14 @@ function selectBatch(pendingNotifications, now) {
 /** Sends each user who opted in one mail about their notifications that have stayed unread. */
 export const mailUnreadNotifications = defineJob({ schedule: 'every 30 minutes', sendsMail: true }, async (context) => {
   const now = context.clock.now();
-  const firstPageQuery = context.firestore
+  const dueQuery = context.firestore
     .collectionGroup('notifications')
     .where('mailDueAt', '<=', now)
-    .orderBy('mailDueAt')
-    .limit(PAGE_SIZE);
-  let page = await firstPageQuery.get();
-  while (!page.empty) {
-    const userIds = new Set(page.docs.map(({ ref }) => ref.parent.parent.id));
+    .orderBy('mailDueAt');
+  for await (const snapshots of readPages(dueQuery, PAGE_SIZE)) {
+    const userIds = new Set(snapshots.map(({ ref }) => ref.parent.parent.id));
     await Promise.all(
       [...userIds].map((userId) => mailPendingNotifications(context, userId, (pending) => selectBatch(pending, now))),
     );
-    page = await firstPageQuery.startAfter(page.docs.at(-1)).get();
   }
 });

@@ -1,3 +1,4 @@
+import { getThreadKey } from '@porchlight/common/chat';
 import { MINUTE_MS } from '@porchlight/common/limits';
 
 /** How long a notification stays unread before it is mailed. */
@@ -5,7 +6,8 @@ export const MAIL_DELAY_MS = 15 * MINUTE_MS;
 
 export function acceptsNotification(user, { spaceId, moduleId, params }) {
   if (!user || user.deletionRequestedAt || !user.spaceIds.includes(spaceId)) return false;
-  return !user.mutedModuleIds.includes(moduleId) && !user.mutedThreadKeys.includes(`${spaceId}:${params.threadId}`);
+  const threadKey = getThreadKey({ spaceId, threadId: params.threadId });
+  return !user.mutedModuleIds.includes(moduleId) && !user.mutedThreadKeys.includes(threadKey);
 }
 
 export function getNotificationDocumentId({ spaceId, id }) {

@@ -1,5 +1,5 @@
+import { readPages } from '../firestore/readPages.js';
 import { defineJob } from '../functions/defineJob.js';
-import { readPages } from '../privacy/paging.js';
 import { writePollResults } from './pollVotes.js';
 
 /** Writes the totals of polls that no device has shown since closesAt, so that members are notified of the result. */

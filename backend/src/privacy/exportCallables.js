@@ -4,12 +4,13 @@ import { idSchema } from '@porchlight/common/schemas';
 import * as v from 'valibot';
 import { getAvatarRef } from '../accounts/avatars.js';
 import { serializeDocument } from '../firestore/documents.js';
+import { PAGE_SIZE } from '../firestore/readPages.js';
 import { createRejection } from '../functions/createRejection.js';
 import { defineCallable } from '../functions/defineCallable.js';
 import { getMembershipRef } from '../spaces/membershipKeys.js';
 import { getAllSpaceIds } from './accountDeletions.js';
 import { getExportQuery } from './definitionQueries.js';
-import { createCursor, getRemainingDefinitions, PAGE_SIZE } from './paging.js';
+import { createCursor, getRemainingDefinitions } from './scanCursors.js';
 
 /** Not idSchema: an id that the server derives from another can exceed its length. */
 const documentIdSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9][^/]{0,499}$/));

@@ -1,4 +1,5 @@
 export { deleteChildProfile } from './deleteChildProfile.js';
+export { eraseRemovedChildMessages } from './eraseRemovedChildMessages.js';
 export { exportProfile, exportSpacePage } from './exportCallables.js';
 export { getAccountStatus } from './getAccountStatus.js';
 export { requestAccountDeletion, retryAccountClosure } from './requestAccountDeletion.js';

@@ -5,11 +5,12 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { eraseUserMessages } from '../chat/eraseUserMessages.js';
 import { rebuildThreadSummary } from '../chat/threadSummaries.js';
 import { addSyncFields, addUpdatedAt } from '../firestore/documents.js';
+import { PAGE_SIZE, readPages } from '../firestore/readPages.js';
 import { deleteNotifications } from '../notifications/deleteNotifications.js';
 import { closeAccount } from './closeAccount.js';
 import { getScanQuery } from './definitionQueries.js';
-import { createCursor, getRemainingDefinitions, PAGE_SIZE, readPages } from './paging.js';
 import { replaceUserId } from './replaceUserId.js';
+import { createCursor, getRemainingDefinitions } from './scanCursors.js';
 
 function getAnonymizedEntries(document, userId) {
   return Object.entries(replaceUserId(document, userId)).filter(
@@ -83,5 +84,8 @@ export async function purgeAccount(context, deletionSnapshot) {
   }
   await deleteNotifications(firestore.collectionGroup('notifications').where('actorId', '==', userId));
   await firestore.recursiveDelete(firestore.doc(`users/${userId}`));
-  await deletionRef.delete();
+  await firestore.runTransaction(async (transaction) => {
+    // eraseRemovedChildMessages can replace the record during this run.
+    if ((await transaction.get(deletionRef)).get('keepsMessages') === keepsMessages) transaction.delete(deletionRef);
+  });
 }

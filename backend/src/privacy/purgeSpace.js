@@ -1,7 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { addUpdatedAt } from '../firestore/documents.js';
+import { readPages } from '../firestore/readPages.js';
 import { processAccessChanges } from '../spaces/accessChanges.js';
-import { readPages } from './paging.js';
 
 async function writeEachDocument(query, writeDocument) {
   for await (const snapshots of readPages(query)) await Promise.all(snapshots.map(({ ref }) => writeDocument(ref)));

@@ -1,7 +1,7 @@
 import { LIMITS } from '@porchlight/common/limits';
 import { SPACE_CONTENT_DEFINITIONS } from '@porchlight/common/privacy';
+import { readPages } from '../firestore/readPages.js';
 import { getTombstoneQuery } from './definitionQueries.js';
-import { readPages } from './paging.js';
 
 async function purgeCollectionTombstones(firestore, definition, cutoffTime) {
   for await (const snapshots of readPages(getTombstoneQuery(firestore, definition, cutoffTime))) {

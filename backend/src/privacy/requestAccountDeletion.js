@@ -11,6 +11,7 @@ import { createRejection } from '../functions/createRejection.js';
 import { defineCallable } from '../functions/defineCallable.js';
 import { defineTrigger } from '../functions/defineTrigger.js';
 import { addAccessChange } from '../spaces/accessChanges.js';
+import { getMemberships } from '../spaces/getMemberships.js';
 import { createAccountDeletion, getAccountDeletionRef, getAllSpaceIds } from './accountDeletions.js';
 import { closeAccount } from './closeAccount.js';
 
@@ -19,7 +20,7 @@ const MAX_TOKENS_VALID_AFTER = Date.UTC(9999, 0, 1);
 
 async function planSuccession(transaction, spaceRef, now) {
   const space = await getRequiredDocument(transaction, spaceRef);
-  const memberships = (await transaction.get(spaceRef.collection('memberships'))).docs.map((entry) => entry.data());
+  const memberships = await getMemberships(spaceRef.firestore, spaceRef.id, transaction);
   const successorId = selectSuccessor(memberships)?.userId ?? null;
   const deletionFields = successorId ? {} : { purgeAt: getSpacePurgeTime(space, memberships, now) };
   return { spaceRef, successorId, spaceFields: { ownerId: successorId, ...deletionFields } };

@@ -6,6 +6,7 @@ import { addUpdatedAt, getRequiredDocument } from '../firestore/documents.js';
 import { createRejection } from '../functions/createRejection.js';
 import { defineCallable } from '../functions/defineCallable.js';
 import { defineTrigger } from '../functions/defineTrigger.js';
+import { getMemberships } from '../spaces/getMemberships.js';
 import { applySpaceDeletion } from './spaceDeletion.js';
 
 const OWNER_OPTIONS = { argumentSchema: v.strictObject({ spaceId: idSchema }), callerRoles: ['owner'] };
@@ -20,7 +21,7 @@ async function changePurgeTime(context, spaceId, getPurgeTime) {
       const message = `Expected ownerId=${caller.userId}, got ownerId=${space.ownerId}`;
       throw createRejection('permission-denied', 'role-not-permitted', message);
     }
-    const memberships = (await transaction.get(spaceRef.collection('memberships'))).docs.map((entry) => entry.data());
+    const memberships = await getMemberships(firestore, spaceId, transaction);
     const fields = { purgeAt: getPurgeTime(space, memberships, clock.now()) };
     transaction.update(spaceRef, addUpdatedAt(fields));
     return { ...fields, previousPurgeAt: space.purgeAt };

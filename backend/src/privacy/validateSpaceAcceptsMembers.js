@@ -1,7 +1,8 @@
 import { createRejection } from '../functions/createRejection.js';
 
-export async function validateSpaceAcceptsMembers(firestore, transaction, spaceId) {
-  const purgeAt = (await transaction.get(firestore.doc(`spaces/${spaceId}`))).get('purgeAt');
+export function validateSpaceAcceptsMembers(spaceSnapshot) {
+  const purgeAt = spaceSnapshot.get('purgeAt');
   if (!purgeAt) return;
-  throw createRejection('failed-precondition', 'space-deletion-pending', `spaceId=${spaceId} has purgeAt=${purgeAt}`);
+  const message = `spaceId=${spaceSnapshot.id} has purgeAt=${purgeAt}`;
+  throw createRejection('failed-precondition', 'space-deletion-pending', message);
 }

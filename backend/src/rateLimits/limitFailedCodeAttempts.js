@@ -7,9 +7,8 @@ export async function limitFailedCodeAttempts(context, redeemCode) {
   const rateLimits = [{ key: `code/ip/${ipAddress}`, hourlyLimit: LIMITS.failedCodeAttemptsPerIpAddressHour }];
   if (userId) rateLimits.unshift({ key: `code/user/${userId}`, hourlyLimit: LIMITS.failedCodeAttemptsPerAccountHour });
 
-  const withdrawals = [];
-  for (const rateLimit of rateLimits) withdrawals.push(await reserveAttempt(context, rateLimit));
+  const withdrawAttempt = await reserveAttempt(context, ...rateLimits);
   const result = await redeemCode();
-  await Promise.all(withdrawals.map((withdrawAttempt) => withdrawAttempt()));
+  await withdrawAttempt();
   return result;
 }

@@ -1,26 +1,37 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@porchlight/common/limits';
 import { FieldValue } from 'firebase-admin/firestore';
+import { retryOnContention } from '../firestore/contention.js';
 import { createRejection } from '../functions/createRejection.js';
 
+function addAttempt(batch, snapshot, { attempt, hourlyLimit }) {
+  const now = attempt.attemptedAt;
+  const recentAttempts = (snapshot.get('attempts') ?? []).filter(({ attemptedAt }) => attemptedAt > now - HOUR_MS);
+  if (recentAttempts.length >= hourlyLimit) {
+    const message = `Reached hourlyLimit=${hourlyLimit}`;
+    throw createRejection('resource-exhausted', 'too-many-attempts', message, { limit: hourlyLimit });
+  }
+  const fields = { attempts: [...recentAttempts, attempt], expiresAt: now + HOUR_MS };
+  // The preconditions keep concurrent calls from all passing the check.
+  if (snapshot.exists) batch.update(snapshot.ref, fields, { lastUpdateTime: snapshot.updateTime });
+  else batch.create(snapshot.ref, fields);
+}
+
 /**
- * Records one attempt under `key`, or throws if that exceeds hourlyLimit. Returns a function that withdraws it.
- * The attempt is written before it is counted, so concurrent calls cannot all pass the check.
+ * Records one attempt under each of rateLimits (`{ key, hourlyLimit }`), and returns a function that withdraws it.
+ * If any limit is reached, it throws and writes nothing.
  */
-export async function reserveAttempt({ firestore, clock }, { key, hourlyLimit }) {
-  const now = clock.now();
-  const reference = firestore.doc(`rateLimits/${createHash('sha256').update(key).digest('hex')}`);
-  const attempt = { id: randomUUID(), attemptedAt: now };
-  await reference.set({ attempts: FieldValue.arrayUnion(attempt), expiresAt: now + HOUR_MS }, { merge: true });
-
-  const attempts = (await reference.get()).get('attempts');
-  const expiredAttempts = attempts.filter(({ attemptedAt }) => attemptedAt <= now - HOUR_MS);
-  if (expiredAttempts.length > 0) await reference.update({ attempts: FieldValue.arrayRemove(...expiredAttempts) });
-  const withdrawAttempt = () => reference.update({ attempts: FieldValue.arrayRemove(attempt) });
-  if (attempts.length - expiredAttempts.length <= hourlyLimit) return withdrawAttempt;
-
-  await withdrawAttempt();
-  throw createRejection('resource-exhausted', 'too-many-attempts', `Exceeded hourlyLimit=${hourlyLimit}`, {
-    limit: hourlyLimit,
+export async function reserveAttempt({ firestore, clock }, ...rateLimits) {
+  const attempt = { id: randomUUID(), attemptedAt: clock.now() };
+  const references = rateLimits.map(({ key }) =>
+    firestore.doc(`rateLimits/${createHash('sha256').update(key).digest('hex')}`),
+  );
+  await retryOnContention(async () => {
+    const batch = firestore.batch();
+    for (const [index, snapshot] of (await firestore.getAll(...references)).entries())
+      addAttempt(batch, snapshot, { attempt, hourlyLimit: rateLimits[index].hourlyLimit });
+    await batch.commit();
   });
+  return () =>
+    Promise.all(references.map((reference) => reference.update({ attempts: FieldValue.arrayRemove(attempt) })));
 }

@@ -2,21 +2,16 @@ import { onDocumentCreated } from 'firebase-functions/firestore';
 import { warn as logWarning } from 'firebase-functions/logger';
 import { defineTrigger } from '../functions/defineTrigger.js';
 import { deleteChildAccount } from './childProfiles.js';
-import { reassignDocuments } from './reassignDocuments.js';
+import { getMembershipRef } from './membershipKeys.js';
 import { runAccessChangeHandlers } from './runAccessChangeHandlers.js';
 
 // `accessChanges/{changeId}` is a transactional outbox: the record exists until the clean-up of its change succeeds.
 
 /** Uses the current memberships, so records can be processed repeatedly and in any order. */
-async function processAccessChange(context, changeRef) {
-  const { firestore } = context;
-  const record = (await changeRef.get()).data();
-  if (!record) return;
-  const { spaceId, userIds } = record;
+async function processAccessChange(context, changeRef, { spaceId, userIds }) {
   for (const userId of userIds) {
-    const membership = (await firestore.doc(`spaces/${spaceId}/memberships/${userId}`).get()).data() ?? null;
+    const membership = (await getMembershipRef(context.firestore, { spaceId, userId }).get()).data() ?? null;
     await runAccessChangeHandlers(context, { spaceId, userId, membership });
-    await reassignDocuments(firestore, { spaceId, userId, membership });
     if (!membership) await deleteChildAccount(context, { spaceId, userId });
   }
   await changeRef.delete();
@@ -25,7 +20,7 @@ async function processAccessChange(context, changeRef) {
 /** Completes the clean-up of every record that `query` matches. */
 export async function processAccessChanges(context, query) {
   const { docs } = await query.get();
-  await Promise.all(docs.map(({ ref }) => processAccessChange(context, ref)));
+  await Promise.all(docs.map((snapshot) => processAccessChange(context, snapshot.ref, snapshot.data())));
 }
 
 /** Records that `transaction` changes or removes the memberships of userIds, and returns the record's reference. */
@@ -41,7 +36,7 @@ export async function commitAccessChange(context, change, writeChange) {
     await writeChange(transaction);
     return addAccessChange(context.firestore, transaction, change);
   });
-  await processAccessChange(context, changeRef).catch((error) =>
+  await processAccessChange(context, changeRef, change).catch((error) =>
     logWarning(`Left changeId=${changeRef.id} to retryAccessChange after an error with code=${error.code}`),
   );
 }
@@ -49,5 +44,8 @@ export async function commitAccessChange(context, change, writeChange) {
 export const retryAccessChange = defineTrigger(
   onDocumentCreated,
   { document: 'accessChanges/{changeId}' },
-  ({ params }, context) => processAccessChange(context, context.firestore.doc(`accessChanges/${params.changeId}`)),
+  async ({ params }, context) => {
+    const snapshot = await context.firestore.doc(`accessChanges/${params.changeId}`).get();
+    if (snapshot.exists) await processAccessChange(context, snapshot.ref, snapshot.data());
+  },
 );

@@ -17,13 +17,19 @@ export async function deletePairingCodes(firestore, userId) {
   await Promise.all(docs.map(({ ref }) => ref.delete()));
 }
 
+export async function createChildAccount(auth, userId) {
+  await auth.createUser({ uid: userId }).catch((error) => {
+    if (error.code !== 'auth/uid-already-exists') throw error;
+  });
+}
+
 /** Firebase Auth lets a paired device link an address and a password, with which it could sign in again. */
 export async function removeLinkedCredentials(auth, userId) {
   const account = await auth.getUser(userId).catch(ignoreMissingAccount);
   if (account && !account.email && account.providerData.length === 0) return;
   // updateUser cannot remove an address.
   if (account) await auth.deleteUser(userId);
-  await auth.createUser({ uid: userId });
+  await createChildAccount(auth, userId);
 }
 
 /** A child profile ends with its only membership. Does nothing unless userId is a child profile of spaceId. */

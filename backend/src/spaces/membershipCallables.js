@@ -1,4 +1,6 @@
 import { ALL_ROLES } from '@porchlight/common/spaces';
+import { FieldValue } from 'firebase-admin/firestore';
+import { addUpdatedAt } from '../firestore/documents.js';
 import { createRejection } from '../functions/createRejection.js';
 import { defineCallable } from '../functions/defineCallable.js';
 import { membershipKeySchema } from './membershipKeys.js';
@@ -14,7 +16,11 @@ export const removeMember = defineCallable(
       const message = `A caller with role=${role}, isChildProfile=${isChildProfile} cannot remove userId=${key.userId}`;
       throw createRejection('permission-denied', 'role-not-permitted', message);
     }
-    return removeMembership(context, key);
+    return removeMembership(context, key, (transaction, membership) => {
+      if (!membership.isChildProfile) return;
+      const spaceRef = context.firestore.doc(`spaces/${key.spaceId}`);
+      transaction.update(spaceRef, addUpdatedAt({ removedChildIds: FieldValue.arrayUnion(key.userId) }));
+    });
   },
 );
 

@@ -8,7 +8,12 @@ import { createRejection } from '../functions/createRejection.js';
 import { defineCallable } from '../functions/defineCallable.js';
 import { generateAccessCode } from '../invites/generateAccessCode.js';
 import { limitFailedCodeAttempts } from '../rateLimits/limitFailedCodeAttempts.js';
-import { deletePairingCodes, removeLinkedCredentials, validateChildProfile } from './childProfiles.js';
+import {
+  createChildAccount,
+  deletePairingCodes,
+  removeLinkedCredentials,
+  validateChildProfile,
+} from './childProfiles.js';
 import { getMembershipRef, membershipKeySchema } from './membershipKeys.js';
 
 const OWNER_OPTIONS = { argumentSchema: membershipKeySchema, callerRoles: ['owner'] };
@@ -19,12 +24,16 @@ async function getPairingCodeRef(firestore, code) {
 }
 
 /** Returns `{ code, expiresAt }`. The code replaces any earlier one of the profile. */
-export const createPairingCode = defineCallable(OWNER_OPTIONS, async (key, { firestore, clock }) => {
+export const createPairingCode = defineCallable(OWNER_OPTIONS, async (key, { firestore, auth, clock }) => {
   validateChildProfile((await getMembershipRef(firestore, key).get()).data(), key.userId);
-  await deletePairingCodes(firestore, key.userId);
   const code = generateAccessCode();
+  const [codeRef] = await Promise.all([
+    getPairingCodeRef(firestore, code),
+    deletePairingCodes(firestore, key.userId),
+    createChildAccount(auth, key.userId),
+  ]);
   const expiresAt = clock.now() + LIMITS.pairingCodeLifetimeMs;
-  await (await getPairingCodeRef(firestore, code)).create({ ...key, expiresAt });
+  await codeRef.create({ ...key, expiresAt });
   return { code, expiresAt };
 });
 

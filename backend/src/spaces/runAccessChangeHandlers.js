@@ -2,12 +2,14 @@ import { handleChatAccessChange } from '../chat/handleChatAccessChange.js';
 import { handleChoreAccessChange } from '../chores/handleChoreAccessChange.js';
 import { handleLocationAccessChange } from '../location/handleLocationAccessChange.js';
 import { handleNotificationAccessChange } from '../notifications/handleNotificationAccessChange.js';
+import { reassignDocuments } from './reassignDocuments.js';
 
 const HANDLERS = [
   handleLocationAccessChange,
   handleNotificationAccessChange,
   handleChoreAccessChange,
   handleChatAccessChange,
+  reassignDocuments,
 ];
 
 /**

@@ -27,6 +27,8 @@ export const spaceDefinition = defineCollection({
     moduleDisabledRanges: v.optional(v.array(disabledRangeSchema), []),
     /** When the space will be purged; null unless its deletion is pending. */
     purgeAt: v.nullish(epochMsSchema, null),
+    /** The removed child profiles whose messages and files remain. */
+    removedChildIds: v.optional(v.array(idSchema), []),
   }),
   ownerField: 'ownerId',
   writerRoles: ['owner'],

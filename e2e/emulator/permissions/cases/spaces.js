@@ -13,6 +13,7 @@ export default defineCase({
     nextRolloverAt: 0,
     moduleDisabledRanges: [],
     purgeAt: null,
+    removedChildIds: [],
   }),
   getChangedFields: () => ({ name: 'Cottage' }),
   readers: MEMBERS,

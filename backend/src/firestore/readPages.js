@@ -1,5 +1,3 @@
-import { SPACE_CONTENT_DEFINITIONS } from '@porchlight/common/privacy';
-
 export const PAGE_SIZE = 400;
 
 /** Yields the snapshots of `query` a page at a time. The consumer may change or delete them. */
@@ -10,12 +8,4 @@ export async function* readPages(query, pageSize = PAGE_SIZE) {
     yield snapshots;
     snapshots = snapshots.length < pageSize ? [] : (await pageQuery.startAfter(snapshots.at(-1)).get()).docs;
   }
-}
-
-export function createCursor({ ref }) {
-  return { collection: ref.parent.id, documentId: ref.id };
-}
-
-export function getRemainingDefinitions(cursor) {
-  return SPACE_CONTENT_DEFINITIONS.filter(({ collection }) => !cursor || collection >= cursor.collection);
 }
