@@ -2,7 +2,7 @@ const PROJECT_TOOLING_PATTERN = /(^|\/)(dev|e2e|benchmarks|testing)\/|\.test\.js
 const FORBIDDEN_PACKAGE_PATTERN =
   /react-native-firebase|analytics|admob|mobile-ads|fbsdk|amplitude|mixpanel|segment|appsflyer|posthog|insights|tesseract|@porchlight\/dev/;
 
-function getPackageName(modulePath) {
+export function getPackageName(modulePath) {
   return modulePath.match(/.*node_modules\/((?:@[^/]+\/)?[^/]+)/)?.[1];
 }
 

@@ -1,41 +1,67 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { copyFileSync, readFileSync } from 'node:fs';
+import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { before, test } from 'node:test';
-import { ROOT_DIRECTORY } from '../../dev/scripts/environment.js';
 import { createTemporaryDirectory } from '../support/createTemporaryDirectory.js';
-import { findForbiddenModules } from './findForbiddenModules.js';
+import { findForbiddenModules, getPackageName } from './findForbiddenModules.js';
+import {
+  buildFunctions,
+  evaluateScript,
+  FUNCTIONS_BUILD_DIRECTORY,
+  loadBareSdk,
+  loadFunctionsEntry,
+} from './functionsEntry.js';
 
-const BUILD_DIRECTORY = join(ROOT_DIRECTORY, 'backend/dist');
 const PRINT_ENDPOINTS_SCRIPT =
   "JSON.stringify(Object.entries(require('./index.js')).map(([name, { __endpoint }]) => ({ name, ...__endpoint })))";
 
-const readBuildFile = (name) => JSON.parse(readFileSync(join(BUILD_DIRECTORY, name), 'utf8'));
+/** Any other bundled library must be imported on first use. */
+const START_UP_PACKAGE_NAMES = ['@date-fns/tz', 'content-disposition', 'date-fns', 'dequal', 'valibot'];
 
-before(() => execFileSync('npm', ['run', 'build', '--workspace', 'backend'], { cwd: ROOT_DIRECTORY }));
+const readJsonFile = (...pathSegments) => JSON.parse(readFileSync(join(...pathSegments), 'utf8'));
+
+before(buildFunctions);
 
 test('builds the functions without dev/, advertising or analytics modules', () => {
-  const { sources } = readBuildFile('index.js.map');
+  const { sources } = readJsonFile(FUNCTIONS_BUILD_DIRECTORY, 'index.js.map');
   assert.ok(sources.some((path) => path.endsWith('/mutations/applyMutation.js')));
   assert.deepEqual(findForbiddenModules(sources), []);
 });
 
 test('names a runtime that Firebase accepts', () => {
-  assert.match(readBuildFile('package.json').engines.node, /^(22|24)$/);
+  assert.match(readJsonFile(FUNCTIONS_BUILD_DIRECTORY, 'package.json').engines.node, /^(22|24)$/);
+});
+
+test('loads no installed module at start-up that the bare Firebase SDKs do not load', () => {
+  const baselinePaths = new Set(loadBareSdk().modulePaths);
+  assert.deepEqual(
+    loadFunctionsEntry().modulePaths.filter((path) => !baselinePaths.has(path)),
+    [join(FUNCTIONS_BUILD_DIRECTORY, 'index.js')],
+  );
+});
+
+test('evaluates no bundled library at start-up other than START_UP_PACKAGE_NAMES', (context) => {
+  const coverageDirectory = createTemporaryDirectory(context);
+  loadFunctionsEntry({ environment: { NODE_V8_COVERAGE: coverageDirectory } });
+  const { result } = readJsonFile(coverageDirectory, readdirSync(coverageDirectory)[0]);
+  // esbuild wraps each bundled module in a function that is named after its path.
+  const packageNames = result
+    .find(({ url }) => url.endsWith('/backend/dist/index.js'))
+    .functions.flatMap(({ functionName, ranges }) => (ranges[0].count > 0 && getPackageName(functionName)) || []);
+  assert.ok(packageNames.includes('valibot'));
+  assert.deepEqual(
+    packageNames.filter((name) => !START_UP_PACKAGE_NAMES.includes(name)),
+    [],
+  );
 });
 
 test('installs and loads outside the checkout, and exports only second-generation functions', (context) => {
   const cwd = createTemporaryDirectory(context);
-  for (const name of ['index.js', 'package.json']) copyFileSync(join(BUILD_DIRECTORY, name), join(cwd, name));
+  for (const name of ['index.js', 'package.json']) copyFileSync(join(FUNCTIONS_BUILD_DIRECTORY, name), join(cwd, name));
   execFileSync('npm', ['install', '--prefix', cwd, '--prefer-offline', '--no-audit', '--loglevel=error'], { cwd });
 
-  const endpoints = JSON.parse(
-    execFileSync(process.execPath, ['--print', PRINT_ENDPOINTS_SCRIPT], {
-      cwd,
-      env: { GCLOUD_PROJECT: 'demo-porchlight', METADATA_SERVER_DETECTION: 'none' },
-    }),
-  );
+  const endpoints = evaluateScript(PRINT_ENDPOINTS_SCRIPT, { cwd });
   assert.deepEqual(
     endpoints.filter(({ platform }) => platform !== 'gcfv2'),
     [],
