@@ -173,9 +173,12 @@ test('deletes the points, ends sharing and rejects a new point once the module i
   await disconnectSession(device.session);
   await backend.firestore.doc(`spaces/${key.spaceId}`).update({ enabledModules: [] });
   await waitUntil(async () => (await fetchLatitude()) === null);
+  const switchPath = `spaces/${key.spaceId}/locationSwitches/${key.userId}`;
+  await waitUntil(async () => (await backend.getDocument(switchPath)).revocationKey === null);
+  const laterSwitch = { switchedAt: device.getSwitch().switchedAt + 1, revocationKey: randomUUID() };
   const selectPoint = () => planUpload({ reading: { lat: 2, lng: 0, accuracyM: 10, recordedAt: Date.now() } });
   await assert.rejects(
-    writeLocationPoint(firebase, key, { ...device.getSwitch(), selectPoint }),
+    writeLocationPoint(firebase, key, { ...laterSwitch, selectPoint }),
     matchRejection('role-not-permitted'),
   );
   await restoreConnection(device.session);
