@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { purgeAccount } from '@porchlight/backend/src/privacy/purgeAccount.js';
 import { expect, test } from '../support/fixtures.js';
@@ -89,6 +90,15 @@ test('tells members of a pending space deletion, lets them export, and lets the 
   expect((await downloadExport(guestPage)).spaces[0].data.listItems[0].text).toBe('Tea');
   await getButton(ownerPage, 'Cancel deletion').click();
   await expect(noticeHeading).toBeHidden();
+
+  const childKey = { spaceId, userId: randomUUID() };
+  await backend.callAs(owner.userId, 'createChildProfile', { ...childKey, displayName: 'Leo' });
+  await backend.callAs(owner.userId, 'removeMember', childKey);
+  await getButton(ownerPage, /^Delete messages left behind/).click();
+  await confirmDialog(ownerPage, 'Delete');
+  await expect(ownerPage.getByText('Their messages are being deleted')).toBeVisible();
+  await expect(getButton(ownerPage, /^Delete messages left behind/)).toBeHidden();
+  expect((await backend.getDocument(`accountDeletions/${childKey.userId}`)).keepsMessages).toBe(false);
 
   await backend.callAs(guest.userId, 'removeMember', { spaceId, userId: guest.userId });
   await expect.poll(() => readDeviceStorage(ownerPage)).not.toContain('Rosa');

@@ -1,18 +1,19 @@
 import assert from 'node:assert/strict';
+import { createHash, randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { LIMITS } from '@porchlight/common/limits';
+import { HOUR_MS, LIMITS } from '@porchlight/common/limits';
 import dictionary from '@porchlight/mobile/src/i18n/en/index.js';
 import { createIsolatedBackend, matchRejection } from '../support/emulators.js';
 import { readProductSources } from '../support/readProductSources.js';
 
-/** The callables that run before a user has signed in, or after they have signed out. */
-const PUBLIC_CALLABLE_NAMES = [
-  'getAccountStatus',
-  'redeemEmailCode',
-  'redeemPairingCode',
-  'requestEmailCode',
-  'revokeLocationSharing',
-];
+/** Valid arguments of each callable that runs before a user has signed in, or after they have signed out. */
+const PUBLIC_CALLABLE_ARGUMENTS = {
+  getAccountStatus: { userId: 'user1', statusKey: randomUUID() },
+  redeemEmailCode: { email: 'user1@porchlight.test', code: 'OOOOOO' },
+  redeemPairingCode: { code: 'OOOOOO' },
+  requestEmailCode: { email: 'user1@porchlight.test', purpose: 'signIn' },
+  revokeLocationSharing: { spaceId: 'space1', userId: 'user1', revocationKey: randomUUID() },
+};
 
 const backend = createIsolatedBackend();
 const callableNames = Object.keys(backend.functions).filter(
@@ -57,9 +58,32 @@ test('rejects a signed-out caller with session-expired in every callable but the
   assert.ok(callableNames.includes('commitMutations'));
   assert.deepEqual(
     await findCallablesWithout('session-expired', (name) => backend.callAs(null, name)),
-    PUBLIC_CALLABLE_NAMES,
+    Object.keys(PUBLIC_CALLABLE_ARGUMENTS),
   );
 });
+
+for (const [name, args] of Object.entries(PUBLIC_CALLABLE_ARGUMENTS)) {
+  test(`rejects ${name} for an hour, without a write, from an IP address that has reached its limit`, async () => {
+    const { firestore, callAs, getDocuments, advanceTime } = createIsolatedBackend();
+    const isLimited = (ipAddress) =>
+      callAs(null, name, args, { ipAddress }).then(
+        () => false,
+        ({ details }) => details.errorCode === 'too-many-attempts',
+      );
+    assert.equal(await isLimited('first'), false);
+    const ipKeys = [name, 'code'].map((prefix) => createHash('sha256').update(`${prefix}/ip/first`).digest('hex'));
+    const { id, attempts } = (await getDocuments('rateLimits')).find((record) => ipKeys.includes(record.id));
+    const recordRef = firestore.doc(`rateLimits/${id}`);
+    const { writeTime } = await recordRef.update({
+      attempts: Array(LIMITS.publicCallsPerIpAddressHour).fill(attempts[0]),
+    });
+
+    assert.deepEqual([await isLimited('first'), await isLimited('second')], [true, false]);
+    assert.deepEqual((await recordRef.get()).updateTime, writeTime);
+    advanceTime(HOUR_MS);
+    assert.equal(await isLimited('first'), false);
+  });
+}
 
 test('rejects arguments of the wrong shape with invalid-argument in every callable', async () => {
   const { userId } = await backend.createUser('Caller');

@@ -3,6 +3,7 @@ import { emailSchema, newPasswordSchema } from '@porchlight/common/schemas';
 import { accessCodeSchema } from '@porchlight/common/spaces';
 import * as v from 'valibot';
 import { defineCallable } from '../functions/defineCallable.js';
+import { limitPublicCalls } from '../rateLimits/limitPublicCalls.js';
 import { consumeEmailCode } from './emailCodes.js';
 import { ignoreMissingAccount } from './ignoreMissingAccount.js';
 import { issueCustomToken, revokeSessions } from './sessions.js';
@@ -33,6 +34,7 @@ export const redeemEmailCode = defineCallable(
   { argumentSchema, access: 'public' },
   async ({ email, code, newPassword }, context) => {
     const { auth } = context;
+    await limitPublicCalls(context, 'redeemEmailCode');
     await consumeEmailCode(context, { email, code });
     const account =
       (await auth.getUserByEmail(email).catch(ignoreMissingAccount)) ??

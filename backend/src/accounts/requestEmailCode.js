@@ -7,6 +7,7 @@ import * as v from 'valibot';
 import { createRejection } from '../functions/createRejection.js';
 import { defineCallable } from '../functions/defineCallable.js';
 import { createMailTranslator } from '../mail/createMailTranslator.js';
+import { limitPublicCalls } from '../rateLimits/limitPublicCalls.js';
 import { reserveAttempt } from '../rateLimits/reserveAttempt.js';
 import { createEmailCode } from './emailCodes.js';
 import { MAIL_TEXTS } from './mailTexts.js';
@@ -28,11 +29,8 @@ async function buildMail({ email, purpose, language }, { code, appLinkUrl }) {
 export const requestEmailCode = defineCallable(
   { argumentSchema, access: 'public', sendsMail: true },
   async (request, context) => {
-    const { mailTransport, appLinkUrl, caller } = context;
-    await reserveAttempt(context, {
-      key: `emailCode/ip/${caller.ipAddress}`,
-      hourlyLimit: LIMITS.emailCodesPerIpAddressHour,
-    });
+    const { mailTransport, appLinkUrl } = context;
+    await limitPublicCalls(context, 'requestEmailCode');
     await reserveAttempt(context, {
       key: `emailCode/address/${request.email}`,
       hourlyLimit: LIMITS.emailCodesPerAddressHour,

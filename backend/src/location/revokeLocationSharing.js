@@ -2,6 +2,7 @@ import { idSchema } from '@porchlight/common/schemas';
 import * as v from 'valibot';
 import { addUpdatedAt } from '../firestore/documents.js';
 import { defineCallable } from '../functions/defineCallable.js';
+import { limitPublicCalls } from '../rateLimits/limitPublicCalls.js';
 import { getPointRef, getSwitchRef } from './locationDocuments.js';
 
 const argumentSchema = v.strictObject({
@@ -16,7 +17,9 @@ const argumentSchema = v.strictObject({
  */
 export const revokeLocationSharing = defineCallable(
   { argumentSchema, access: 'public' },
-  async ({ revocationKey, ...key }, { firestore }) => {
+  async ({ revocationKey, ...key }, context) => {
+    const { firestore } = context;
+    await limitPublicCalls(context, 'revokeLocationSharing');
     const switchRef = getSwitchRef(firestore, key);
     const hasMatchingKey = (snapshot) => snapshot.get('revocationKey') === revocationKey;
     // A transactional read locks the document, which would let a caller without the key delay the member's writes.

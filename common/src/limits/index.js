@@ -49,6 +49,6 @@ export const LIMITS = Object.freeze({
   emailCodeLifetimeMs: 15 * MINUTE_MS,
   failedAttemptsPerEmailCode: 5,
   emailCodesPerAddressHour: 5,
-  emailCodesPerIpAddressHour: 100,
+  publicCallsPerIpAddressHour: 100,
   mutedThreadsPerUser: 1000,
 });

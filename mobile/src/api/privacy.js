@@ -28,12 +28,16 @@ export function requestAccountDeletion(firebase) {
   return callFunction(firebase, 'requestAccountDeletion');
 }
 
-export function fetchAccountStatus(firebase, userId) {
-  return callFunction(firebase, 'getAccountStatus', { userId });
+export function fetchAccountStatus(firebase, { userId, statusKey }) {
+  return callFunction(firebase, 'getAccountStatus', { userId, statusKey });
 }
 
 export function deleteChildProfile(firebase, { spaceId, userId }) {
   return callFunction(firebase, 'deleteChildProfile', { spaceId, userId });
+}
+
+export function eraseRemovedChildMessages(firebase, spaceId) {
+  return callFunction(firebase, 'eraseRemovedChildMessages', { spaceId });
 }
 
 export function requestSpaceDeletion(firebase, spaceId) {

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { getSignedInUserId, listenToSignedInUser, signOutUser } from '../api/authentication.js';
 import { createSerialRunner } from '../sync/createSerialRunner.js';
 import { createSession } from './createSession.js';
-import { eraseDeletedAccountRows, listStoredUserIds } from './deletedAccounts.js';
+import { eraseDeletedAccountRows, listStoredUserIds, startStoringStatusKey } from './deletedAccounts.js';
 
 /**
  * Keeps one session open for the signed-in user. `sessionStore` holds `{ status, session }`, where status is
@@ -31,6 +31,7 @@ export function createSessionManager({ services, appStore, sessionTasks }) {
       const session = await createSession({ userId, services, onSessionExpired });
       await appStore.setState({ userId });
       stopFunctions = sessionTasks.map((task) => runTaskStep(() => task.start?.(session)));
+      stopFunctions.push(startStoringStatusKey(session));
       sessionStore.setState({ status: 'signedIn', session });
     } catch (error) {
       crashReporter.reportError(error);

@@ -1,7 +1,23 @@
 import { fetchAccountStatus } from '../api/privacy.js';
 import { createScopedStorage } from '../sync/createScopedStorage.js';
+import { getDeviceValue, selectDeviceValue, setDeviceValue } from './deviceValues.js';
+import { selectUser } from './users.js';
+
+const STATUS_KEY_VALUE = { name: 'statusKey' };
+const TEMPORARY_ERROR_CODES = ['network', 'too-many-attempts'];
 
 const createUsersStorage = ({ asyncStorage }) => createScopedStorage(asyncStorage, 'porchlight/users/');
+
+/** Copies the user's statusKey out of the cache, which an expired session erases, until the returned function is called. */
+export function startStoringStatusKey(session) {
+  function storeStatusKey(state) {
+    const statusKey = selectUser(state)?.statusKey;
+    if (statusKey && statusKey !== getDeviceValue(session, STATUS_KEY_VALUE))
+      setDeviceValue(session, STATUS_KEY_VALUE, statusKey);
+  }
+  storeStatusKey(session.documentStore.getState());
+  return session.documentStore.subscribe(storeStatusKey);
+}
 
 /** Includes signed-out users, whose unsent edits and drafts outlive an expired session. */
 export async function listStoredUserIds(services) {
@@ -11,14 +27,18 @@ export async function listStoredUserIds(services) {
 
 /** Erases the rows of each user, other than signedInUserId, whose account the server reports as deleted. */
 export async function eraseDeletedAccountRows(services, signedInUserId) {
+  const storage = createUsersStorage(services);
   for (const userId of await listStoredUserIds(services)) {
     if (userId === signedInUserId) continue;
+    const [deviceRow] = await storage.readRows([`${userId}/device`]);
+    const statusKey = selectDeviceValue(deviceRow?.state ?? {}, STATUS_KEY_VALUE);
+    if (!statusKey) continue;
     try {
-      const { isDeleted } = await fetchAccountStatus(services.firebase, userId);
-      if (isDeleted) await createUsersStorage(services).removeRowsByPrefix(`${userId}/`);
+      const { isDeleted } = await fetchAccountStatus(services.firebase, { userId, statusKey });
+      if (isDeleted) await storage.removeRowsByPrefix(`${userId}/`);
     } catch (error) {
       // The next start-up repeats the check.
-      if (error.errorCode !== 'network') throw error;
+      if (!TEMPORARY_ERROR_CODES.includes(error.errorCode)) throw error;
     }
   }
 }

@@ -27,6 +27,10 @@ export function deleteChildProfile({ firebase }, member) {
   return privacyApi.deleteChildProfile(firebase, member);
 }
 
+export function eraseRemovedChildMessages({ firebase }, spaceId) {
+  return privacyApi.eraseRemovedChildMessages(firebase, spaceId);
+}
+
 export function deleteSpace({ firebase }, spaceId) {
   return privacyApi.requestSpaceDeletion(firebase, spaceId);
 }

@@ -25,6 +25,8 @@ export const userDefinition = defineCollection({
     childProfileSpaceId: v.nullish(idSchema, null),
     tokensValidAfter: v.optional(epochMsSchema, 0),
     deletionRequestedAt: v.nullish(v.number(), null),
+    /** The random key with which the user's signed-out devices call getAccountStatus. */
+    statusKey: v.nullish(v.string(), null),
   }),
   ownerField: 'authId',
   isSpaceScoped: false,

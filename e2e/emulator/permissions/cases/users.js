@@ -20,6 +20,7 @@ export default defineCase({
     childProfileSpaceId: null,
     formerSpaceIds: [],
     deletionRequestedAt: null,
+    statusKey: null,
   }),
   getChangedFields: () => ({ language: 'es' }),
   ownReaders: ACCOUNT_HOLDERS,

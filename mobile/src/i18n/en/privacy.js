@@ -79,6 +79,13 @@ export default {
   'childDeletion.confirmMessage':
     'Its devices are signed out now. Its messages, files, routines and points are erased, usually within hours. This can’t be undone.',
 
+  'removedChildMessages.title': 'Delete messages left behind',
+  'removedChildMessages.hint': 'From removed child profiles',
+  'removedChildMessages.confirmTitle': 'Delete their messages?',
+  'removedChildMessages.confirmMessage':
+    'The messages and files of every child profile removed from this space are erased, usually within hours. This can’t be undone.',
+  'removedChildMessages.requested': 'Their messages are being deleted',
+
   'spaceDeletion.title': 'Delete space',
   'spaceDeletion.hint': 'For everyone, with all that’s in it',
   'spaceDeletion.confirmTitle': 'Delete {{spaceName}}?',

@@ -80,6 +80,13 @@ export default {
   'childDeletion.confirmMessage':
     'Sus sesiones se cierran ahora. Sus mensajes, archivos, rutinas y puntos se borran, normalmente en unas horas. No se puede deshacer.',
 
+  'removedChildMessages.title': 'Eliminar los mensajes que quedan',
+  'removedChildMessages.hint': 'De perfiles infantiles que ya no están',
+  'removedChildMessages.confirmTitle': '¿Eliminar sus mensajes?',
+  'removedChildMessages.confirmMessage':
+    'Los mensajes y archivos de todos los perfiles infantiles quitados de este espacio se borran, normalmente en unas horas. No se puede deshacer.',
+  'removedChildMessages.requested': 'Sus mensajes se están eliminando',
+
   'spaceDeletion.title': 'Eliminar espacio',
   'spaceDeletion.hint': 'Para todos, con todo su contenido',
   'spaceDeletion.confirmTitle': '¿Eliminar {{spaceName}}?',

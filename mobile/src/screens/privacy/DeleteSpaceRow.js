@@ -7,6 +7,7 @@ import { useSession } from '../../hooks/useSession.js';
 import { useSpace } from '../../hooks/useSpace.js';
 import { deleteSpace } from '../../store/privacy.js';
 import { useConfirmedAction } from '../members/useConfirmedAction.js';
+import EraseRemovedChildMessagesRow from './EraseRemovedChildMessagesRow.js';
 import SpaceDeletionNotice from './SpaceDeletionNotice.js';
 
 export default function DeleteSpaceRow() {
@@ -30,6 +31,7 @@ export default function DeleteSpaceRow() {
 
   return (
     <RowGroup>
+      {space.removedChildIds?.length > 0 && <EraseRemovedChildMessagesRow spaceId={spaceId} />}
       <ListRow
         iconName="trash"
         iconTone="error"
