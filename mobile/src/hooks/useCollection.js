@@ -2,19 +2,28 @@ import { useEffect } from 'react';
 import { selectView, subscribeToSource } from '../store/views.js';
 import { useDocumentState, useSession, useSyncStatus } from './useSession.js';
 
+function getViewState({ isLoaded, isSynced, hasFailed, documents }) {
+  if (!isLoaded) return 'loading';
+  if (isSynced || documents.length > 0) return 'ready';
+  return hasFailed ? 'failed' : 'downloading';
+}
+
 /**
- * Subscribes to a collection of spaceId (null under users/) and returns its view (see selectView), with `loadState`
- * for ScreenLayout: 'ready', 'loading', 'failed', or 'offline' if nothing has been downloaded yet.
+ * Subscribes to a collection of spaceId (null under users/) without rendering when its documents change. Returns the
+ * loadState for ScreenLayout: 'ready', 'loading', 'failed', or 'offline' if nothing has been downloaded yet.
  */
-export function useCollection(spaceId, definition) {
+export function useLoadState(spaceId, definition) {
   const session = useSession();
   useEffect(() => subscribeToSource(session, { spaceId, definition }), [session, spaceId, definition]);
-  const view = useDocumentState((state) => selectView(state, { spaceId, definition }));
-  const loadState = useSyncStatus(({ connectionStatus }) => {
-    if (!view.isLoaded) return 'loading';
-    if (view.isSynced || view.documents.length > 0) return 'ready';
-    if (view.hasFailed) return 'failed';
+  const viewState = useDocumentState((state) => getViewState(selectView(state, { spaceId, definition })));
+  return useSyncStatus(({ connectionStatus }) => {
+    if (viewState !== 'downloading') return viewState;
     return connectionStatus === 'offline' ? 'offline' : 'loading';
   });
-  return { ...view, loadState };
+}
+
+/** Subscribes to a collection and returns its view (see selectView), with the result of useLoadState. */
+export function useCollection(spaceId, definition) {
+  const view = useDocumentState((state) => selectView(state, { spaceId, definition }));
+  return { ...view, loadState: useLoadState(spaceId, definition) };
 }
