@@ -12,7 +12,7 @@ export const AppearanceContext = createContext(null);
 /** `{ spaceId, space, membership }` inside a space's screens and sheets, else null. */
 export const SpaceContext = createContext(null);
 
-/** `{ closeSheet, isClosing, isTopmost }` inside a sheet, else null. */
+/** `{ sheetId, closeSheet, requestClose, markUnsaved }` inside a sheet, else null. */
 export const SheetContext = createContext(null);
 
 /** The list in navigation/features/index.js. A context, because screens cannot import their own registry. */

@@ -1,16 +1,19 @@
-import { useTranslation } from 'react-i18next';
+import { useCallback } from 'react';
+import { i18n } from '../i18n/index.js';
 import { useOverlays } from './useOverlays.js';
 
 /** Returns a function that asks whether to discard unsaved input and resolves to the answer. */
 export function useConfirmDiscard() {
-  const { t } = useTranslation();
   const { requestConfirmation } = useOverlays();
-  return () =>
-    requestConfirmation({
-      title: t('form.discardTitle'),
-      message: t('form.discardMessage'),
-      confirmLabel: t('form.discard'),
-      cancelLabel: t('form.keepEditing'),
-      isDestructive: true,
-    });
+  return useCallback(
+    () =>
+      requestConfirmation({
+        title: i18n.t('form.discardTitle'),
+        message: i18n.t('form.discardMessage'),
+        confirmLabel: i18n.t('form.discard'),
+        cancelLabel: i18n.t('form.keepEditing'),
+        isDestructive: true,
+      }),
+    [requestConfirmation],
+  );
 }

@@ -1,9 +1,10 @@
 import { NavigationRouteContext } from '@react-navigation/native';
 import { useContext, useMemo } from 'react';
 import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
 import { SheetContext } from '../context/contexts.js';
 import { i18n } from '../i18n/index.js';
-import { openSheet, requestConfirmation, showToast } from '../store/overlays.js';
+import { openSheet, requestConfirmation, selectIsSheetClosing, showToast } from '../store/overlays.js';
 import { useRuntime } from './useRuntime.js';
 import { useSpace } from './useSpace.js';
 
@@ -34,4 +35,10 @@ export function useOverlays() {
 /** Returns the function that closes the enclosing sheet without asking. */
 export function useCloseSheet() {
   return useContext(SheetContext).closeSheet;
+}
+
+/** True during the closing animation of the enclosing sheet. */
+export function useIsSheetClosing() {
+  const { sheetId } = useContext(SheetContext);
+  return useStore(useRuntime().overlayStore, (state) => selectIsSheetClosing(state, sheetId));
 }

@@ -7,10 +7,11 @@ import FeatureSlot from '../components/FeatureSlot.js';
 import SheetHost from '../components/overlays/SheetHost.js';
 import { FeatureContext } from '../context/contexts.js';
 import { usePalette } from '../hooks/useAppearance.js';
+import { useConfirmDiscard } from '../hooks/useConfirmDiscard.js';
 import { useRuntime } from '../hooks/useRuntime.js';
 import { useDocumentState, useSession } from '../hooks/useSession.js';
 import CompleteProfileScreen from '../screens/authentication/CompleteProfileScreen.js';
-import { closeSheets } from '../store/overlays.js';
+import { requestSheetsClose } from '../store/overlays.js';
 import { selectIsProfileMissing } from '../store/users.js';
 import { createLinking } from './createLinking.js';
 import EntryPrompts from './EntryPrompts.js';
@@ -57,6 +58,7 @@ export default function AppNavigator() {
   const { overlayStore } = useRuntime();
   const session = useSession();
   const palette = usePalette();
+  const confirmDiscard = useConfirmDiscard();
   const navigationRef = useNavigationContainerRef();
   const routeKeyRef = useRef(null);
   const linking = useMemo(() => createLinking(session), [session]);
@@ -69,7 +71,7 @@ export default function AppNavigator() {
   function handleStateChange() {
     const routeKey = navigationRef.getCurrentRoute()?.key;
     if (routeKeyRef.current && routeKey !== routeKeyRef.current)
-      closeSheets(overlayStore, (sheet) => sheet.routeKey !== routeKey);
+      requestSheetsClose(overlayStore, (sheet) => sheet.routeKey !== routeKey, confirmDiscard);
     routeKeyRef.current = routeKey;
   }
 

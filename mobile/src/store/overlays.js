@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 /** What is drawn above the screens: a stack of sheets, one dialog and one toast. */
 export function createOverlayStore() {
-  return createStore(() => ({ sheets: [], dialog: null, toast: null, nextId: 1 }));
+  return createStore(() => ({ sheets: [], unsavedSheetIds: [], dialog: null, toast: null, nextId: 1 }));
 }
 
 export function openSheet(overlayStore, sheet) {
@@ -12,11 +12,29 @@ export function openSheet(overlayStore, sheet) {
   }));
 }
 
-/** Starts the closing animation of the matching sheets; their host removes them afterwards. */
-export function closeSheets(overlayStore, shouldClose) {
+/** Starts the closing animation of sheetIds; their host removes them afterwards. */
+export function closeSheets(overlayStore, sheetIds) {
   overlayStore.setState(({ sheets }) => ({
-    sheets: sheets.map((sheet) => (shouldClose(sheet) ? { ...sheet, isClosing: true } : sheet)),
+    sheets: sheets.map((sheet) => (sheetIds.includes(sheet.id) ? { ...sheet, isClosing: true } : sheet)),
   }));
+}
+
+/** Until the returned function is called, requestSheetsClose asks before it closes sheetId. */
+export function markSheetUnsaved(overlayStore, sheetId) {
+  overlayStore.setState(({ unsavedSheetIds }) => ({ unsavedSheetIds: [...unsavedSheetIds, sheetId] }));
+  return () =>
+    overlayStore.setState(({ unsavedSheetIds }) => ({
+      unsavedSheetIds: unsavedSheetIds.filter((id) => id !== sheetId),
+    }));
+}
+
+/** Closes the matching sheets, after confirmDiscard() if one has unsaved changes. Resolves to false if they stay. */
+export async function requestSheetsClose(overlayStore, shouldClose, confirmDiscard) {
+  const { sheets, unsavedSheetIds } = overlayStore.getState();
+  const sheetIds = sheets.filter((sheet) => !sheet.isClosing && shouldClose(sheet)).map(({ id }) => id);
+  if (sheetIds.some((id) => unsavedSheetIds.includes(id)) && !(await confirmDiscard())) return false;
+  if (sheetIds.length > 0) closeSheets(overlayStore, sheetIds);
+  return true;
 }
 
 export function removeSheet(overlayStore, sheetId) {
@@ -25,6 +43,10 @@ export function removeSheet(overlayStore, sheetId) {
 
 export function selectTopmostSheetId({ sheets }) {
   return sheets.filter(({ isClosing }) => !isClosing).at(-1)?.id;
+}
+
+export function selectIsSheetClosing({ sheets }, sheetId) {
+  return sheets.some(({ id, isClosing }) => id === sheetId && isClosing);
 }
 
 export function clearOverlays(overlayStore) {

@@ -1,13 +1,16 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useContext, useEffect, useRef } from 'react';
+import { useCallback, useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { SheetContext } from '../../context/contexts.js';
 import { usePalette } from '../../hooks/useAppearance.js';
-import { useConfirmDiscard } from '../../hooks/useConfirmDiscard.js';
 import { useHardwareBack } from '../../hooks/useHardwareBack.js';
+import { useIsSheetClosing } from '../../hooks/useOverlays.js';
+import { useRuntime } from '../../hooks/useRuntime.js';
+import { selectTopmostSheetId } from '../../store/overlays.js';
 import { RADII, SIZES, SPACING } from '../../theme/index.js';
 import IconButton from '../IconButton.js';
 import Typography from '../Typography.js';
@@ -37,26 +40,31 @@ function SheetHandle() {
  */
 export default function Sheet({ title, hasUnsavedChanges = false, onOpen, footer, children }) {
   const { t } = useTranslation();
-  const { closeSheet, isClosing, isTopmost } = useContext(SheetContext);
-  const confirmDiscard = useConfirmDiscard();
+  const { overlayStore } = useRuntime();
+  const { sheetId, requestClose, markUnsaved } = useContext(SheetContext);
+  const isClosing = useIsSheetClosing();
+  const isTopmost = useStore(overlayStore, (state) => selectTopmostSheetId(state) === sheetId);
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const sheetRef = useRef(null);
-  const hasOpenedRef = useRef(false);
+  const pendingOnOpenRef = useRef(onOpen);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }));
 
-  async function requestClose() {
-    if (!hasUnsavedChanges || (await confirmDiscard())) closeSheet();
-  }
-
-  function handleIndexChange(index) {
-    if (index < 0 || hasOpenedRef.current) return;
-    hasOpenedRef.current = true;
-    if (isTopmost) onOpen?.();
-  }
+  // A new onChange or onClose makes the library rebuild its worklets.
+  const handleIndexChange = useCallback(
+    (index) => {
+      if (index === 0 && selectTopmostSheetId(overlayStore.getState()) === sheetId) pendingOnOpenRef.current?.();
+      pendingOnOpenRef.current = null;
+    },
+    [overlayStore, sheetId],
+  );
+  const handleClose = useCallback(async () => {
+    if (!(await requestClose())) sheetRef.current?.expand();
+  }, [requestClose]);
 
   useHardwareBack(isTopmost, requestClose);
+  useEffect(() => (hasUnsavedChanges ? markUnsaved() : undefined), [hasUnsavedChanges, markUnsaved]);
   useEffect(() => {
     if (isClosing) sheetRef.current?.forceClose();
   }, [isClosing]);
@@ -76,7 +84,7 @@ export default function Sheet({ title, hasUnsavedChanges = false, onOpen, footer
           animationConfigs={SHEET_ANIMATION}
           topInset={top}
           maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
-          enablePanDownToClose={!hasUnsavedChanges}
+          enablePanDownToClose
           enableContentPanningGesture={false}
           // A factor above 0 adds padding below the window, which focusing an input can scroll into view.
           overDragResistanceFactor={0}
@@ -84,7 +92,7 @@ export default function Sheet({ title, hasUnsavedChanges = false, onOpen, footer
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
           onChange={handleIndexChange}
-          onClose={closeSheet}
+          onClose={handleClose}
         >
           <SheetBody footer={footer} isTopmost={isTopmost}>
             <View style={styles.header}>

@@ -1,33 +1,52 @@
-import { useEffect, useMemo } from 'react';
+import { memo, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { SheetContext } from '../../context/contexts.js';
 import SpaceProvider from '../../context/SpaceProvider.js';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
-import { closeSheets, removeSheet, selectTopmostSheetId } from '../../store/overlays.js';
+import {
+  closeSheets,
+  markSheetUnsaved,
+  removeSheet,
+  requestSheetsClose,
+  selectTopmostSheetId,
+} from '../../store/overlays.js';
 import CoveredLayer from './CoveredLayer.js';
 import { SHEET_ANIMATION } from './Sheet.js';
 
-function SheetLayer({ sheet, isTopmost }) {
+/** Its context never changes, so covering or closing a sheet does not render its form again. */
+const SheetContent = memo(function SheetContent({ sheetId, Component, props, spaceId }) {
   const { overlayStore } = useRuntime();
-  const { id, Component, props, spaceId, isClosing = false } = sheet;
+  const confirmDiscard = useConfirmDiscard();
   const sheetContext = useMemo(
-    () => ({ isClosing, isTopmost, closeSheet: () => closeSheets(overlayStore, (openSheet) => openSheet.id === id) }),
-    [overlayStore, id, isClosing, isTopmost],
+    () => ({
+      sheetId,
+      closeSheet: () => closeSheets(overlayStore, [sheetId]),
+      requestClose: () => requestSheetsClose(overlayStore, ({ id }) => id === sheetId, confirmDiscard),
+      markUnsaved: () => markSheetUnsaved(overlayStore, sheetId),
+    }),
+    [overlayStore, sheetId, confirmDiscard],
   );
+  const content = <Component {...props} />;
+  return (
+    <SheetContext value={sheetContext}>
+      {spaceId ? <SpaceProvider spaceId={spaceId}>{content}</SpaceProvider> : content}
+    </SheetContext>
+  );
+});
 
+function SheetLayer({ sheet: { id, Component, props, spaceId, isClosing }, isTopmost }) {
+  const { overlayStore } = useRuntime();
   useEffect(() => {
     if (!isClosing) return undefined;
     const timer = setTimeout(() => removeSheet(overlayStore, id), SHEET_ANIMATION.duration);
     return () => clearTimeout(timer);
   }, [overlayStore, id, isClosing]);
 
-  const content = <Component {...props} />;
   return (
     <CoveredLayer isCovered={!isTopmost}>
-      <SheetContext value={sheetContext}>
-        {spaceId ? <SpaceProvider spaceId={spaceId}>{content}</SpaceProvider> : content}
-      </SheetContext>
+      <SheetContent sheetId={id} Component={Component} props={props} spaceId={spaceId} />
     </CoveredLayer>
   );
 }

@@ -43,6 +43,11 @@ export default {
   'auth.savePassword': 'Save password',
   'auth.passwordRevoked':
     'You’ve just shown that this address is yours. To keep your account safe, your earlier password no longer works, and other devices are signed out.',
+  'auth.signOutReason.sessionEnded':
+    'You’ve been signed out, most likely because your password was changed. Sign in again and any unsent changes will be sent.',
+  'auth.signOutReason.deviceUnpaired':
+    'The owner of your space signed this device out. Ask them for a new pairing code.',
+  'auth.signOutReason.accountDeleted': 'You’ve been signed out because this account or child profile was deleted.',
   'auth.pendingInvite': 'Your invite is saved. You can join as soon as you’re signed in.',
   'auth.pairDevice': 'Set up a child’s device',
   'auth.pairExplanation':

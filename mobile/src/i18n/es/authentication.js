@@ -43,6 +43,11 @@ export default {
   'auth.savePassword': 'Guardar contraseña',
   'auth.passwordRevoked':
     'Acabas de demostrar que este correo es tuyo. Para proteger tu cuenta, la contraseña anterior ya no sirve y se ha cerrado la sesión en otros dispositivos.',
+  'auth.signOutReason.sessionEnded':
+    'Se cerró tu sesión, seguramente porque se cambió tu contraseña. Vuelve a iniciar sesión y se enviarán los cambios pendientes.',
+  'auth.signOutReason.deviceUnpaired':
+    'El propietario de tu espacio cerró la sesión de este dispositivo. Pídele un nuevo código de vinculación.',
+  'auth.signOutReason.accountDeleted': 'Se cerró tu sesión porque se eliminó esta cuenta o este perfil infantil.',
   'auth.pendingInvite': 'Hemos guardado tu invitación. Podrás unirte en cuanto entres.',
   'auth.pairDevice': 'Configurar un dispositivo infantil',
   'auth.pairExplanation':

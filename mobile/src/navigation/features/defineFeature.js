@@ -5,9 +5,9 @@
  * - routes: `{ name, path, component, scope, isAllowed?(spaceContext) }`. The scope is 'space' (a stack screen under
  *   `spaces/:spaceId/`), 'tab' (the same in the tab bar, with labelKey and iconName), 'user' or 'signedOut'.
  * - quickAddActions: `{ labelKey, isAllowed?(spaceContext), onPress({ openSheet, openRoute }) }`.
- * - slots: components by FeatureSlot name. In a space: spaceHomeHeader, spaceHomeTop, spaceHome and spaceMenu.
- *   Outside one: spaceList, spaceListHeader, myDay and settings. The slot navigator is mounted beside the signed-in
- *   screens, for a component that navigates and renders nothing.
+ * - slots: components by FeatureSlot name. In a space: spaceHomeHeader, spaceHomeTop, spaceHome, spaceMenu,
+ *   spaceSettings and calendarMenu. Outside one: spaceList, spaceListHeader, myDay, settings and settingsFooter. The
+ *   slot navigator is mounted beside the signed-in screens, for a component that navigates and renders nothing.
  * - useBadgeCount(spaceId): a hook for the count on its tab and tile, and on the space's card in Space list.
  */
 export function defineFeature(options) {

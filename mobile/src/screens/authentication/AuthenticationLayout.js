@@ -10,7 +10,7 @@ import Typography from '../../components/Typography.js';
 import { useAppState } from '../../hooks/useRuntime.js';
 import { RADII, SIZES, SPACING } from '../../theme/index.js';
 
-export default function AuthenticationLayout({ title, footer, onBack, children }) {
+export default function AuthenticationLayout({ title, notice, footer, onBack, children }) {
   const { t } = useTranslation();
   const hasPendingInvite = useAppState((state) => Boolean(state.pendingInviteCode));
   return (
@@ -30,6 +30,7 @@ export default function AuthenticationLayout({ title, footer, onBack, children }
             </View>
           )}
         </View>
+        {notice && <Notice tone="warning" message={notice} />}
         {hasPendingInvite && <Notice tone="success" message={t('auth.pendingInvite')} />}
         <Card style={styles.card}>
           {title && (

@@ -9,10 +9,27 @@ import { useRuntime } from '../../hooks/useRuntime.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { requestSignInCode } from '../../store/authentication.js';
 import AuthenticationLayout from './AuthenticationLayout.js';
-import EmailCodeForm from './EmailCodeForm.js';
+import EmailCodeField from './EmailCodeField.js';
 import EmailField from './EmailField.js';
+import NewPasswordField from './NewPasswordField.js';
+import ResendCodeButton from './ResendCodeButton.js';
+import { useEmailCodeForm } from './useEmailCodeForm.js';
 
 const addressSchema = v.object({ email: emailSchema });
+
+function CodeStep({ email, purpose, onBack }) {
+  const { t } = useTranslation();
+  const { form, isPasswordReset, submitLabel, requestCode } = useEmailCodeForm({ email, purpose });
+  return (
+    <AuthenticationLayout title={t('auth.checkInbox')} onBack={onBack}>
+      <Typography tone="muted">{t('auth.codeSent', { email })}</Typography>
+      <EmailCodeField form={form} />
+      {isPasswordReset && <NewPasswordField form={form} />}
+      <SubmitButton form={form} label={submitLabel} />
+      <ResendCodeButton form={form} requestCode={requestCode} />
+    </AuthenticationLayout>
+  );
+}
 
 /** The routes EmailSignIn and ResetPassword: asks for an address, then for the code mailed to it. */
 export default function EmailCodeScreen({ navigation, route }) {
@@ -29,14 +46,7 @@ export default function EmailCodeScreen({ navigation, route }) {
     },
   });
 
-  if (recipient) {
-    return (
-      <AuthenticationLayout title={t('auth.checkInbox')} onBack={() => setRecipient(null)}>
-        <Typography tone="muted">{t('auth.codeSent', { email: recipient })}</Typography>
-        <EmailCodeForm email={recipient} purpose={purpose} />
-      </AuthenticationLayout>
-    );
-  }
+  if (recipient) return <CodeStep email={recipient} purpose={purpose} onBack={() => setRecipient(null)} />;
   return (
     <AuthenticationLayout
       title={t(`auth.${purpose}.title`)}

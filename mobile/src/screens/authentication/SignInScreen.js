@@ -15,23 +15,24 @@ import EmailField from './EmailField.js';
 
 const signInSchema = v.object({ email: emailSchema, password: v.pipe(v.string(), v.nonEmpty()) });
 
-export default function SignInScreen({ navigation }) {
+export default function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const form = useSchemaForm({
     schema: signInSchema,
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: route.params?.email ?? '', password: '' },
     onSubmit: (credentials) => signInWithPassword(runtime, credentials),
   });
   const openWithEmail = (routeName) => navigation.navigate(routeName, { email: form.getValues('email') });
+  const openSignUp = () => navigation.replace('SignUp', { email: form.getValues('email') });
 
   return (
     <AuthenticationLayout
       title={t('auth.signInTitle')}
       onBack={navigation.goBack}
-      footer={<Button variant="text" label={t('auth.goToSignUp')} onPress={() => navigation.replace('SignUp')} />}
+      footer={<Button variant="text" label={t('auth.goToSignUp')} onPress={openSignUp} />}
     >
-      <EmailField form={form} />
+      <EmailField form={form} nextName="password" />
       <FormField
         form={form}
         name="password"

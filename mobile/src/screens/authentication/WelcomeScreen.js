@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button.js';
 import ListRow from '../../components/ListRow.js';
+import { useAppState } from '../../hooks/useRuntime.js';
 import AuthenticationLayout from './AuthenticationLayout.js';
 
 const BENEFITS = [
@@ -12,6 +13,7 @@ const BENEFITS = [
 
 export default function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
+  const signOutReason = useAppState((state) => state.signOutReason);
   const footer = (
     <>
       <Button label={t('auth.createAccount')} onPress={() => navigation.navigate('SignUp')} />
@@ -26,7 +28,7 @@ export default function WelcomeScreen({ navigation }) {
     </>
   );
   return (
-    <AuthenticationLayout footer={footer}>
+    <AuthenticationLayout notice={signOutReason && t(`auth.signOutReason.${signOutReason}`)} footer={footer}>
       {BENEFITS.map(({ id, iconName, tone, routeName }) => (
         <ListRow
           key={id}

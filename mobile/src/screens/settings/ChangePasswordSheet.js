@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import Button from '../../components/Button.js';
 import FormField from '../../components/forms/FormField.js';
+import FormSheet from '../../components/forms/FormSheet.js';
 import PasswordField from '../../components/forms/PasswordField.js';
-import SubmitButton from '../../components/forms/SubmitButton.js';
 import Notice from '../../components/Notice.js';
-import Sheet from '../../components/overlays/Sheet.js';
 import Typography from '../../components/Typography.js';
 import { useEmailAccount } from '../../hooks/useEmailAccount.js';
 import EmailCodeField from '../authentication/EmailCodeField.js';
@@ -26,7 +25,7 @@ export default function ChangePasswordSheet({ linkCode }) {
   const form = usePasswordForm({ proofEntries: usesCode ? CODE_PROOF_ENTRIES : PASSWORD_PROOF_ENTRIES, linkCode });
 
   return (
-    <Sheet title={t('settings.changePassword')} hasUnsavedChanges={form.formState.isDirty}>
+    <FormSheet title={t('settings.changePassword')} form={form} submitLabel={t('auth.savePassword')}>
       {usesCode ? (
         <>
           <Typography tone="muted">
@@ -45,12 +44,11 @@ export default function ChangePasswordSheet({ linkCode }) {
       )}
       <NewPasswordField form={form} />
       <Notice message={t('settings.passwordNotice')} />
-      <SubmitButton form={form} label={t('auth.savePassword')} />
       {usesCode ? (
         <ResendCodeButton form={form} requestCode={requestCode} />
       ) : (
         <Button variant="text" isCompact label={t('settings.useCode')} isBusy={isSending} onPress={handleSend} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -35,22 +35,25 @@ export default function VerifyEmailSheet({ linkCode = '', onVerified }) {
     },
   });
 
+  const hasCode = isSent || Boolean(linkCode);
+  const footer = hasCode ? (
+    <SubmitButton form={form} label={t('settings.verify')} />
+  ) : (
+    <Button iconName="mail-outline" label={t('auth.sendCode')} isBusy={isSending} onPress={handleSend} />
+  );
+
   return (
-    <Sheet title={t('settings.verifyEmail')}>
-      {isSent || linkCode ? (
+    <Sheet title={t('settings.verifyEmail')} hasUnsavedChanges={form.formState.isDirty} footer={footer}>
+      {hasCode ? (
         <>
           <Typography tone="muted">
             {isSent ? t('auth.codeSent', { email }) : t('auth.codeFromLink', { email })}
           </Typography>
           <EmailCodeField form={form} />
-          <SubmitButton form={form} label={t('settings.verify')} />
           <ResendCodeButton form={form} requestCode={requestCode} />
         </>
       ) : (
-        <>
-          <Typography tone="muted">{t('settings.verifyExplanation', { email })}</Typography>
-          <Button iconName="mail-outline" label={t('auth.sendCode')} isBusy={isSending} onPress={handleSend} />
-        </>
+        <Typography tone="muted">{t('settings.verifyExplanation', { email })}</Typography>
       )}
     </Sheet>
   );

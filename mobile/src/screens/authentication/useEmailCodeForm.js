@@ -2,19 +2,15 @@ import { newPasswordSchema } from '@porchlight/common/schemas';
 import { accessCodeSchema } from '@porchlight/common/spaces';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import SubmitButton from '../../components/forms/SubmitButton.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { requestSignInCode, signInWithEmailCode } from '../../store/authentication.js';
-import EmailCodeField from './EmailCodeField.js';
-import NewPasswordField from './NewPasswordField.js';
-import ResendCodeButton from './ResendCodeButton.js';
 
 const signInSchema = v.object({ code: accessCodeSchema });
 const passwordResetSchema = v.object({ code: accessCodeSchema, newPassword: newPasswordSchema });
 
-/** Signs in with the code that was mailed to `email`. */
-export default function EmailCodeForm({ email, purpose, linkCode = '' }) {
+/** The form that signs in with the code mailed to `email`. `purpose` is 'signIn' or 'resetPassword'. */
+export function useEmailCodeForm({ email, purpose, linkCode = '' }) {
   const { t, i18n } = useTranslation();
   const runtime = useRuntime();
   const isPasswordReset = purpose === 'resetPassword';
@@ -23,14 +19,10 @@ export default function EmailCodeForm({ email, purpose, linkCode = '' }) {
     defaultValues: { code: linkCode, newPassword: '' },
     onSubmit: (values) => signInWithEmailCode(runtime, { email, ...values }),
   });
-  const requestCode = () => requestSignInCode(runtime, { email, purpose, language: i18n.language });
-
-  return (
-    <>
-      <EmailCodeField form={form} />
-      {isPasswordReset && <NewPasswordField form={form} />}
-      <SubmitButton form={form} label={isPasswordReset ? t('auth.savePassword') : t('auth.signIn')} />
-      <ResendCodeButton form={form} requestCode={requestCode} />
-    </>
-  );
+  return {
+    form,
+    isPasswordReset,
+    submitLabel: isPasswordReset ? t('auth.savePassword') : t('auth.signIn'),
+    requestCode: () => requestSignInCode(runtime, { email, purpose, language: i18n.language }),
+  };
 }
