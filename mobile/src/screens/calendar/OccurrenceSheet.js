@@ -1,13 +1,13 @@
 import { findLinkedOccurrence, getOccurrenceSeries, getSeriesWithFinalEnd } from '@porchlight/common/calendar';
 import { eventDefinition } from '@porchlight/common/collections';
-import { useContext, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState.js';
 import LoadingState from '../../components/LoadingState.js';
 import Sheet from '../../components/overlays/Sheet.js';
-import { SheetContext } from '../../context/contexts.js';
 import { useDeviceTimeZone } from '../../hooks/useClock.js';
 import { useCollection } from '../../hooks/useCollection.js';
+import { useIsSheetClosing } from '../../hooks/useOverlays.js';
 import { useSpace } from '../../hooks/useSpace.js';
 import OccurrenceActions from './OccurrenceActions.js';
 import OccurrenceDetails from './OccurrenceDetails.js';
@@ -16,7 +16,7 @@ import { useCanEditEvents } from './useCanEditEvents.js';
 /** Shows the live details of the occurrence that getEventLinkParams names. */
 export default function OccurrenceSheet({ eventId, date }) {
   const { t } = useTranslation();
-  const { isClosing } = useContext(SheetContext);
+  const isClosing = useIsSheetClosing();
   const timeZone = useDeviceTimeZone();
   const canEdit = useCanEditEvents();
   const { documentsById, loadState } = useCollection(useSpace().spaceId, eventDefinition);
