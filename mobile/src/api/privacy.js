@@ -32,18 +32,18 @@ export function fetchAccountStatus(firebase, { userId, statusKey }) {
   return callFunction(firebase, 'getAccountStatus', { userId, statusKey });
 }
 
-export function deleteChildProfile(firebase, { spaceId, userId }) {
+export function deleteChildProfile({ firebase }, { spaceId, userId }) {
   return callFunction(firebase, 'deleteChildProfile', { spaceId, userId });
 }
 
-export function eraseRemovedChildMessages(firebase, spaceId) {
+export function eraseRemovedChildMessages({ firebase }, spaceId) {
   return callFunction(firebase, 'eraseRemovedChildMessages', { spaceId });
 }
 
-export function requestSpaceDeletion(firebase, spaceId) {
+export function requestSpaceDeletion({ firebase }, spaceId) {
   return callFunction(firebase, 'requestSpaceDeletion', { spaceId });
 }
 
-export function cancelSpaceDeletion(firebase, spaceId) {
+export function cancelSpaceDeletion({ firebase }, spaceId) {
   return callFunction(firebase, 'cancelSpaceDeletion', { spaceId });
 }

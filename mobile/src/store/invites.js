@@ -1,25 +1,6 @@
 import { buildAppLink } from '@porchlight/common/accounts';
-import * as invitesApi from '../api/invites.js';
 
-export function createInvite({ firebase }, { spaceId, role }) {
-  return invitesApi.createInvite(firebase, { spaceId, role });
-}
-
-export function createLabeledInvites({ firebase }, batch) {
-  return invitesApi.createLabeledInvites(firebase, batch);
-}
-
-export function revokeInvite({ firebase }, invite) {
-  return invitesApi.revokeInvite(firebase, { ...invite, shouldReissue: false });
-}
-
-export function reissueInvite({ firebase }, invite) {
-  return invitesApi.revokeInvite(firebase, { ...invite, shouldReissue: true });
-}
-
-export function redeemInvite({ firebase }, { code }) {
-  return invitesApi.redeemInvite(firebase, { code });
-}
+export { createInvite, createLabeledInvites, redeemInvite, reissueInvite, revokeInvite } from '../api/invites.js';
 
 export function getInviteLink({ services }, { code }) {
   return buildAppLink(services.links.appLinkUrl, { action: 'join', code });

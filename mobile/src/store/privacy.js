@@ -1,6 +1,13 @@
 import { getLocalDate } from '@porchlight/common/time';
-import * as privacyApi from '../api/privacy.js';
+import { fetchExport, requestAccountDeletion } from '../api/privacy.js';
 import { waitUntilSynced } from './syncStatus.js';
+
+export {
+  cancelSpaceDeletion,
+  deleteChildProfile,
+  eraseRemovedChildMessages,
+  requestSpaceDeletion,
+} from '../api/privacy.js';
 
 const EXPORT_FORMAT_VERSION = 1;
 const SYNC_TIMEOUT_MS = 5000;
@@ -9,7 +16,7 @@ const SYNC_TIMEOUT_MS = 5000;
 export async function exportUserData(session) {
   const { clock, files, getLocaleSettings } = session.services;
   await waitUntilSynced(session, { timeoutMs: SYNC_TIMEOUT_MS });
-  const userData = await privacyApi.fetchExport(session.firebase);
+  const userData = await fetchExport(session.firebase);
   const now = clock.now();
   const header = { formatVersion: EXPORT_FORMAT_VERSION, exportedAt: new Date(now).toISOString() };
   await files.shareTextFile({
@@ -20,21 +27,5 @@ export async function exportUserData(session) {
 }
 
 export function deleteAccount({ services, signOutAfterRequest }) {
-  return signOutAfterRequest(() => privacyApi.requestAccountDeletion(services.firebase));
-}
-
-export function deleteChildProfile({ firebase }, member) {
-  return privacyApi.deleteChildProfile(firebase, member);
-}
-
-export function eraseRemovedChildMessages({ firebase }, spaceId) {
-  return privacyApi.eraseRemovedChildMessages(firebase, spaceId);
-}
-
-export function deleteSpace({ firebase }, spaceId) {
-  return privacyApi.requestSpaceDeletion(firebase, spaceId);
-}
-
-export function cancelSpaceDeletion({ firebase }, spaceId) {
-  return privacyApi.cancelSpaceDeletion(firebase, spaceId);
+  return signOutAfterRequest(() => requestAccountDeletion(services.firebase));
 }

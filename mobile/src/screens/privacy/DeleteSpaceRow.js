@@ -5,7 +5,7 @@ import RowGroup from '../../components/RowGroup.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSpace } from '../../hooks/useSpace.js';
-import { deleteSpace } from '../../store/privacy.js';
+import { requestSpaceDeletion } from '../../store/privacy.js';
 import { useConfirmedAction } from '../members/useConfirmedAction.js';
 import EraseRemovedChildMessagesRow from './EraseRemovedChildMessagesRow.js';
 import SpaceDeletionNotice from './SpaceDeletionNotice.js';
@@ -24,7 +24,7 @@ export default function DeleteSpaceRow() {
       confirmLabel: t('action.delete'),
       iconName: 'trash-outline',
     },
-    () => deleteSpace(session, spaceId),
+    () => requestSpaceDeletion(session, spaceId),
   );
   if (space.purgeAt) return <SpaceDeletionNotice />;
   if (membership.role !== 'owner') return null;
