@@ -42,7 +42,9 @@ export default {
   ].join('\n'),
 
   'dataExport.title': 'Export my data',
-  'dataExport.hint': 'Your profile and what you wrote',
+  'dataExport.hint': 'Your profile and what you wrote, without attachments',
+  'dataExport.attachments':
+    'The export lists the photos and files you sent, but doesn’t contain them. To keep one, open it in its chat and choose Save.',
   'dataExport.inProgress': 'Preparing your file…',
 
   'accountDeletion.title': 'Delete my data',

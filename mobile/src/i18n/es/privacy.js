@@ -42,7 +42,9 @@ export default {
   ].join('\n'),
 
   'dataExport.title': 'Exportar mis datos',
-  'dataExport.hint': 'Tu perfil y lo que has escrito',
+  'dataExport.hint': 'Tu perfil y lo que has escrito, sin adjuntos',
+  'dataExport.attachments':
+    'La exportación enumera las fotos y los archivos que enviaste, pero no los incluye. Para conservar uno, ábrelo en su chat y elige Guardar.',
   'dataExport.inProgress': 'Preparando tu archivo…',
 
   'accountDeletion.title': 'Eliminar mis datos',
