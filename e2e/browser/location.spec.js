@@ -128,6 +128,28 @@ test('validates, moves, deletes and restores a zone, and marks an old point as l
   await expect(getTile(guestPage, 'Map')).toBeHidden();
 });
 
+test('merges overlapping markers, and separates them after a press or a zoom', async ({ backend, openDevice }) => {
+  const { owner, child, spaceId } = await createFamily(backend);
+  await backend.createDocuments(owner, spaceId, 'safeZones', [
+    { name: 'Lake', ...offsetPosition(SCHOOL, { eastM: 5000 }), radiusM: 100, watchedUserIds: [] },
+  ]);
+  for (const [index, { userId }] of [owner, child].entries()) {
+    const position = offsetPosition(SCHOOL, { northM: index * 80 });
+    await backend.firestore
+      .doc(`spaces/${spaceId}/locationPoints/${userId}`)
+      .set({ ...position, spaceId, userId, accuracyM: 10, recordedAt: Date.now() });
+  }
+  const page = await openMap(await openDevice({ user: owner }));
+  const markers = page.getByRole('img', { name: /^(Maya|Zoe),/ });
+  await expect(markers).toHaveCount(1);
+  await markers.click();
+  await expect(markers).toHaveCount(2);
+  await getButton(page, 'Zoom out').click();
+  await expect(markers).toHaveCount(1);
+  await getButton(page, 'Zoom in').click();
+  await expect(markers).toHaveCount(2);
+});
+
 test('shares with one space from Settings, stops from a second device, and deletes the point after an offline sign-out', async ({
   backend,
   openDevice,

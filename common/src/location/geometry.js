@@ -23,17 +23,6 @@ export function isInsideZone(position, zone) {
   return getDistanceM(position, zone) <= zone.radiusM;
 }
 
-/** Groups positions that lie within distanceM of a group's first member, in their given order. */
-export function groupNearbyPositions(positions, distanceM) {
-  const groups = [];
-  for (const position of positions) {
-    const group = groups.find(([firstPosition]) => getDistanceM(firstPosition, position) <= distanceM);
-    if (group) group.push(position);
-    else groups.push([position]);
-  }
-  return groups;
-}
-
 /** An equirectangular projection around origin, for drawing. The inverse of offsetPosition. */
 export function getOffset(origin, { lat, lng }) {
   return {
@@ -52,11 +41,12 @@ export function offsetPosition({ lat, lng }, { eastM = 0, northM = 0 }) {
 /** Returns the square `{ lat, lng, spanM }` that shows every `{ lat, lng, radiusM? }`, or the world for none. */
 export function fitCamera(shapes) {
   if (shapes.length === 0) return { ...WORLD_CAMERA };
+  const offsets = shapes.map((shape) => getOffset(shapes[0], shape));
   function measureAxis(axis) {
-    const edges = shapes.flatMap(({ radiusM = 0, ...position }) => {
-      const offsetM = getOffset(shapes[0], position)[axis];
-      return [offsetM - radiusM, offsetM + radiusM];
-    });
+    const edges = shapes.flatMap(({ radiusM = 0 }, index) => [
+      offsets[index][axis] - radiusM,
+      offsets[index][axis] + radiusM,
+    ]);
     const [minimum, maximum] = [Math.min(...edges), Math.max(...edges)];
     return { centerM: (minimum + maximum) / 2, lengthM: maximum - minimum };
   }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { fitCamera, getDistanceM, groupNearbyPositions, isInsideZone, isStalePoint } from './index.js';
+import { fitCamera, getDistanceM, isInsideZone, isStalePoint } from './index.js';
 
 test('measures great-circle distances, also across the antimeridian and to the antipode', () => {
   const getKilometers = (from, to) => Math.round(getDistanceM(from, to) / 1000);
@@ -25,11 +25,6 @@ test('fits shapes on both sides of the antimeridian', () => {
     { lat: 0, lng: -179.97 },
   ]);
   assert.deepEqual([lng.toFixed(2), Math.round(spanM)], ['-179.99', 6672]);
-});
-
-test('groups only the positions within distanceM of each other', () => {
-  const [kitchen, school, garden] = [0, 0.01, 0.0002].map((lat) => ({ lat, lng: 0 }));
-  assert.deepEqual(groupNearbyPositions([kitchen, school, garden], 40), [[kitchen, garden], [school]]);
 });
 
 test('treats a point as stale only past 30 minutes', () => {

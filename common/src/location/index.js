@@ -1,3 +1,4 @@
+export * from './clusterPositions.js';
 export * from './evaluateZone.js';
 export * from './geometry.js';
 export * from './limits.js';

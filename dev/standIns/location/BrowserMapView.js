@@ -24,7 +24,7 @@ function useViewport(camera) {
   return [viewport, (changes) => setViewport({ ...viewport, ...changes })];
 }
 
-function MapSurface({ width, height, label, camera, markers, circles, onPressPosition }) {
+function MapSurface({ width, height, label, camera, markers, circles, onPressPosition, onSpanChange }) {
   const palette = usePalette();
   const [viewport, updateViewport] = useViewport(camera);
   const dragRef = useRef(null);
@@ -41,12 +41,15 @@ function MapSurface({ width, height, label, camera, markers, circles, onPressPos
   }
 
   function scaleSpan(ratio) {
-    updateViewport({ spanM: Math.max(SPAN_RANGE_M[0], Math.min(SPAN_RANGE_M[1], viewport.spanM * ratio)) });
+    const spanM = Math.max(SPAN_RANGE_M[0], Math.min(SPAN_RANGE_M[1], viewport.spanM * ratio));
+    updateViewport({ spanM });
+    onSpanChange?.((spanM * height) / Math.min(width, height));
   }
 
-  function handlePointerDown({ currentTarget, pointerId, clientX, clientY }) {
+  function handlePointerDown({ currentTarget, target, pointerId, clientX, clientY }) {
     currentTarget.setPointerCapture(pointerId);
-    dragRef.current = { clientX, clientY, viewport, hasMoved: false };
+    const markerId = target.closest('[data-marker-id]')?.dataset.markerId;
+    dragRef.current = { clientX, clientY, viewport, markerId, hasMoved: false };
   }
 
   function handlePointerMove({ clientX, clientY }) {
@@ -63,6 +66,7 @@ function MapSurface({ width, height, label, camera, markers, circles, onPressPos
 
   function handlePointerUp({ currentTarget, clientX, clientY }) {
     if (dragRef.current?.hasMoved !== false) return;
+    markers.find(({ id }) => id === dragRef.current.markerId)?.onPress?.();
     const { left, top } = currentTarget.getBoundingClientRect();
     const eastM = (clientX - left - originX) * metersPerPixel;
     const northM = (originY - clientY + top) * metersPerPixel;
@@ -110,6 +114,7 @@ function MapSurface({ width, height, label, camera, markers, circles, onPressPos
         {markers.map((marker) => (
           <div
             key={marker.id}
+            data-marker-id={marker.id}
             role="img"
             aria-label={marker.label}
             style={{ ...getPositionStyle(marker), width: 'max-content' }}

@@ -30,7 +30,7 @@ function MemberLocationRow({ member, point, isOwn, isStale, subtitle, onShow }) 
           </View>
         )
       }
-      onPress={canShow ? () => onShow(point) : undefined}
+      onPress={canShow ? () => onShow([point]) : undefined}
     />
   );
 }

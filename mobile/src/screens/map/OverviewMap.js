@@ -1,34 +1,26 @@
-import { groupNearbyPositions, offsetPosition } from '@porchlight/common/location';
+import { clusterPositions, offsetPosition } from '@porchlight/common/location';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Avatar from '../../components/Avatar.js';
 import IconButton from '../../components/IconButton.js';
 import Typography from '../../components/Typography.js';
-import { usePalette } from '../../hooks/useAppearance.js';
 import { useServices } from '../../hooks/useRuntime.js';
-import { i18n } from '../../i18n/index.js';
-import { RADII, SPACING } from '../../theme/index.js';
+import { SPACING } from '../../theme/index.js';
+import { formatNames } from './describeLocations.js';
+import FloatingPill from './FloatingPill.js';
 import MapFrame from './MapFrame.js';
+import MemberMarker, { getMarkerWidth, hasAllAvatars, MARKER_HEIGHT } from './MemberMarker.js';
 
 const WINDOW_HEIGHT_RATIO = 0.36;
-const CLUSTER_DISTANCE_M = 40;
-const MAX_AVATARS_PER_MARKER = 3;
 
-function FloatingPill({ style, children }) {
-  const palette = usePalette();
-  return (
-    <View style={[styles.pill, { backgroundColor: palette.card, borderColor: palette.border }, style]}>{children}</View>
-  );
-}
-
-/** The name sits on the circle's northern edge, where it hides no member at the center. */
+/** The name is at the circle's northern edge, where it hides no member at the center. */
 function createZoneMarker(zone) {
   return {
     id: `zone/${zone.id}`,
     ...offsetPosition(zone, { northM: zone.radiusM }),
     label: zone.name,
     content: (
-      <View style={styles.zoneMarker}>
+      <View collapsable={false} style={styles.zoneMarker}>
         <FloatingPill style={styles.zoneLabel}>
           <Typography variant="badge" numberOfLines={1} maxScale={1.3}>
             {zone.name}
@@ -39,46 +31,58 @@ function createZoneMarker(zone) {
   };
 }
 
-/** Members within CLUSTER_DISTANCE_M share a marker, so that no marker hides another. */
-function createMemberMarker(rows) {
-  const [{ lat, lng }] = rows;
-  const hiddenCount = rows.length - MAX_AVATARS_PER_MARKER;
-  return {
-    id: rows.map(({ key }) => key).join(),
-    lat,
-    lng,
-    label: rows.map(({ member, subtitle }) => `${member.displayName}, ${subtitle}`).join('; '),
-    content: (
-      <FloatingPill style={styles.pin}>
-        {rows.slice(0, MAX_AVATARS_PER_MARKER).map(({ key, member, isStale }) => (
-          // Without a color, the ring is grey.
-          <Avatar key={key} member={isStale ? { ...member, color: null } : member} size={32} />
-        ))}
-        {hiddenCount > 0 && (
-          <Typography variant="chip" maxScale={1.3} style={styles.hiddenCount}>
-            {i18n.t('location.hiddenCount', { hiddenCount })}
-          </Typography>
-        )}
-      </FloatingPill>
-    ),
-  };
+/** Returns the visible span from south to north, which is camera.spanM until the map reports another. */
+function useVisibleSpan(camera) {
+  const [report, setReport] = useState(null);
+  return [report?.camera === camera ? report.spanM : camera.spanM, (spanM) => setReport({ camera, spanM })];
 }
 
-export default function OverviewMap({ camera, memberRows, zones, onShowAll }) {
+/** onShow(shapes) moves the camera. */
+function OverviewMap({ camera, memberRows, zones, describeMemberRow, onShow }) {
   const { t } = useTranslation();
   const { MapView } = useServices();
-  const { height } = useWindowDimensions();
-  const locatedRows = memberRows.flatMap((row) => (row.point ? [{ ...row.point, ...row }] : []));
-  const markers = [
-    ...zones.map(createZoneMarker),
-    ...groupNearbyPositions(locatedRows, CLUSTER_DISTANCE_M).map(createMemberMarker),
-  ];
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
+  const [spanM, setSpanM] = useVisibleSpan(camera);
+  const metersPerPixel = spanM / height;
+  const positions = memberRows.flatMap((row) => (row.point ? { lat: row.point.lat, lng: row.point.lng, row } : []));
+
+  function createMemberMarker(cluster) {
+    const rows = cluster.positions.map(({ row }) => row);
+    return {
+      // Android redraws a marker's bitmap only after a layout, so a change of color needs a new id.
+      id: rows.map(({ key, member, isStale }) => `${key}/${isStale || member.color}`).join(),
+      lat: cluster.lat,
+      lng: cluster.lng,
+      label: hasAllAvatars(rows.length)
+        ? rows.map((row) => `${row.member.displayName}, ${describeMemberRow(row)}`).join('; ')
+        : formatNames(rows.map(({ member }) => member.displayName)),
+      content: <MemberMarker rows={rows} />,
+      onPress: () => onShow(cluster.positions),
+    };
+  }
+
+  const clusters = clusterPositions(positions, {
+    heightM: MARKER_HEIGHT * metersPerPixel,
+    getWidthM: (memberCount) => getMarkerWidth(memberCount) * metersPerPixel,
+  });
+  const markers = [...zones.map(createZoneMarker), ...clusters.map(createMemberMarker)];
   return (
-    <MapFrame style={[styles.frame, { height: height * WINDOW_HEIGHT_RATIO }]}>
-      <MapView label={t('location.mapLabel')} camera={camera} markers={markers} circles={zones} />
+    <MapFrame style={[styles.frame, { height }]}>
+      <MapView
+        label={t('location.mapLabel')}
+        camera={camera}
+        markers={markers}
+        circles={zones}
+        onSpanChange={setSpanM}
+      />
       {markers.length > 0 ? (
         <FloatingPill style={styles.showAllButton}>
-          <IconButton iconName="scan-outline" size={20} label={t('location.showAll')} onPress={onShowAll} />
+          <IconButton
+            iconName="scan-outline"
+            size={20}
+            label={t('location.showAll')}
+            onPress={() => onShow([...positions, ...zones])}
+          />
         </FloatingPill>
       ) : (
         <FloatingPill style={styles.emptyHint}>
@@ -91,11 +95,10 @@ export default function OverviewMap({ camera, memberRows, zones, onShowAll }) {
   );
 }
 
+export default memo(OverviewMap);
+
 const styles = StyleSheet.create({
   frame: { marginHorizontal: SPACING.lg, marginTop: SPACING.lg },
-  pill: { borderRadius: RADII.pill, borderWidth: 1 },
-  pin: { flexDirection: 'row', alignItems: 'center', gap: 2, padding: 2 },
-  hiddenCount: { paddingHorizontal: SPACING.xs },
   emptyHint: { alignSelf: 'center', margin: SPACING.lg, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   zoneMarker: { paddingBottom: SPACING.xl },
   zoneLabel: { maxWidth: 130, paddingHorizontal: SPACING.sm, paddingVertical: 2 },

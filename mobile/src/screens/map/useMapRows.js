@@ -1,62 +1,78 @@
 import { locationPointDefinition, safeZoneDefinition } from '@porchlight/common/collections';
 import { isStalePoint } from '@porchlight/common/location';
 import { hasMapAccess } from '@porchlight/common/spaces';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentMinute, useDeviceTimeZone } from '../../hooks/useClock.js';
 import { useCollection } from '../../hooks/useCollection.js';
 import { useMembers } from '../../hooks/useMembers.js';
-import { useDeviceValue, useSession } from '../../hooks/useSession.js';
+import { useDeviceValue, useDocumentList, useSession } from '../../hooks/useSession.js';
 import { estimateServerTime, getSharingKey } from '../../store/location/sharing.js';
-import { describePoint, describeZone } from './describeLocations.js';
+import { selectView } from '../../store/views.js';
+import { describePoint } from './describeLocations.js';
 
-/** Returns a row for each member who can share, those with a point first, and a row for each zone, by name. */
+/** Like useCollection, but `documents` keeps its identity when only the state of the listener changes. */
+function useStableCollection(spaceId, definition) {
+  const view = useCollection(spaceId, definition);
+  return { ...view, documents: useDocumentList((state) => selectView(state, { spaceId, definition }).documents) };
+}
+
+/**
+ * Returns a row for each member who can share, those with a point first, and a row for each zone, by name.
+ * describeMemberRow(row) returns a member's subtitle, so that only the rows on screen are formatted.
+ */
 export function useMapRows(spaceId) {
   const { t } = useTranslation();
   const session = useSession();
+  const { userId } = session;
   const { members, membersById } = useMembers(spaceId);
-  const pointView = useCollection(spaceId, locationPointDefinition);
-  const { documents: zones, loadState } = useCollection(spaceId, safeZoneDefinition);
+  const { documents: points, ...pointView } = useStableCollection(spaceId, locationPointDefinition);
+  const { documents: zones, loadState } = useStableCollection(spaceId, safeZoneDefinition);
   const isSharing = useDeviceValue(getSharingKey(spaceId))?.isOn;
   const timeZone = useDeviceTimeZone();
-  // Renders again each minute, so that ages advance.
-  useCurrentMinute();
-  const now = estimateServerTime(session);
+  const currentMinute = useCurrentMinute();
+  // The server time is sampled again each minute and for each snapshot.
+  const { now } = useMemo(
+    () => ({ now: estimateServerTime(session), currentMinute, points }),
+    [session, currentMinute, points],
+  );
 
-  function describeMissingPoint(isOwn) {
-    if (!pointView.isSynced) return t(pointView.loadState === 'loading' ? 'state.loading' : 'location.unknown');
-    return t(isOwn && isSharing ? 'location.locating' : 'location.notSharing');
-  }
-
-  function createMemberRow(member) {
-    const point = pointView.documentsById.get(member.userId);
-    const isOwn = member.userId === session.userId;
-    return {
-      type: 'member',
-      key: `member/${member.userId}`,
-      member,
-      point,
-      isOwn,
-      isStale: Boolean(point) && isStalePoint(point, now),
-      subtitle: point ? describePoint(point, { zones, now, timeZone }) : describeMissingPoint(isOwn),
-    };
-  }
-
-  const createZoneRow = (zone) => ({
-    type: 'zone',
-    key: `zone/${zone.id}`,
-    zone,
-    watchesUser: zone.watchedUserIds.includes(session.userId),
-    subtitle: describeZone(zone, { membersById, userId: session.userId }),
-  });
-
-  return {
-    loadState,
-    zones,
-    points: pointView.documents,
-    memberRows: members
+  const memberRows = useMemo(() => {
+    const pointsByUserId = new Map(points.map((point) => [point.id, point]));
+    function createMemberRow(member) {
+      const point = pointsByUserId.get(member.userId);
+      const isStale = Boolean(point) && isStalePoint(point, now);
+      return {
+        type: 'member',
+        key: `member/${member.userId}`,
+        member,
+        point,
+        isOwn: member.userId === userId,
+        isStale,
+      };
+    }
+    return members
       .filter(hasMapAccess)
       .map(createMemberRow)
-      .sort((left, right) => Boolean(right.point) - Boolean(left.point)),
-    zoneRows: zones.map(createZoneRow).sort((left, right) => left.zone.name.localeCompare(right.zone.name)),
-  };
+      .sort((left, right) => Boolean(right.point) - Boolean(left.point));
+  }, [members, points, userId, now]);
+
+  const zoneRows = useMemo(
+    () =>
+      zones
+        .map((zone) => ({ type: 'zone', key: `zone/${zone.id}`, zone }))
+        .sort((left, right) => left.zone.name.localeCompare(right.zone.name)),
+    [zones],
+  );
+
+  const unsyncedKey = !pointView.isSynced && (pointView.loadState === 'loading' ? 'state.loading' : 'location.unknown');
+  const describeMemberRow = useCallback(
+    ({ point, isOwn }) =>
+      point
+        ? describePoint(point, { zones, now, timeZone })
+        : t(unsyncedKey || (isOwn && isSharing ? 'location.locating' : 'location.notSharing')),
+    [t, zones, now, timeZone, unsyncedKey, isSharing],
+  );
+
+  return { loadState, zones, points, membersById, memberRows, zoneRows, describeMemberRow };
 }

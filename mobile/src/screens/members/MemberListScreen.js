@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Divider from '../../components/Divider.js';
 import ScreenLayout from '../../components/layout/ScreenLayout.js';
 import { useContentPadding } from '../../hooks/useContentPadding.js';
+import { useDeferredDrawDistance } from '../../hooks/useDeferredDrawDistance.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useOverlays } from '../../hooks/useOverlays.js';
 import { useSpace } from '../../hooks/useSpace.js';
@@ -11,12 +12,19 @@ import MemberListHeader from './MemberListHeader.js';
 import MemberRow from './MemberRow.js';
 import MemberSheet from './MemberSheet.js';
 
+/** A new owner's header is inserted at the top, where a maintained scroll position would leave it out of view. */
+const SCROLL_POSITION_OPTIONS = { disabled: true };
+
+/** The rows of a member who is not the owner are list items, and none of them takes the focus. */
+const READ_ONLY_LIST_PROPS = { role: 'list', tabIndex: 0 };
+
 export default function MemberListScreen() {
   const { t } = useTranslation();
   const { spaceId, membership } = useSpace();
   const { members, loadState } = useMembers(spaceId);
   const { openSheet } = useOverlays();
   const contentPadding = useContentPadding();
+  const drawDistance = useDeferredDrawDistance();
   const isOwner = membership.role === 'owner';
   const openMember = useCallback((member) => openSheet(MemberSheet, { initialMember: member }), [openSheet]);
 
@@ -29,6 +37,9 @@ export default function MemberListScreen() {
       <FlashList
         data={members}
         keyExtractor={(member) => member.userId}
+        maintainVisibleContentPosition={SCROLL_POSITION_OPTIONS}
+        {...(!isOwner && READ_ONLY_LIST_PROPS)}
+        drawDistance={drawDistance}
         contentContainerStyle={contentPadding}
         ListHeaderComponent={isOwner ? MemberListHeader : null}
         ItemSeparatorComponent={Divider}

@@ -20,9 +20,10 @@ function convertCamera(camera) {
 
 /**
  * Fills its parent, and moves whenever `camera` (`{ lat, lng, spanM }`) is a new object. A marker is
- * `{ id, lat, lng, label, content }`, drawn centered and above earlier ones; a circle is `{ id, lat, lng, radiusM }`.
+ * `{ id, lat, lng, label, content, onPress? }`, drawn centered and above earlier ones; a circle is
+ * `{ id, lat, lng, radiusM }`. After each movement, onSpanChange receives the meters visible from south to north.
  */
-export default function NativeMapView({ label, camera, markers, circles, onPressPosition }) {
+export default function NativeMapView({ label, camera, markers, circles, onPressPosition, onSpanChange }) {
   const palette = usePalette();
   const mapRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
@@ -44,6 +45,8 @@ export default function NativeMapView({ label, camera, markers, circles, onPress
       toolbarEnabled={false}
       pitchEnabled={false}
       rotateEnabled={false}
+      moveOnMarkerPress={false}
+      onRegionChangeComplete={({ latitudeDelta }) => onSpanChange?.(latitudeDelta * METERS_PER_DEGREE)}
       onMapReady={() => setIsReady(true)}
       onPress={handlePress}
       onPoiClick={handlePress}
@@ -66,6 +69,7 @@ export default function NativeMapView({ label, camera, markers, circles, onPress
           coordinate={convertPosition(marker)}
           anchor={CENTER_ANCHOR}
           zIndex={index}
+          onPress={marker.onPress}
         >
           {marker.content}
         </Marker>

@@ -97,7 +97,7 @@ test('offers no map on Android without a maps key', () => {
 });
 
 test('translates the camera, shapes and presses of the map', () => {
-  const [onPressPosition, animateToRegion] = [jest.fn(), jest.fn()];
+  const [onPressPosition, onSpanChange, onPress, animateToRegion] = [jest.fn(), jest.fn(), jest.fn(), jest.fn()];
   const [position, coordinate] = [
     { lat: 60, lng: 10 },
     { latitude: 60, longitude: 10 },
@@ -107,7 +107,8 @@ test('translates the camera, shapes and presses of the map', () => {
       <NativeMapView
         camera={{ ...position, spanM: 111_195 }}
         circles={[{ id: 'zone', ...position, radiusM: 100 }]}
-        markers={[{ id: 'member', ...position, label: 'Zoe' }]}
+        markers={[{ id: 'member', ...position, label: 'Zoe', onPress }]}
+        onSpanChange={onSpanChange}
         onPressPosition={onPressPosition}
       />
     </AppearanceContext>,
@@ -122,6 +123,8 @@ test('translates the camera, shapes and presses of the map', () => {
     longitudeDelta: expect.closeTo(2),
   });
   expect(Circle.mock.lastCall[0]).toMatchObject({ center: coordinate, radius: 100 });
-  expect(Marker.mock.lastCall[0]).toMatchObject({ coordinate, accessibilityLabel: 'Zoe' });
+  expect(Marker.mock.lastCall[0]).toMatchObject({ coordinate, accessibilityLabel: 'Zoe', onPress });
   expect(onPressPosition).toHaveBeenCalledWith(position);
+  mapProps.onRegionChangeComplete({ ...coordinate, latitudeDelta: 2, longitudeDelta: 5 }, { isGesture: true });
+  expect(onSpanChange).toHaveBeenCalledWith(expect.closeTo(222_390, 0));
 });
