@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import IconButton from '../../components/IconButton.js';
 import Typography from '../../components/Typography.js';
 import { useServices } from '../../hooks/useRuntime.js';
-import { SPACING } from '../../theme/index.js';
+import { RADII, SPACING } from '../../theme/index.js';
 import { formatNames } from './describeLocations.js';
 import FloatingPill from './FloatingPill.js';
 import MapFrame from './MapFrame.js';
@@ -99,7 +99,13 @@ export default memo(OverviewMap);
 
 const styles = StyleSheet.create({
   frame: { marginHorizontal: SPACING.lg, marginTop: SPACING.lg },
-  emptyHint: { alignSelf: 'center', margin: SPACING.lg, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  emptyHint: {
+    alignSelf: 'center',
+    borderRadius: RADII.lg,
+    margin: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
   zoneMarker: { paddingBottom: SPACING.xl },
   zoneLabel: { maxWidth: 130, paddingHorizontal: SPACING.sm, paddingVertical: 2 },
   showAllButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },

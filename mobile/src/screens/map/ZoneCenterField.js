@@ -33,6 +33,14 @@ export default function ZoneCenterField({ value, onChange, errorMessage, radiusM
   const hint = MapView ? t('location.centerHint') : value && t('location.centerChosen');
   return (
     <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
+      <Button
+        variant="secondary"
+        isCompact
+        iconName="navigate-outline"
+        label={t('location.whereIAm')}
+        isBusy={isLocating}
+        onPress={handleLocate}
+      />
       {MapView && (
         <MapFrame style={styles.map}>
           <MapView
@@ -44,14 +52,6 @@ export default function ZoneCenterField({ value, onChange, errorMessage, radiusM
           />
         </MapFrame>
       )}
-      <Button
-        variant="secondary"
-        isCompact
-        iconName="navigate-outline"
-        label={t('location.whereIAm')}
-        isBusy={isLocating}
-        onPress={handleLocate}
-      />
     </FieldFrame>
   );
 }

@@ -66,14 +66,13 @@ export default function InviteSheet() {
   });
 
   return (
-    <Sheet title={t('members.invite')}>
+    <Sheet title={t('members.invite')} footer={!invite && <SubmitButton form={form} label={t('members.createCode')} />}>
       {invite ? (
         <CreatedInvite invite={invite} />
       ) : (
         <>
           <FormField form={form} name="role" as={RoleField} />
           <Notice message={t('invites.historyNotice')} />
-          <SubmitButton form={form} label={t('members.createCode')} />
         </>
       )}
     </Sheet>

@@ -1,10 +1,9 @@
 import { titleSchema } from '@porchlight/common/schemas';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import FormField from '../../components/forms/FormField.js';
-import SubmitButton from '../../components/forms/SubmitButton.js';
-import Sheet from '../../components/overlays/Sheet.js';
+import FormSheet from '../../components/forms/FormSheet.js';
 import RowGroup from '../../components/RowGroup.js';
 import SwitchRow from '../../components/SwitchRow.js';
 import { useMembers } from '../../hooks/useMembers.js';
@@ -49,11 +48,10 @@ export default function MemberSheet({ initialMember }) {
       closeSheet();
     },
   });
-  const { isDirty } = useFormState({ control: form.control });
   const selectedRole = useWatch({ control: form.control, name: 'role' });
 
   return (
-    <Sheet title={member.displayName} hasUnsavedChanges={isDirty}>
+    <FormSheet title={member.displayName} form={form}>
       {isChildProfile && (
         <>
           <AvatarButton member={member} />
@@ -70,8 +68,7 @@ export default function MemberSheet({ initialMember }) {
       {!isChildProfile && role !== 'owner' && <FormField form={form} name="role" as={RoleField} />}
       {selectedRole === 'guest' && <FormField form={form} name="canViewMap" as={MapAccessField} />}
       <FormField form={form} name="color" as={ColorField} />
-      <SubmitButton form={form} label={t('action.save')} />
       {role !== 'owner' && <MemberActionRows member={member} />}
-    </Sheet>
+    </FormSheet>
   );
 }
