@@ -1,0 +1,1 @@
+module.exports = require('@porchlight/mobile/createMetroConfig.cjs')(__dirname);

@@ -1,0 +1,1 @@
+module.exports = require('./createMetroConfig.cjs')(__dirname);
