@@ -16,7 +16,7 @@ import { waitUntil } from '../support/waitUntil.js';
 
 initializeTranslations({ languageTag: 'en-GB' });
 const backend = createBackendDriver();
-const lifecycle = { onActiveChange: () => () => {} };
+const lifecycle = { isActive: () => false, onActiveChange: () => () => {} };
 
 /** The child has a daily 10-point chore and a one-step routine, both starting startOffset days from today. */
 async function createFamily({ startOffset = 0 } = {}) {

@@ -11,6 +11,9 @@ import { buildSignedOutModel, buildWidgetTimeline, selectWidgetSources } from '.
 
 /** Keeps the redraw out of the frame that answers a tap, and merges a burst of changes. */
 const UPDATE_DELAY_MS = 300;
+
+/** The widget needs the chores of every space, which must not delay Space home. */
+const START_DELAY_MS = 1000;
 const SEND_TIMEOUT_MS = 5000;
 
 const lastUpdatesBySession = new WeakMap();
@@ -81,10 +84,18 @@ function startWidgetUpdates(session) {
     inputs = newInputs;
   }
 
-  handleDocumentChange(documentStore.getState());
+  function followDocuments() {
+    handleDocumentChange(documentStore.getState());
+    unsubscribers.push(documentStore.subscribe(handleDocumentChange));
+  }
+
   i18n.on('languageChanged', runUpdate);
-  const unsubscribers = [documentStore.subscribe(handleDocumentChange), services.lifecycle.onActiveChange(runUpdate)];
+  const unsubscribers = [services.lifecycle.onActiveChange(runUpdate)];
+  const startTimer = services.lifecycle.isActive() ? setTimeout(followDocuments, START_DELAY_MS) : null;
+  // A headless run waits only for the listeners that are already open.
+  if (startTimer === null) followDocuments();
   return () => {
+    clearTimeout(startTimer);
     clearTimeout(timer);
     i18n.off('languageChanged', runUpdate);
     [...unsubscribers, ...sourceUnsubscribers].forEach((unsubscribe) => unsubscribe());
