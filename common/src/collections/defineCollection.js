@@ -55,6 +55,8 @@ export function defineCollection(options) {
     isEphemeral: false,
     /** `(documents)`: the subset that the device stores. */
     selectStoredDocuments: (documents) => documents,
+    /** `(documents, now)`: the subset that Space home needs. A view holds it before isLoaded, if the source is large. */
+    selectPreviewDocuments: null,
     ...options,
   };
   return {

@@ -28,7 +28,7 @@ export async function createSession({
     clock: services.clock,
     createId: services.createId,
     handlers: {
-      onViewChange: (sourceKey, view) => documentStore.setState({ [sourceKey]: view }),
+      onViewsChange: documentStore.setState,
       onStatusChange(status) {
         if (!dequal(status, syncStatusStore.getState())) syncStatusStore.setState(status);
       },
@@ -37,8 +37,7 @@ export async function createSession({
       onUnexpectedError: services.crashReporter.reportError,
     },
   });
-  await deviceStore.persist.rehydrate();
-  await sync.start();
+  await Promise.all([deviceStore.persist.rehydrate(), sync.start()]);
 
   return {
     userId,

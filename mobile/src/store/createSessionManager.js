@@ -3,6 +3,7 @@ import { getSignedInUserId, listenToSignedInUser, signOutUser } from '../api/aut
 import { createSerialRunner } from '../sync/createSerialRunner.js';
 import { createSession } from './createSession.js';
 import { eraseDeletedAccountRows, listStoredUserIds, startStoringStatusKey } from './deletedAccounts.js';
+import { loadLastSpaceHome } from './loadLastSpaceHome.js';
 
 /**
  * Keeps one session open for the signed-in user. `sessionStore` holds `{ status, session }`, where status is
@@ -29,7 +30,8 @@ export function createSessionManager({ services, appStore, sessionTasks }) {
       const onSessionExpired = () =>
         runTransition(() => sessionStore.getState().session === session && signOutUser(firebase));
       const session = await createSession({ userId, services, onSessionExpired });
-      await appStore.setState({ userId });
+      if (appStore.getState().userId !== userId) await appStore.setState({ userId });
+      await loadLastSpaceHome(session);
       stopFunctions = sessionTasks.map((task) => runTaskStep(() => task.start?.(session)));
       stopFunctions.push(startStoringStatusKey(session));
       sessionStore.setState({ status: 'signedIn', session });

@@ -14,6 +14,9 @@ const MAX_ROW_LENGTH = 170_000;
 
 const MAX_SHARD_COUNT = 4096;
 
+/** The shards of one read are parsed in one task, during which the app draws nothing. */
+const SHARDS_PER_READ = 4;
+
 const indexSchema = v.object({
   formatVersion: v.literal(CACHE_FORMAT_VERSION),
   shardCount: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(MAX_SHARD_COUNT)),
@@ -56,11 +59,16 @@ export function createCacheStorage(storage) {
      * or if parseStoredDocument returns null.
      */
     async readSource(sourceKey, parseStoredDocument) {
-      const [index] = await storage.readRows([getIndexKey(sourceKey)]);
+      // Most sources have one shard, and so need one read.
+      const [index, onlyRow] = await storage.readRows([getIndexKey(sourceKey), ...getShardKeys(sourceKey, 1)]);
       const isOtherFormat = Number.isInteger(index?.formatVersion) && index.formatVersion !== CACHE_FORMAT_VERSION;
       if (index === undefined || isOtherFormat) return null;
-      const rows = await storage.readRows(getShardKeys(sourceKey, v.parse(indexSchema, index).shardCount));
-      const shards = rows.map((row) => (Array.isArray(row) ? row.map(parseStoredDocument) : [null]));
+      const { shardCount } = v.parse(indexSchema, index);
+      const parseShard = (row) => (Array.isArray(row) ? row.map(parseStoredDocument) : [null]);
+      const shards = shardCount === 1 ? [parseShard(onlyRow)] : [];
+      const unreadKeys = getShardKeys(sourceKey, shardCount).slice(shards.length);
+      while (unreadKeys.length > 0)
+        shards.push(...(await storage.readRows(unreadKeys.splice(0, SHARDS_PER_READ))).map(parseShard));
       if (shards.some((shard) => shard.includes(null)))
         throw new Error(`Corrupt cache shard for sourceKey=${sourceKey}`);
       return { shards, cursor: index.cursor, isSynced: index.isSynced };

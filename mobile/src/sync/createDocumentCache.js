@@ -5,6 +5,12 @@ import { createCacheStorage } from './createCacheStorage.js';
 import { parseSyncedDocument } from './parseSyncedDocument.js';
 import { getSourceKey } from './sources.js';
 
+// A large source takes many frames to load, so a copy of its preview (see selectPreviewDocuments) is stored beside it
+// and shown meanwhile. The copy is under the source's own key prefix, and is removed with it.
+const MIN_PREVIEWED_SHARD_COUNT = 8;
+
+const getPreviewKey = (sourceKey) => `${sourceKey}/preview`;
+
 /** `generation` is an identity that changes whenever the documents are replaced, which invalidates fetched pages. */
 function createEntry(source) {
   return {
@@ -15,6 +21,7 @@ function createEntry(source) {
     isLoaded: false,
     isSynced: false,
     storedShards: [],
+    previewShards: [],
   };
 }
 
@@ -26,11 +33,12 @@ function isBehindAcknowledgement(incomingDocument, cachedDocument) {
   return cachedDocument?.acknowledgedAt !== undefined && incomingDocument.updatedAt <= cachedDocument.updatedAt;
 }
 
-/** The server's documents for each source, in memory and on the device. Calls onChange(source) after each change. */
+/** The server's documents for each source, in memory and on the device. Calls onChange(...sources) on a change. */
 export function createDocumentCache({ storage, clock, onChange, onStorageError, onMalformedDocument }) {
   const cacheStorage = createCacheStorage(storage);
   const entriesByKey = new Map();
   const eraseCountsBySpaceId = new Map();
+  const readEntries = [];
 
   const getEraseCount = (spaceId) => eraseCountsBySpaceId.get(spaceId) ?? 0;
 
@@ -40,47 +48,84 @@ export function createDocumentCache({ storage, clock, onChange, onStorageError, 
     return entriesByKey.get(sourceKey);
   }
 
+  /** Returns a function that tells whether the entry's rows have been erased since this call. */
+  function watchErasure(entry) {
+    const { source, storedShards } = entry;
+    return () => entriesByKey.get(getSourceKey(source)) !== entry || entry.storedShards !== storedShards;
+  }
+
+  /** An unchanged preview document keeps its identity, so that nothing derived from it is computed again. */
+  function readStoredSource({ source, documentsById }, storageKey) {
+    return cacheStorage.readSource(storageKey, (document) => {
+      const previewDocument = documentsById.get(document?.id);
+      return dequal(document, previewDocument) ? previewDocument : parseSyncedDocument(source.definition, document);
+    });
+  }
+
+  async function showPreview(entry) {
+    const preview = await readStoredSource(entry, getPreviewKey(getSourceKey(entry.source)));
+    if (!preview) return;
+    entry.previewShards = preview.shards;
+    for (const document of preview.shards.flat()) entry.documentsById.set(document.id, document);
+    onChange(entry.source);
+    entry.onPreviewShown?.();
+  }
+
   async function readEntry(entry) {
     const sourceKey = getSourceKey(entry.source);
     const { definition } = entry.source;
-    const parseStoredDocument = (document) => parseSyncedDocument(definition, document);
+    const isErased = watchErasure(entry);
+    let stored = null;
     try {
-      const stored = definition.isEphemeral ? null : await cacheStorage.readSource(sourceKey, parseStoredDocument);
-      if (stored)
-        Object.assign(entry, { storedShards: stored.shards, cursor: stored.cursor, isSynced: stored.isSynced });
+      if (definition.selectPreviewDocuments) await showPreview(entry);
+      if (!definition.isEphemeral) stored = await readStoredSource(entry, sourceKey);
     } catch {
-      await Promise.allSettled([cacheStorage.removeSource(sourceKey)]);
-      onStorageError('cache-corrupt');
+      if (!isErased()) {
+        await Promise.allSettled([cacheStorage.removeSource(sourceKey)]);
+        onStorageError('cache-corrupt');
+      }
     }
+    if (stored) Object.assign(entry, { cursor: stored.cursor, isSynced: stored.isSynced });
+    if (stored && !isErased()) entry.storedShards = stored.shards;
+    entry.documentsById.clear();
     const purgedBefore = entry.cursor - LIMITS.tombstoneRetentionMs;
-    for (const document of entry.storedShards.flat()) {
+    for (const document of stored?.shards.flat() ?? []) {
       if (!isTombstone(document) || document.deletedAt > purgedBefore) entry.documentsById.set(document.id, document);
     }
-    entry.isLoaded = true;
-    onChange(entry.source);
+    readEntries.push(entry);
+  }
+
+  /** The sources that shared a read are one change, because every change runs each of the store's selectors. */
+  function publishReadEntries() {
+    const entries = readEntries.splice(0);
+    for (const entry of entries) entry.isLoaded = true;
+    if (entries.length > 0) onChange(...entries.map(({ source }) => source));
   }
 
   function loadSource(source) {
     const entry = getEntry(source);
-    entry.loading ??= readEntry(entry);
+    entry.loading ??= readEntry(entry).then(publishReadEntries);
     return entry.loading;
   }
 
   async function writeEntry(entry) {
     const { source, storedShards, cursor, isSynced } = entry;
     const sourceKey = getSourceKey(source);
-    const isCancelled = () => entriesByKey.get(sourceKey) !== entry || entry.storedShards !== storedShards;
+    const { selectStoredDocuments, selectPreviewDocuments } = source.definition;
+    const isCancelled = watchErasure(entry);
     entry.isWriteScheduled = false;
     if (isCancelled()) return;
-    const documents = source.definition.selectStoredDocuments([...entry.documentsById.values()]);
+    const documents = selectStoredDocuments([...entry.documentsById.values()]);
+    const options = { cursor, isSynced, isCancelled };
     try {
-      const shards = await cacheStorage.writeSource(sourceKey, {
-        documents,
-        storedShards,
-        cursor,
-        isSynced,
-        isCancelled,
-      });
+      const shards = await cacheStorage.writeSource(sourceKey, { ...options, documents, storedShards });
+      if (selectPreviewDocuments && shards.length >= MIN_PREVIEWED_SHARD_COUNT && !isCancelled()) {
+        entry.previewShards = await cacheStorage.writeSource(getPreviewKey(sourceKey), {
+          ...options,
+          documents: selectPreviewDocuments(documents, clock.now()),
+          storedShards: storedShards.length > 0 ? entry.previewShards : [],
+        });
+      }
       if (!isCancelled()) entry.storedShards = shards;
     } catch {
       // The rows left behind would show outdated or deleted documents at the next start.
@@ -114,6 +159,10 @@ export function createDocumentCache({ storage, clock, onChange, onStorageError, 
     getEntry,
     getEraseCount,
     loadSource,
+
+    /** Like loadSource, but resolves as soon as a preview is shown. */
+    loadPreview: (source) =>
+      Promise.race([new Promise((resolve) => (getEntry(source).onPreviewShown = resolve)), loadSource(source)]),
 
     /**
      * Merges changesById (id to document or null) into a loaded source. If the changes are a listener's whole

@@ -14,8 +14,8 @@ import { getMutationSource, getSourceKey } from './sources.js';
 
 /**
  * Connects one user's cache, queue and listeners. It reports through `handlers`:
- * onViewChange(sourceKey, view | undefined), onStatusChange(status), onSpaceRemoved(spaceId), onSessionExpired() and
- * onUnexpectedError(error).
+ * onViewsChange({ [sourceKey]: view | undefined }), onStatusChange(status), onSpaceRemoved(spaceId),
+ * onSessionExpired() and onUnexpectedError(error).
  */
 export function createSyncEngine({ userId, transport, storage, clock, createId, handlers }) {
   const failedSourceKeys = new Set();
@@ -24,9 +24,9 @@ export function createSyncEngine({ userId, transport, storage, clock, createId, 
   const cache = createDocumentCache({
     storage,
     clock,
-    onChange(source) {
-      accessMonitor.handleCacheChange(source);
-      publishView(source);
+    onChange(...sources) {
+      sources.forEach(accessMonitor.handleCacheChange);
+      publishViews(sources);
     },
     onStorageError: handleStorageError,
     onMalformedDocument: ({ definition }) =>
@@ -40,8 +40,7 @@ export function createSyncEngine({ userId, transport, storage, clock, createId, 
       return cache.eraseStoredRows();
     },
     onChange(rows) {
-      const sources = rows.map(({ mutation }) => getMutationSource(mutation));
-      new Map(sources.map((source) => [getSourceKey(source), source])).forEach(publishView);
+      publishViews(rows.map(({ mutation }) => getMutationSource(mutation)));
       const hasDrained = queue.getPendingCount() === 0 && rows.some(({ isSealed }) => isSealed);
       if (hasDrained) cache.storeMissingEntries();
       publishStatus();
@@ -78,19 +77,19 @@ export function createSyncEngine({ userId, transport, storage, clock, createId, 
     connection,
     clock,
     onStateChange(source) {
-      if (failedSourceKeys.delete(getSourceKey(source))) publishView(source);
+      if (failedSourceKeys.delete(getSourceKey(source))) publishViews([source]);
       publishStatus();
     },
     onListenerError(source, error) {
       failedSourceKeys.add(getSourceKey(source));
-      publishView(source);
+      publishViews([source]);
       // Within a space, the membership listener explains a permission-denied error.
       if (error.code !== 'permission-denied') handlers.onUnexpectedError(error);
       else if (source.definition === userDefinition) handlers.onSessionExpired();
     },
     onIdle(source) {
       cache.unloadSource(source);
-      handlers.onViewChange(getSourceKey(source), undefined);
+      handlers.onViewsChange({ [getSourceKey(source)]: undefined });
     },
   });
 
@@ -125,8 +124,11 @@ export function createSyncEngine({ userId, transport, storage, clock, createId, 
 
   const viewBuilder = createViewBuilder({ userId, cache, queue, subscriptions });
 
-  function publishView(source) {
-    handlers.onViewChange(getSourceKey(source), viewBuilder.buildView(source));
+  function publishViews(sources) {
+    if (sources.length === 0) return;
+    const sourcesByKey = new Map(sources.map((source) => [getSourceKey(source), source]));
+    const viewEntries = [...sourcesByKey].map(([sourceKey, source]) => [sourceKey, viewBuilder.buildView(source)]);
+    handlers.onViewsChange(Object.fromEntries(viewEntries));
   }
 
   function publishStatus() {
@@ -174,6 +176,7 @@ export function createSyncEngine({ userId, transport, storage, clock, createId, 
 
     subscribeToSource: subscriptions.subscribeToSource,
     loadSource: cache.loadSource,
+    loadPreview: cache.loadPreview,
     estimateServerTime: connection.estimateServerTime,
 
     /**

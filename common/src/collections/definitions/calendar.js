@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { LIMITS } from '../../limits/index.js';
+import { DAY_MS, LIMITS } from '../../limits/index.js';
 import {
   createIntegerSchema,
   createOptionalTextSchema,
@@ -11,6 +11,7 @@ import {
   userIdsSchema,
 } from '../../schemas/index.js';
 import { ADULT_ROLES } from '../../spaces/index.js';
+import { getLocalDate } from '../../time/index.js';
 import { defineCollection } from '../defineCollection.js';
 
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
@@ -50,4 +51,9 @@ export const eventDefinition = defineCollection({
   isConsistent: ({ start, end, allDay }) =>
     start.length === end.length && (start.length === DATE_LENGTH) === allDay && start <= end,
   canEditForOwner: () => true,
+  /** Every event that affects today or a later day, in any time zone. */
+  selectPreviewDocuments(events, now) {
+    const earliestDate = getLocalDate(now - 2 * DAY_MS, 'UTC');
+    return events.filter(({ rrule, seriesId, end }) => rrule || seriesId || end >= earliestDate);
+  },
 });

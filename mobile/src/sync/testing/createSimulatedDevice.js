@@ -38,9 +38,10 @@ export function createSimulatedDevice({ server, timers, userId, onItemsChange })
       clock: { now: () => timers.now + device.clockErrorMs, getMonotonicTime: () => timers.now },
       createId: () => `${userId}-${++idCount}`,
       handlers: {
-        onViewChange: bindToLaunch((sourceKey, view) => {
-          device.views[sourceKey] = view;
-          if (sourceKey === getSourceKey(ITEMS_SOURCE) && view.isLoaded) onItemsChange?.(view.documentsById);
+        onViewsChange: bindToLaunch((viewsByKey) => {
+          Object.assign(device.views, viewsByKey);
+          const view = viewsByKey[getSourceKey(ITEMS_SOURCE)];
+          if (view?.isLoaded) onItemsChange?.(view.documentsById);
         }),
         onStatusChange: bindToLaunch((status) => (device.status = status)),
         onSpaceRemoved() {},
