@@ -179,6 +179,12 @@ export function createSyncEngine({ userId, transport, storage, clock, createId, 
     loadPreview: cache.loadPreview,
     estimateServerTime: connection.estimateServerTime,
 
+    /** Merges changesById (id to server document or null) into the device's copy of a source, and sends nothing. */
+    async updateCache(source, changesById) {
+      await cache.loadSource(source);
+      cache.applyServerChanges(source, changesById);
+    },
+
     /**
      * Reads one page from the server into the cache of a subscribed source. Resolves to its documents, or to null if
      * the cache was replaced or erased meanwhile.
