@@ -16,7 +16,7 @@ function notifyAssignee(context, chore, previousChore) {
     moduleId: 'chores',
     spaceId,
     linkPath: `spaces/${spaceId}/chores`,
-    params: { title, dueDate },
+    params: { choreId: id, title, dueDate },
     actorId: isAssignedByUser ? chore.updatedBy : null,
   });
 }

@@ -20,7 +20,7 @@ export const handleRedemptionWrite = defineTrigger(
       moduleId: 'rewards',
       spaceId,
       linkPath: `spaces/${spaceId}/rewards`,
-      params: { title, cost },
+      params: { redemptionId: after.id, title, cost },
       actorId: isRequest ? childId : updatedBy,
     });
   },
