@@ -49,7 +49,7 @@ async function createFamily(backend) {
   };
 }
 
-test('displays a change once, opens its event from a tap and the inbox, and keeps offline read marks', async ({
+test('displays a change once, opens its event from a tap and the inbox, and lists read ones offline', async ({
   backend,
   openDevice,
 }) => {
@@ -92,7 +92,8 @@ test('displays a change once, opens its event from a tap and the inbox, and keep
   await restartApp(page);
   await expect(page.getByRole('heading', { name: /^Shopping/, level: 1 })).toBeVisible();
   await getButton(page, 'Back').click();
-  await expect(getButton(page, 'Notifications')).toBeVisible();
+  await getButton(page, 'Notifications').click();
+  await expect(getButton(page, /^(New event|Moved): Dentist/)).toHaveCount(3);
   await setOffline(page, false);
   await expectReadStates(backend, adult, [true, true, true]);
 });
@@ -118,9 +119,16 @@ test("moves reminders and the mirror with another member's edit, and erases ever
 
   const countNotifications = async () => (await backend.getDocuments(`users/${adult.userId}/notifications`)).length;
   await expect.poll(countNotifications).toBe(3);
+  await getButton(page, 'Close').click();
+  await openTab(page, 'Home');
+  await getButton(page, 'Notifications, 3 unread').click();
+  await waitUntilSynced(page);
+  await getButton(page, 'Mark all as read').click();
+  await expectReadStates(backend, adult, [true, true, true]);
   await backend.callAs(owner.userId, 'removeMember', { spaceId, userId: adult.userId });
   await expectDeviceState(page, { reminderTimes: [], mirrors: [] });
   await expect.poll(countNotifications).toBe(0);
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Dentist');
 });
 
 test('requests the permission on Space home, and stores module and mail preferences', async ({
@@ -162,7 +170,12 @@ test('notifies of a message only while its thread is closed, and opens that thre
   await openTab(adultPage, 'Home');
   await sendMessage(ownerPage, 'Make that seven');
   await expectDeviceState(adultPage, { displayedTitles: [expect.stringContaining('Maya')] });
+  await setOffline(adultPage, true);
+  await restartApp(adultPage);
   await getButton(adultPage, 'Notifications, 1 unread').click();
+  await expect(getButton(adultPage, /^Maya/), 'read before the inbox was first opened').toBeVisible();
+  await setOffline(adultPage, false);
+  await waitUntilSynced(adultPage);
   await getButton(adultPage, /^Unread: Maya/).click();
   await expect(getMessages(adultPage, 'Make that seven')).toBeVisible();
   await expectReadStates(backend, adult, [true, true]);

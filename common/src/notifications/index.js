@@ -1,3 +1,7 @@
+import { DAY_MS } from '../limits/index.js';
+
+export const NOTIFICATION_RETENTION_MS = 30 * DAY_MS;
+
 /** The modules that send notifications, and so have preferences. In display order. */
 export const NOTIFYING_MODULE_IDS = ['calendar', 'chat', 'chores', 'rewards', 'map', 'polls'];
 

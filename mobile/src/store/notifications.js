@@ -7,14 +7,6 @@ import { selectView } from './views.js';
 
 export const NOTIFICATION_SOURCE = { spaceId: null, definition: notificationDefinition };
 
-/** The read notifications too, which only the Inbox screen shows. Nothing is stored, so none outlives its deletion. */
-export const notificationHistoryDefinition = {
-  ...notificationDefinition,
-  cacheName: 'notificationHistory',
-  isEphemeral: true,
-  getReadPlan: () => ({ mode: 'whole', orderBy: [['createdAt', 'desc']], limit: LIMITS.inboxSize }),
-};
-
 /** The ids marked read on this device. They outlive a restart, which a pending updateDoc does not. */
 export const READ_NOTIFICATION_IDS_KEY = { name: 'readNotificationIds' };
 

@@ -72,7 +72,7 @@ export function defineCoalescedTask({ delayMs, maxDelayMs, createWorker, erase }
 
     async erase(session) {
       await runnersBySession.get(session).waitUntilIdle();
-      await erase(session);
+      await erase?.(session);
     },
   };
 }

@@ -3,6 +3,7 @@ import * as chat from './chat/sessionTasks.js';
 import { connectivityTask } from './connectivityTask.js';
 import * as location from './location/sessionTasks.js';
 import * as notifications from './notifications/sessionTasks.js';
+import { prefetchTask } from './prefetchTask.js';
 import * as profile from './profile/sessionTasks.js';
 import * as reminders from './reminders/sessionTasks.js';
 import * as widget from './widget/sessionTasks.js';
@@ -20,5 +21,6 @@ const exportCleanupTask = { erase: ({ services }) => services.files.eraseExports
 export const SESSION_TASKS = [
   connectivityTask,
   exportCleanupTask,
+  prefetchTask,
   ...[attachments, chat, location, notifications, profile, reminders, widget].flatMap(Object.values),
 ];

@@ -1,9 +1,8 @@
-import { COLLECTION_DEFINITIONS, membershipDefinition } from '@porchlight/common/collections';
-import { isModuleAvailable, MODULE_DEFINITIONS } from '@porchlight/common/modules';
-import { selectOwnMembership, selectSpaces } from '../../store/spaces.js';
+import { selectSpaces } from '../../store/spaces.js';
 import { reconnectSession, waitUntilSynced } from '../../store/syncStatus.js';
 import { subscribeToSource } from '../../store/views.js';
 import { waitUntilOutboxDelivered } from '../chat/waitUntilOutboxDelivered.js';
+import { selectBackgroundSources } from '../offlineSources.js';
 import { SESSION_TASKS } from '../sessionTasks.js';
 
 /** Leaves time to refresh within the 30 seconds or so that the system grants. */
@@ -11,20 +10,6 @@ const SYNC_TIMEOUT_MS = 18_000;
 
 /** Uploads run concurrently with the synchronization and the refresh, so they delay no notification. */
 const UPLOAD_TIMEOUT_MS = 25_000;
-
-/** What a user expects to find current when they next open the app offline. */
-const SYNCHRONIZED_COLLECTIONS = ['events', 'listItems', 'mealSlots', 'chores', 'threads', 'messages'];
-
-function getSpaceSources(space, membership) {
-  const availableCollections = MODULE_DEFINITIONS.filter(({ id }) =>
-    isModuleAvailable(id, { space, membership }),
-  ).flatMap(({ collections }) => collections);
-  const definitions = COLLECTION_DEFINITIONS.filter(
-    ({ collection, cacheName }) =>
-      !cacheName && SYNCHRONIZED_COLLECTIONS.includes(collection) && availableCollections.includes(collection),
-  );
-  return [membershipDefinition, ...definitions].map((definition) => ({ spaceId: space.id, definition }));
-}
 
 /**
  * The body of the one background task: drains the queue and the chat outbox, synchronizes the spaces, then refreshes
@@ -36,7 +21,7 @@ export async function runBackgroundSync({ waitForSession }, sessionTasks = SESSI
 
   const state = session.documentStore.getState();
   const unsubscribers = selectSpaces(state)
-    .flatMap((space) => getSpaceSources(space, selectOwnMembership(state, space.id)))
+    .flatMap(({ id }) => selectBackgroundSources(state, id))
     .map((source) => subscribeToSource(session, source));
   await reconnectSession(session);
   const outboxDelivery = waitUntilOutboxDelivered(session, { timeoutMs: UPLOAD_TIMEOUT_MS });

@@ -1,4 +1,5 @@
 import { getDeviceValue, selectDeviceValue } from '../../store/deviceValues.js';
+import { archiveNotifications } from '../../store/notificationHistory.js';
 import { refreshNotificationPermission } from '../../store/notificationPreferences.js';
 import {
   listenToNotifications,
@@ -10,6 +11,9 @@ import { getView } from '../../store/views.js';
 import { defineCoalescedTask } from '../defineCoalescedTask.js';
 import { claimNewNotifications } from './claimNewNotifications.js';
 import { dismissReadNotifications, displayNotifications } from './displayNotifications.js';
+import { markHandledNotificationsRead } from './markHandledNotificationsRead.js';
+
+export { inboxCleanupTask } from './inboxCleanupTask.js';
 
 const selectReadIds = (deviceState) => selectDeviceValue(deviceState, READ_NOTIFICATION_IDS_KEY);
 
@@ -31,19 +35,24 @@ function createWorker(session, { requestRun, isStopped }) {
     }),
   ];
 
-  /** The writes are not awaited, because they stay pending while offline. */
-  function sendReadTimes() {
-    const { documentsById } = getView(session, NOTIFICATION_SOURCE);
-    for (const id of getDeviceValue(session, READ_NOTIFICATION_IDS_KEY) ?? []) {
-      if (documentsById.get(id)?.readAt !== null || sentReadIds.has(id)) continue;
+  /** A notification leaves the unread view once its readAt is written, so it is copied to the history as well. */
+  function commitReadMarks() {
+    const readIds = new Set(getDeviceValue(session, READ_NOTIFICATION_IDS_KEY));
+    const notifications = getView(session, NOTIFICATION_SOURCE).documents.filter(
+      ({ id, readAt }) => readAt === null && readIds.has(id) && !sentReadIds.has(id),
+    );
+    for (const { id } of notifications) {
       sentReadIds.add(id);
+      // Not awaited, because the write stays pending while offline.
       sendNotificationReadAt(session, id).catch(crashReporter.reportError);
     }
+    return archiveNotifications(session, notifications);
   }
 
   return {
     async run() {
-      sendReadTimes();
+      markHandledNotificationsRead(session);
+      await commitReadMarks();
       registration ??= pushGateway.register().catch(crashReporter.reportError);
       await registration;
       const permission = await refreshNotificationPermission(session);

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { createNotificationServices } from '../../../../../dev/standIns/notifications/index.js';
 import { initializeTranslations } from '../../../i18n/index.js';
 import { eraseDeviceValues } from '../../../store/deviceValues.js';
+import { getView } from '../../../store/views.js';
 import { getSourceKey, ownMembershipDefinition } from '../../../sync/sources.js';
 
 export const START_TIME = Date.parse('2027-03-01T08:00Z');
@@ -46,7 +47,13 @@ export function createFakeDevice(testContext, task) {
     services,
     documentStore: createStore(() => ({})),
     deviceStore: createStore(() => ({})),
-    sync: { subscribeToSource: () => () => {}, loadSource: async () => {}, estimateServerTime: () => currentTime },
+    syncStatusStore: createStore(() => ({})),
+    sync: {
+      subscribeToSource: () => () => {},
+      loadSource: async () => {},
+      estimateServerTime: () => currentTime,
+      updateCache,
+    },
     // The device is offline, so a write stays pending.
     firebase: { auth: { authStateReady: () => new Promise(() => {}) } },
   };
@@ -55,6 +62,12 @@ export function createFakeDevice(testContext, task) {
     const documentsById = new Map(documents.map((document) => [document.id, document]));
     const view = { documents, documentsById, tombstones: [], isLoaded: true, isSynced };
     session.documentStore.setState({ [getSourceKey({ spaceId, definition })]: view });
+  }
+
+  async function updateCache(source, changesById) {
+    if (changesById.size === 0) return;
+    const documentsById = new Map([...getView(session, source).documentsById, ...changesById]);
+    setView(source.spaceId, source.definition, [...documentsById.values()].filter(Boolean));
   }
 
   function setSpace(id, { name = 'Home', enabledModules = ['calendar'] } = {}) {

@@ -1,0 +1,55 @@
+import { notificationDefinition } from '@porchlight/common/collections';
+import { LIMITS } from '@porchlight/common/limits';
+import { isModuleAvailable, MODULE_IDS } from '@porchlight/common/modules';
+import { NOTIFICATION_RETENTION_MS } from '@porchlight/common/notifications';
+import { selectOwnMembership, selectSpaceAccess } from './spaces.js';
+import { loadView } from './views.js';
+
+/**
+ * The notifications that have been read. Only the Inbox screen listens to this source, and each time the server's
+ * result replaces the device's copy. In between, archiveNotifications and pruneNotificationHistory maintain that copy.
+ */
+export const notificationHistoryDefinition = {
+  ...notificationDefinition,
+  cacheName: 'notificationHistory',
+  getReadPlan: () => ({ mode: 'whole', orderBy: [['createdAt', 'desc']], limit: LIMITS.inboxSize }),
+  selectStoredDocuments: filterReadNotifications,
+};
+
+export const NOTIFICATION_HISTORY_SOURCE = { spaceId: null, definition: notificationHistoryDefinition };
+
+export function filterReadNotifications(notifications) {
+  return notifications.filter(({ readAt }) => readAt !== null);
+}
+
+export function compareNewestFirst(left, right) {
+  return right.createdAt - left.createdAt;
+}
+
+/** Copies notifications that were read on this device to the history, without a server read. */
+export function archiveNotifications({ sync }, notifications) {
+  const readAt = sync.estimateServerTime();
+  const changesById = new Map(notifications.map((notification) => [notification.id, { ...notification, readAt }]));
+  return sync.updateCache(NOTIFICATION_HISTORY_SOURCE, changesById);
+}
+
+function hasLostAccess(state, { spaceId, moduleId }) {
+  const membership = selectOwnMembership(state, spaceId);
+  if (!membership) return selectSpaceAccess(state, spaceId) === 'denied';
+  const access = { space: { enabledModules: MODULE_IDS }, membership };
+  return MODULE_IDS.includes(moduleId) && !isModuleAvailable(moduleId, access);
+}
+
+/** Erases the notifications that have expired, exceed LIMITS.inboxSize, or that the user may no longer read. */
+export async function pruneNotificationHistory(session) {
+  const { documents } = await loadView(session, NOTIFICATION_HISTORY_SOURCE);
+  const state = session.documentStore.getState();
+  const oldestCreatedAt = session.sync.estimateServerTime() - NOTIFICATION_RETENTION_MS;
+  const isObsolete = (notification, index) =>
+    index >= LIMITS.inboxSize || notification.createdAt < oldestCreatedAt || hasLostAccess(state, notification);
+  const obsoleteNotifications = [...documents].sort(compareNewestFirst).filter(isObsolete);
+  await session.sync.updateCache(
+    NOTIFICATION_HISTORY_SOURCE,
+    new Map(obsoleteNotifications.map(({ id }) => [id, null])),
+  );
+}
