@@ -97,11 +97,19 @@ test('acceptance 9: redemption refused', async ({ backend, openDevice }) => {
   expect(await getPoints()).toBe(5);
 
   await getButton(childPage, 'Back').click();
+  await expect(getButton(childPage, '15 more points for “Ice cream”')).toBeVisible();
   await getTask(childPage, 'Wash the car').click();
+  await getButton(childPage, 'You have enough for “Ice cream”!').click();
+  await expect(childPage.getByText('Waiting for Maya')).toBeVisible();
   await expect(ownerPage.getByRole('group', { name: 'Zoe would like Ice cream' })).toContainText('Zoe has 30 points');
   await getButton(ownerPage, 'Approve').click();
   await getButton(ownerPage, /^10 points/).click();
   await expect(ownerPage.getByText(/^[+−]\d+$/)).toHaveText(['−20', '+25', '+5']);
+  await expect(childPage.getByText('Approved. Enjoy it! · Today')).toBeVisible();
+
+  const fetchReadStates = async () =>
+    (await backend.getDocuments(`users/${child.userId}/notifications`)).map(({ readAt }) => readAt !== null);
+  await expect.poll(fetchReadStates, 'two completed chores and the decision').toEqual([true, true, true]);
 });
 
 test('acceptance 10: streak reset', async ({ backend, openDevice }) => {

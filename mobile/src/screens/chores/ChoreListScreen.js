@@ -13,6 +13,7 @@ import { useMembers } from '../../hooks/useMembers.js';
 import { useOverlays } from '../../hooks/useOverlays.js';
 import { useQuickAddRequest } from '../../hooks/useQuickAddRequest.js';
 import { useSpace } from '../../hooks/useSpace.js';
+import { useSuppressNotifications } from '../../hooks/useSuppressNotifications.js';
 import ChoreFormSheet from './ChoreFormSheet.js';
 import ChoreRow from './ChoreRow.js';
 import ListHeading from './ListHeading.js';
@@ -42,6 +43,7 @@ export default function ChoreListScreen() {
   const assigneeId = membersById.has(selectedUserId) ? selectedUserId : null;
   const items = useMemo(() => buildListItems(chores, assigneeId, dayContext), [chores, assigneeId, dayContext]);
   const isAdult = isAdultRole(membership.role);
+  useSuppressNotifications(`spaces/${spaceId}/chores`);
 
   const handleCreate = () => openSheet(ChoreFormSheet, { assigneeId });
   useQuickAddRequest(isAdult ? handleCreate : undefined);

@@ -1,15 +1,17 @@
+import { selectOpenRedemptions } from '@porchlight/common/chores';
+import { redemptionDefinition } from '@porchlight/common/collections';
 import { useTranslation } from 'react-i18next';
 import Section from '../../components/Section.js';
+import { useCollection } from '../../hooks/useCollection.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useSpace } from '../../hooks/useSpace.js';
 import RequestCard from './RequestCard.js';
-import { useOpenRequests } from './useOpenRequests.js';
 
 function OpenRequests({ maxCardCount }) {
   const { t } = useTranslation();
   const { spaceId } = useSpace();
   const { membersById } = useMembers(spaceId);
-  const requests = useOpenRequests(spaceId);
+  const requests = selectOpenRedemptions(useCollection(spaceId, redemptionDefinition).documents);
   if (requests.length === 0) return null;
   return (
     <Section title={t('rewards.requestCount', { count: requests.length })}>

@@ -1,3 +1,4 @@
+import { getLocalDate } from '@porchlight/common/time';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,17 +6,31 @@ import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import IconButton from '../../components/IconButton.js';
 import ListRow from '../../components/ListRow.js';
+import Notice from '../../components/Notice.js';
 import Pill from '../../components/Pill.js';
 import ProgressBar from '../../components/ProgressBar.js';
 import Typography from '../../components/Typography.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useOverlays } from '../../hooks/useOverlays.js';
 import { useSession } from '../../hooks/useSession.js';
+import { formatRelativeDate } from '../../i18n/formatDates.js';
 import { requestReward } from '../../store/rewards.js';
 import { SIZES, SPACING } from '../../theme/index.js';
 import RewardFormSheet from './RewardFormSheet.js';
 
-function RewardProgress({ reward, childId, points, isRequested }) {
+function DecisionNotice({ redemption: { status, decidedAt }, dayContext: { today, timeZone } }) {
+  const { t } = useTranslation();
+  const date = formatRelativeDate(getLocalDate(decidedAt, timeZone), today);
+  return (
+    <Notice
+      tone={status === 'approved' ? 'success' : 'information'}
+      message={t(`rewards.decision.${status}`, { date })}
+    />
+  );
+}
+
+/** approverName is undefined for the owner, who decides the requests. */
+function RewardProgress({ reward, childId, points, redemption, approverName, dayContext }) {
   const { t } = useTranslation();
   const session = useSession();
   const [submitRequest, isRequesting] = useAction(() => requestReward(session, reward, childId));
@@ -30,8 +45,13 @@ function RewardProgress({ reward, childId, points, isRequested }) {
         <Typography variant="chip" tone={isAffordable ? 'success' : 'muted'}>
           {isAffordable ? t('rewards.affordable') : t('rewards.pointsToGo', { count: cost - points })}
         </Typography>
-        {isRequested ? (
-          <Pill iconName="hourglass-outline" label={t('rewards.requested')} />
+        {redemption?.status === 'requested' ? (
+          <View style={styles.status}>
+            <Pill
+              iconName="hourglass-outline"
+              label={approverName ? t('rewards.waitingFor', { name: approverName }) : t('rewards.requested')}
+            />
+          </View>
         ) : (
           <Button
             variant={isAffordable ? 'primary' : 'secondary'}
@@ -43,6 +63,7 @@ function RewardProgress({ reward, childId, points, isRequested }) {
           />
         )}
       </View>
+      {Boolean(redemption?.decidedAt) && <DecisionNotice redemption={redemption} dayContext={dayContext} />}
     </>
   );
 }
@@ -80,6 +101,7 @@ export default memo(RewardCard);
 const styles = StyleSheet.create({
   card: { marginTop: SPACING.md },
   header: { minHeight: 0, paddingVertical: 0 },
+  status: { maxWidth: '100%' },
   footer: {
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',

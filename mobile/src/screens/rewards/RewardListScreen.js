@@ -1,5 +1,5 @@
-import { getPointBalance } from '@porchlight/common/chores';
-import { rewardDefinition } from '@porchlight/common/collections';
+import { compareRewards, getPointBalance, selectCurrentRedemptions } from '@porchlight/common/chores';
+import { redemptionDefinition, rewardDefinition } from '@porchlight/common/collections';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,17 +14,15 @@ import { useMembers } from '../../hooks/useMembers.js';
 import { useOpenRoute } from '../../hooks/useOpenRoute.js';
 import { useOverlays } from '../../hooks/useOverlays.js';
 import { useSpace } from '../../hooks/useSpace.js';
+import { useSuppressNotifications } from '../../hooks/useSuppressNotifications.js';
 import { SPACING } from '../../theme/index.js';
 import { useChores } from '../chores/useChores.js';
 import BalanceCard from './BalanceCard.js';
 import RequestSection from './RequestSection.js';
 import RewardCard from './RewardCard.js';
 import RewardFormSheet from './RewardFormSheet.js';
-import { useOpenRequests } from './useOpenRequests.js';
 
 const MAX_REQUEST_CARD_COUNT = 20;
-
-const compareRewards = (left, right) => left.cost - right.cost || (left.title < right.title ? -1 : 1);
 
 export default function RewardListScreen() {
   const { t } = useTranslation();
@@ -33,15 +31,18 @@ export default function RewardListScreen() {
   const openRoute = useOpenRoute();
   const { openSheet } = useOverlays();
   const contentPadding = useContentPadding();
-  const { chores } = useChores();
-  const requests = useOpenRequests(spaceId);
+  const { chores, dayContext } = useChores();
+  const { documents: redemptions } = useCollection(spaceId, redemptionDefinition);
   const { documents, loadState } = useCollection(spaceId, rewardDefinition);
   const rewards = useMemo(() => [...documents].sort(compareRewards), [documents]);
   const [selectedUserId, setSelectedUserId] = useState(null);
   const childMembers = membership.role === 'child' ? [membership] : members.filter(({ role }) => role === 'child');
   const child = childMembers.find(({ userId }) => userId === selectedUserId) ?? childMembers[0];
   const points = child && getPointBalance(child, chores);
+  const redemptionsByRewardId = selectCurrentRedemptions(redemptions, { childId: child?.userId, now: dayContext.now });
   const isOwner = membership.role === 'owner';
+  const approverName = isOwner ? undefined : members.find(({ role }) => role === 'owner')?.displayName;
+  useSuppressNotifications(`spaces/${spaceId}/rewards`);
 
   const handleCreate = () => openSheet(RewardFormSheet);
 
@@ -82,7 +83,9 @@ export default function RewardListScreen() {
             reward={item}
             childId={child?.userId}
             points={points}
-            isRequested={requests.some(({ rewardId, childId }) => rewardId === item.id && childId === child?.userId)}
+            redemption={redemptionsByRewardId.get(item.id)}
+            approverName={approverName}
+            dayContext={dayContext}
             canEdit={isOwner}
           />
         )}

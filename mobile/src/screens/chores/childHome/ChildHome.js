@@ -1,12 +1,13 @@
 import { getPointBalance, selectTodayChores } from '@porchlight/common/chores';
 import { useTranslation } from 'react-i18next';
-import Card from '../../../components/Card.js';
-import EmptyState from '../../../components/EmptyState.js';
+import ListRow from '../../../components/ListRow.js';
+import RowGroup from '../../../components/RowGroup.js';
 import { useSpace } from '../../../hooks/useSpace.js';
 import { ROUTINE_KINDS } from '../../routines/routineKinds.js';
 import { useRoutines, useToggleStep } from '../../routines/useRoutines.js';
 import { useChores } from '../useChores.js';
 import { useToggleChore } from '../useToggleChore.js';
+import RewardGoal from './RewardGoal.js';
 import ScoreCard from './ScoreCard.js';
 import TaskGroup from './TaskGroup.js';
 
@@ -22,6 +23,7 @@ function ChildDay() {
   const todayChores = space.enabledModules.includes('chores')
     ? selectTodayChores(chores, membership.userId, dayContext)
     : [];
+  const points = getPointBalance(membership, chores);
   const isLoaded = choreLoadState === 'ready' && routineLoadState === 'ready';
 
   const renderRoutine = (routine) => (
@@ -40,9 +42,11 @@ function ChildDay() {
     <>
       <ScoreCard
         name={membership.displayName}
-        points={getPointBalance(membership, chores)}
+        points={points}
         streak={routines.length > 0 ? Math.max(...routines.map(({ streak }) => streak)) : null}
-      />
+      >
+        {space.enabledModules.includes('rewards') && <RewardGoal points={points} />}
+      </ScoreCard>
       {todayRoutines.filter(({ kind }) => kind !== 'bedtime').map(renderRoutine)}
       {todayChores.length > 0 && (
         <TaskGroup
@@ -55,9 +59,9 @@ function ChildDay() {
       )}
       {todayRoutines.filter(({ kind }) => kind === 'bedtime').map(renderRoutine)}
       {isLoaded && todayRoutines.length + todayChores.length === 0 && (
-        <Card>
-          <EmptyState iconName="balloon" title={t('childHome.freeTitle')} message={t('childHome.freeMessage')} />
-        </Card>
+        <RowGroup>
+          <ListRow iconName="balloon" title={t('childHome.freeTitle')} subtitle={t('childHome.freeMessage')} />
+        </RowGroup>
       )}
     </>
   );

@@ -29,7 +29,7 @@ function Score({ iconName, value, unit }) {
 }
 
 /** `streak` is null for a child without routines. */
-export default function ScoreCard({ name, points, streak }) {
+export default function ScoreCard({ name, points, streak, children }) {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
@@ -43,6 +43,7 @@ export default function ScoreCard({ name, points, streak }) {
           <Score iconName="flame" value={streak} unit={t('childHome.streakUnit', { count: streak })} />
         )}
       </View>
+      {children}
     </ActionGradient>
   );
 }
