@@ -14,6 +14,8 @@ export default {
   'polls.finalHint': 'Once the poll starts, none of this can be changed.',
   'polls.openDetails': '{{name}} · Closes: {{time}}',
   'polls.closedDetails': '{{name}} · Closed: {{time}}',
+  'polls.awaitingVote': 'Waiting for your vote',
+  'polls.closes': 'Closes: {{time}}',
   'polls.notVoted': 'Votes are private. Totals show when it closes.',
   'polls.voted': 'Your vote is in. You can change it until closing.',
   'polls.votePending': 'Not sent yet. It must arrive before closing.',

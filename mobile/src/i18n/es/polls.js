@@ -14,6 +14,8 @@ export default {
   'polls.finalHint': 'Una vez iniciada la encuesta, nada de esto se puede cambiar.',
   'polls.openDetails': '{{name}} · Cierra: {{time}}',
   'polls.closedDetails': '{{name}} · Cerró: {{time}}',
+  'polls.awaitingVote': 'Falta tu voto',
+  'polls.closes': 'Cierra: {{time}}',
   'polls.notVoted': 'El voto es privado. Los totales aparecen al cierre.',
   'polls.voted': 'Ya votaste. Puedes cambiarlo hasta el cierre.',
   'polls.votePending': 'Aún sin enviar. Debe llegar antes del cierre.',

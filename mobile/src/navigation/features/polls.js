@@ -1,4 +1,5 @@
 import { pollDefinition } from '@porchlight/common/collections';
+import OpenPollSection from '../../screens/polls/OpenPollSection.js';
 import PollListScreen from '../../screens/polls/PollListScreen.js';
 import { canWriteDocument } from '../../store/documents.js';
 import { defineFeature } from './defineFeature.js';
@@ -15,4 +16,5 @@ export const pollsFeature = defineFeature({
       onPress: ({ openRoute }) => openRoute('PollList', { isAdding: true }),
     },
   ],
+  slots: { spaceHome: OpenPollSection },
 });
