@@ -15,6 +15,9 @@ async function pairDevice(ownerPage, childPage) {
   await getField(childPage, 'Pairing code').fill(await ownerPage.getByTestId('pairing-code').textContent());
   await getButton(childPage, 'Pair this device').click();
   await getButton(ownerPage, 'Done').click();
+  await expect(childPage.getByText('Hi, Leo!'), 'a paired device opens Space home').toBeVisible();
+  await getButton(childPage, 'All spaces').click();
+  await expect(getHeading(childPage, 'Spaces')).toBeVisible();
   await waitUntilSynced(childPage);
 }
 

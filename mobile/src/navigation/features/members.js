@@ -1,5 +1,6 @@
 import InviteListScreen from '../../screens/members/InviteListScreen.js';
 import MemberListScreen from '../../screens/members/MemberListScreen.js';
+import PairedDeviceRedirect from '../../screens/members/PairedDeviceRedirect.js';
 import { defineFeature } from './defineFeature.js';
 
 export const membersFeature = defineFeature({
@@ -14,4 +15,5 @@ export const membersFeature = defineFeature({
       isAllowed: ({ membership }) => membership.role === 'owner',
     },
   ],
+  slots: { navigator: PairedDeviceRedirect },
 });
