@@ -83,11 +83,21 @@ test('creates 30 labeled invites from pasted names, whose links survive a sign-u
   await parentPage.keyboard.press('Enter');
   await getButton(parentPage, 'Join space').click();
   await expect(getHeading(parentPage, 'Lions')).toBeVisible();
-  await expect(inviteCard).toContainText('Used by Priya');
+  await expect(page.getByText('1 of 30 joined')).toBeVisible();
 
   await getButton(page.getByRole('group', { name: 'Family 11' }), 'Revoke').click();
   await confirmDialog(page, 'Revoke');
   await expect(page.getByText('1 of 29 joined')).toBeVisible();
+
+  // A used invite is sorted after the unused ones.
+  await page.getByRole('group', { name: 'Family 13' }).hover();
+  await expect
+    .poll(async () => {
+      await page.mouse.wheel(0, 2000);
+      return page.getByRole('group', { name: /^Family (10|39)/ }).count();
+    })
+    .toBe(2);
+  await expect(inviteCard).toContainText('Used by Priya');
 });
 
 test('the link page passes its fragment to the app scheme and shows the code', async ({ openDevice }) => {
