@@ -8,36 +8,41 @@ const FAMILY_ROLES = ['owner', 'adult', 'child'];
 
 /** In display order. `defaultSpaceTypes` lists the types in which a new space enables the module. */
 export const MODULE_DEFINITIONS = [
-  { id: 'calendar', roles: ALL_ROLES, defaultSpaceTypes: SPACE_TYPES },
+  { id: 'calendar', roles: ALL_ROLES, collections: ['events'], defaultSpaceTypes: SPACE_TYPES },
   {
     id: 'chat',
     roles: ALL_ROLES,
+    collections: ['threads', 'messages', 'readReceipts'],
     defaultSpaceTypes: SPACE_TYPES,
   },
-  { id: 'shopping', roles: ALL_ROLES, defaultSpaceTypes: [...FAMILY_SPACE_TYPES, 'other'] },
-  { id: 'meals', roles: ALL_ROLES, defaultSpaceTypes: ['household'] },
-  { id: 'chores', roles: ALL_ROLES, defaultSpaceTypes: FAMILY_SPACE_TYPES },
+  { id: 'shopping', roles: ALL_ROLES, collections: ['listItems'], defaultSpaceTypes: [...FAMILY_SPACE_TYPES, 'other'] },
+  { id: 'meals', roles: ALL_ROLES, collections: ['mealSlots'], defaultSpaceTypes: ['household'] },
+  { id: 'chores', roles: ALL_ROLES, collections: ['chores'], defaultSpaceTypes: FAMILY_SPACE_TYPES },
   {
     id: 'routines',
     roles: FAMILY_ROLES,
+    collections: ['routines', 'routineDays'],
     defaultSpaceTypes: FAMILY_SPACE_TYPES,
   },
   {
     id: 'rewards',
     roles: FAMILY_ROLES,
+    collections: ['rewards', 'redemptions', 'pointEntries'],
     defaultSpaceTypes: FAMILY_SPACE_TYPES,
   },
   {
     id: 'map',
     roles: ALL_ROLES,
+    collections: ['locationPoints', 'safeZones', 'zoneStates'],
     defaultSpaceTypes: ['household'],
     isGranted: hasMapAccess,
   },
-  { id: 'countdowns', roles: ALL_ROLES, defaultSpaceTypes: [] },
-  { id: 'polls', roles: ALL_ROLES, defaultSpaceTypes: GROUP_SPACE_TYPES },
+  { id: 'countdowns', roles: ALL_ROLES, collections: ['countdowns'], defaultSpaceTypes: [] },
+  { id: 'polls', roles: ALL_ROLES, collections: ['polls', 'votes'], defaultSpaceTypes: GROUP_SPACE_TYPES },
   {
     id: 'checklists',
     roles: ALL_ROLES,
+    collections: ['checklists', 'listItems'],
     defaultSpaceTypes: ['coparent', ...GROUP_SPACE_TYPES],
   },
 ];

@@ -4,8 +4,10 @@ import {
   eventDefinition,
   mealSlotDefinition,
   membershipDefinition,
+  pollDefinition,
   redemptionDefinition,
   threadDefinition,
+  voteDefinition,
 } from '@porchlight/common/collections';
 import { ownReadReceiptDefinition } from './chat/readMarks.js';
 import { getLastSpaceId } from './spaces.js';
@@ -16,6 +18,8 @@ const SPACE_HOME_DEFINITIONS = [
   choreDefinition,
   mealSlotDefinition,
   countdownDefinition,
+  pollDefinition,
+  voteDefinition,
   redemptionDefinition,
   threadDefinition,
   ownReadReceiptDefinition,

@@ -12,32 +12,29 @@ import {
   routineDefinition,
   threadDefinition,
 } from '@porchlight/common/collections';
-import { isModuleAvailable } from '@porchlight/common/modules';
+import { isModuleAvailable, MODULE_DEFINITIONS } from '@porchlight/common/modules';
 import { selectOwnMembership, selectSpace } from '../store/spaces.js';
 
 // The sources that a device downloads before any screen asks for them, so that they are available offline.
 
-const LIST_DEFINITIONS = { shopping: [listItemDefinition], checklists: [checklistDefinition, listItemDefinition] };
-
-const BACKGROUND_DEFINITIONS = {
+const LIST_DEFINITIONS = [listItemDefinition, checklistDefinition];
+const PERIODIC_DEFINITIONS = [routineDefinition, routineDayDefinition, rewardDefinition, redemptionDefinition];
+const BACKGROUND_DEFINITIONS = [
   ...LIST_DEFINITIONS,
-  calendar: [eventDefinition],
-  chat: [threadDefinition, messageDefinition],
-  meals: [mealSlotDefinition],
-  chores: [choreDefinition],
-};
+  eventDefinition,
+  threadDefinition,
+  messageDefinition,
+  mealSlotDefinition,
+  choreDefinition,
+];
 
-const PERIODIC_DEFINITIONS = {
-  routines: [routineDefinition, routineDayDefinition],
-  rewards: [rewardDefinition, redemptionDefinition],
-};
-
-function selectModuleSources(state, spaceId, definitionsByModuleId) {
+/** Leaves out the collections of modules that are off, or that the user's role may not open. */
+function selectModuleSources(state, spaceId, definitions) {
   const access = { space: selectSpace(state, spaceId), membership: selectOwnMembership(state, spaceId) };
-  const definitions = Object.keys(definitionsByModuleId)
-    .filter((moduleId) => isModuleAvailable(moduleId, access))
-    .flatMap((moduleId) => definitionsByModuleId[moduleId]);
-  return [...new Set(definitions)].map((definition) => ({ spaceId, definition }));
+  const availableModules = MODULE_DEFINITIONS.filter(({ id }) => isModuleAvailable(id, access));
+  return definitions
+    .filter(({ collection }) => availableModules.some(({ collections }) => collections.includes(collection)))
+    .map((definition) => ({ spaceId, definition }));
 }
 
 /** Synchronized in every space by the background task. */
