@@ -17,7 +17,7 @@ import { selectOwnMembership, selectSpace } from '../store/spaces.js';
 
 // The sources that a device downloads before any screen asks for them, so that they are available offline.
 
-const LIST_DEFINITIONS = [listItemDefinition, checklistDefinition];
+const LIST_DEFINITIONS = [checklistDefinition, listItemDefinition];
 const PERIODIC_DEFINITIONS = [routineDefinition, routineDayDefinition, rewardDefinition, redemptionDefinition];
 const BACKGROUND_DEFINITIONS = [
   ...LIST_DEFINITIONS,
