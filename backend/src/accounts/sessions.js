@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout as waitMs } from 'node:timers/promises';
 import { addUpdatedAt } from '../firestore/documents.js';
 import { getUserMemberships } from './getUserMemberships.js';
@@ -18,7 +19,7 @@ export async function revokeSessions({ firestore, auth, clock }, userId, tokensV
     const { user, userRef, membershipSnapshots } = await getUserMemberships(firestore, transaction, userId);
     // A concurrent revocation or an account deletion can have stored a later time.
     if (!user || user.tokensValidAfter > tokensValidAfter) return;
-    transaction.update(userRef, addUpdatedAt({ tokensValidAfter }));
+    transaction.update(userRef, addUpdatedAt({ tokensValidAfter, accountRevocationKey: randomUUID() }));
     for (const { ref } of membershipSnapshots) {
       transaction.update(ref, addUpdatedAt({ tokensValidAfter }));
       // The reporting device is signed out too, and may never come online to delete its point.

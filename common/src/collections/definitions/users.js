@@ -27,6 +27,8 @@ export const userDefinition = defineCollection({
     deletionRequestedAt: v.nullish(v.number(), null),
     /** The random key with which the user's signed-out devices call getAccountStatus. */
     statusKey: v.nullish(v.string(), null),
+    /** The random key with which they stop another device's location sharing. revokeSessions replaces it. */
+    accountRevocationKey: v.nullish(v.string(), null),
   }),
   ownerField: 'authId',
   isSpaceScoped: false,

@@ -21,6 +21,7 @@ export default defineCase({
     formerSpaceIds: [],
     deletionRequestedAt: null,
     statusKey: null,
+    accountRevocationKey: null,
   }),
   getChangedFields: () => ({ language: 'es' }),
   ownReaders: ACCOUNT_HOLDERS,
