@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../hooks/useAppearance.js';
 import { useAvatarUri } from '../hooks/useAvatarUri.js';
@@ -17,7 +18,7 @@ function AvatarPhoto({ member }) {
 }
 
 /** Decorative: show or announce the name beside it. `member` is a membership, or undefined for a former member. */
-export default function Avatar({ member, size = 38 }) {
+export default memo(function Avatar({ member, size = 38 }) {
   const palette = usePalette();
   const color = palette.members[member?.color] ?? palette.outline;
   const shape = { width: size, height: size, borderColor: color, backgroundColor: applyOpacity(color, 0.2) };
@@ -37,7 +38,7 @@ export default function Avatar({ member, size = 38 }) {
       {Boolean(member?.avatarUrl) && <AvatarPhoto member={member} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   avatar: {

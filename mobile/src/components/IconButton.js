@@ -12,18 +12,21 @@ export default function IconButton({
   tone = 'text',
   size = 22,
   isFilled = false,
-  badgeCount = 0,
+  badgeCount,
   onPress,
   ...pressableProps
 }) {
   const palette = usePalette();
+  const icon = <Icon name={iconName} size={size} tone={isFilled ? 'onFill' : tone} />;
+  const button = (
+    <PressableArea aria-label={label} onPress={() => onPress()} style={styles.button} {...pressableProps}>
+      {isFilled ? <View style={[styles.circle, { backgroundColor: palette.accentFill }]}>{icon}</View> : icon}
+    </PressableArea>
+  );
+  if (badgeCount === undefined) return button;
   return (
     <View>
-      <PressableArea aria-label={label} onPress={() => onPress()} style={styles.button} {...pressableProps}>
-        <View style={[styles.circle, isFilled && { backgroundColor: palette.accentFill }]}>
-          <Icon name={iconName} size={size} tone={isFilled ? 'onFill' : tone} />
-        </View>
-      </PressableArea>
+      {button}
       <Badge count={badgeCount} isOverlay />
     </View>
   );

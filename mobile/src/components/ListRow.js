@@ -23,20 +23,30 @@ export default function ListRow({
 }) {
   const Container = containerProps.onPress ? PressableArea : View;
   const titleLineCount = Math.ceil(TITLE_LINE_COUNT * useTextScale() * PixelRatio.getFontScale());
+  const titleText = (
+    <Typography
+      variant="rowTitle"
+      tone={titleTone}
+      numberOfLines={titleLineCount}
+      style={!subtitle && styles.textColumn}
+    >
+      {title}
+    </Typography>
+  );
   return (
     <Container style={[styles.row, style]} {...containerProps}>
       {iconName && <IconSquare iconName={iconName} tone={iconTone} size={subtitle ? 44 : 34} />}
       {leading}
-      <View style={styles.textColumn}>
-        <Typography variant="rowTitle" tone={titleTone} numberOfLines={titleLineCount}>
-          {title}
-        </Typography>
-        {Boolean(subtitle) && (
+      {subtitle ? (
+        <View style={styles.textColumn}>
+          {titleText}
           <Typography variant="secondary" tone="muted">
             {subtitle}
           </Typography>
-        )}
-      </View>
+        </View>
+      ) : (
+        titleText
+      )}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} tone="muted" />}
     </Container>

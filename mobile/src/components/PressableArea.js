@@ -1,4 +1,4 @@
-import { Pressable } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 /** The base of every control: a role, and feedback for the pressed and disabled states. */
 export default function PressableArea({ role = 'button', isDisabled = false, style, ...pressableProps }) {
@@ -6,8 +6,10 @@ export default function PressableArea({ role = 'button', isDisabled = false, sty
     <Pressable
       role={role}
       disabled={isDisabled}
-      style={({ pressed }) => [style, pressed && { opacity: 0.7 }, isDisabled && { opacity: 0.55 }]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
       {...pressableProps}
     />
   );
 }
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.7 }, disabled: { opacity: 0.55 } });

@@ -3,14 +3,27 @@ import { SPACING } from '../theme/index.js';
 import Typography from './Typography.js';
 
 export default function Section({ title, action, children }) {
+  const heading = (
+    <Typography
+      role="heading"
+      aria-level={2}
+      variant="label"
+      tone="muted"
+      style={[styles.title, action && styles.titleWithAction]}
+    >
+      {title}
+    </Typography>
+  );
   return (
     <View style={styles.section}>
-      <View style={styles.header}>
-        <Typography role="heading" aria-level={2} variant="label" tone="muted" style={styles.title}>
-          {title}
-        </Typography>
-        {action}
-      </View>
+      {action ? (
+        <View style={styles.header}>
+          {heading}
+          {action}
+        </View>
+      ) : (
+        heading
+      )}
       {children}
     </View>
   );
@@ -18,6 +31,7 @@ export default function Section({ title, action, children }) {
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.xs },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { paddingLeft: SPACING.xs },
+  titleWithAction: { flex: 1 },
 });

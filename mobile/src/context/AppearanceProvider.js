@@ -1,8 +1,10 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
 import { useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { useAppState } from '../hooks/useRuntime.js';
 import { PALETTES } from '../theme/index.js';
-import { AppearanceContext } from './contexts.js';
+import { AppearanceContext, IconFontContext } from './contexts.js';
 
 export default function AppearanceProvider({ children }) {
   const themeMode = useAppState((state) => state.themeMode);
@@ -10,5 +12,10 @@ export default function AppearanceProvider({ children }) {
   const systemMode = useColorScheme() === 'light' ? 'light' : 'dark';
   const palette = PALETTES[themeMode === 'system' ? systemMode : themeMode];
   const appearance = useMemo(() => ({ palette, textScale }), [palette, textScale]);
-  return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
+  const [isIconFontLoaded] = useFonts(Ionicons.font);
+  return (
+    <AppearanceContext value={appearance}>
+      <IconFontContext value={isIconFontLoaded}>{children}</IconFontContext>
+    </AppearanceContext>
+  );
 }

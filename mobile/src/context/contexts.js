@@ -20,3 +20,6 @@ export const FeatureContext = createContext([]);
 
 /** `{ registerErrorView, scrollToFirstError }` inside a sheet, else null. */
 export const FieldErrorContext = createContext(null);
+
+/** Whether the Ionicons font is loaded. */
+export const IconFontContext = createContext(true);

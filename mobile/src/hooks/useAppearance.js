@@ -1,6 +1,6 @@
 import { useContext } from 'react';
 import { AppearanceContext } from '../context/contexts.js';
-import { getTextStyle } from '../theme/index.js';
+import { getTextStyles } from '../theme/textStyles.js';
 
 export function usePalette() {
   return useContext(AppearanceContext).palette;
@@ -10,6 +10,6 @@ export function useTextScale() {
   return useContext(AppearanceContext).textScale;
 }
 
-export function useTextStyle(variant, { maxScale = Infinity } = {}) {
-  return getTextStyle(variant, Math.min(useTextScale(), maxScale));
+export function useTextStyle(variant) {
+  return getTextStyles(useTextScale())[variant];
 }

@@ -1,33 +1,16 @@
 import { MINUTE_MS } from '@porchlight/common/limits';
 import { getLocalDate } from '@porchlight/common/time';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
+import { createMinuteTicker } from '../store/createMinuteTicker.js';
 import { useServices } from './useRuntime.js';
+
+const tickersByServices = new WeakMap();
 
 /** Returns `selectValue(now)`, a primitive, which is evaluated again at each full minute and when the app returns. */
 export function useClockValue(selectValue) {
-  const { clock, lifecycle } = useServices();
-  const subscribeToClock = useCallback(
-    (onTick) => {
-      let timer;
-      function scheduleTick() {
-        timer = setTimeout(
-          () => {
-            scheduleTick();
-            onTick();
-          },
-          MINUTE_MS - (clock.now() % MINUTE_MS),
-        );
-      }
-      scheduleTick();
-      const stopListening = lifecycle.onActiveChange(onTick);
-      return () => {
-        clearTimeout(timer);
-        stopListening();
-      };
-    },
-    [clock, lifecycle],
-  );
-  return useSyncExternalStore(subscribeToClock, () => selectValue(clock.now()));
+  const services = useServices();
+  if (!tickersByServices.has(services)) tickersByServices.set(services, createMinuteTicker(services));
+  return useSyncExternalStore(tickersByServices.get(services), () => selectValue(services.clock.now()));
 }
 
 /** Returns the current instant, rounded down to the minute. */

@@ -1,4 +1,5 @@
 import { BlurView } from 'expo-blur';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
@@ -27,7 +28,7 @@ function SpringButton({ contentStyle, children, ...pressableProps }) {
   );
 }
 
-function TabButton({ tab, spaceId, isActive, onPress }) {
+const TabButton = memo(function TabButton({ tab, spaceId, isActive, navigation }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const { labelKey, iconName, useBadgeCount } = tab;
@@ -39,7 +40,7 @@ function TabButton({ tab, spaceId, isActive, onPress }) {
         aria-label={count > 0 ? t('state.withUnreadCount', { label, count }) : label}
         aria-current={isActive ? 'page' : undefined}
         accessibilityState={{ selected: isActive }}
-        onPress={onPress}
+        onPress={() => navigation.navigate(tab.name)}
         contentStyle={[styles.tabContent, isActive && { backgroundColor: palette.accentTint }]}
       >
         {isActive && <View style={[styles.activeMarker, { backgroundColor: palette.accent }]} />}
@@ -55,26 +56,30 @@ function TabButton({ tab, spaceId, isActive, onPress }) {
       </View>
     </View>
   );
-}
+});
 
-export default function FloatingTabBar({ tabs, spaceId, state, navigation, insets }) {
+const QuickAddButton = memo(function QuickAddButton() {
   const { t } = useTranslation();
   const palette = usePalette();
   const { openSheet } = useOverlays();
-  const activeName = state.routes[state.index].name;
+  return (
+    <SpringButton aria-label={t('quickAdd.title')} onPress={() => openSheet(QuickAddSheet)}>
+      <ActionGradient style={[styles.addCircle, { boxShadow: palette.mediumShadow }]}>
+        <Icon name="add" size={30} tone="onFill" />
+      </ActionGradient>
+    </SpringButton>
+  );
+});
+
+export default memo(function FloatingTabBar({ tabs, spaceId, activeName, navigation, bottomInset }) {
+  const palette = usePalette();
   const buttons = tabs.map((tab) => (
-    <TabButton
-      key={tab.name}
-      tab={tab}
-      spaceId={spaceId}
-      isActive={tab.name === activeName}
-      onPress={() => navigation.navigate(tab.name)}
-    />
+    <TabButton key={tab.name} tab={tab} spaceId={spaceId} isActive={tab.name === activeName} navigation={navigation} />
   ));
   const leftCount = Math.ceil(buttons.length / 2);
 
   return (
-    <View style={[styles.container, { bottom: Math.max(insets.bottom, SPACING.lg) }]}>
+    <View style={[styles.container, { bottom: Math.max(bottomInset, SPACING.lg) }]}>
       <View
         role="navigation"
         style={[styles.bar, { borderColor: palette.accentBorder, boxShadow: palette.floatingShadow }]}
@@ -82,16 +87,12 @@ export default function FloatingTabBar({ tabs, spaceId, state, navigation, inset
         <BlurView intensity={60} tint={palette.mode} style={StyleSheet.absoluteFill} />
         <View style={[StyleSheet.absoluteFill, { backgroundColor: palette.tabBar }]} />
         <View style={styles.half}>{buttons.slice(0, leftCount)}</View>
-        <SpringButton aria-label={t('quickAdd.title')} onPress={() => openSheet(QuickAddSheet)}>
-          <ActionGradient style={[styles.addCircle, { boxShadow: palette.mediumShadow }]}>
-            <Icon name="add" size={30} tone="onFill" />
-          </ActionGradient>
-        </SpringButton>
+        <QuickAddButton />
         <View style={styles.half}>{buttons.slice(leftCount)}</View>
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: {

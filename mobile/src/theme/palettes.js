@@ -13,7 +13,6 @@ const SHARED_COLORS = {
   transparent: 'transparent',
   accentFill: '#7C3AED',
   dangerFill: '#DC2626',
-  successFill: '#047857',
   badgeFill: '#C0392B',
   onFill: '#FFFFFF',
   outline: '#64748B',

@@ -4,9 +4,7 @@ export const SIZES = { touchTarget: 44, contentWidth: 760, sheetWidth: 560, form
 export const TEXT_SCALES = [0.8, 0.9, 1, 1.15, 1.3, 1.5];
 export const THEME_MODES = ['dark', 'light', 'system'];
 
-const LINE_HEIGHT_RATIO = 1.35;
-
-const TEXT_VARIANTS = {
+export const TEXT_VARIANTS = {
   hero: { fontSize: 36, fontWeight: '900', letterSpacing: -0.5 },
   code: { fontSize: 28, fontWeight: '800', letterSpacing: 10 },
   tabTitle: { fontSize: 26, fontWeight: '900' },
@@ -26,8 +24,3 @@ const TEXT_VARIANTS = {
   label: { fontSize: 11, fontWeight: '700', letterSpacing: 0.8, textTransform: 'uppercase' },
   badge: { fontSize: 10, fontWeight: '700' },
 };
-
-export function getTextStyle(variant, textScale) {
-  const fontSize = TEXT_VARIANTS[variant].fontSize * textScale;
-  return { ...TEXT_VARIANTS[variant], fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) };
-}

@@ -10,7 +10,7 @@ export default function Chip({ label, iconName, dotColor, role = 'button', isSel
   const palette = usePalette();
   const tone = isSelected ? 'onFill' : 'secondary';
   const colors = isSelected
-    ? { backgroundColor: palette.accentFill, borderColor: palette.accentFill }
+    ? { backgroundColor: palette.accentFill, borderColor: palette.accent }
     : { backgroundColor: palette.card, borderColor: palette.border };
   const shownIconName = isSelected && (role === 'checkbox' || dotColor) ? 'checkmark' : iconName;
   return (
@@ -20,7 +20,7 @@ export default function Chip({ label, iconName, dotColor, role = 'button', isSel
       style={styles.touchArea}
       {...pressableProps}
     >
-      <View style={[styles.chip, colors]}>
+      <View style={[styles.chip, isSelected && styles.selectedChip, colors]}>
         {shownIconName && <Icon name={shownIconName} size={14} tone={tone} />}
         {!shownIconName && dotColor && <View style={[styles.dot, { backgroundColor: dotColor }]} />}
         <Typography variant="chip" tone={tone} numberOfLines={1} style={styles.label}>
@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     borderWidth: 1,
   },
+  selectedChip: { paddingVertical: SPACING.sm - 1, paddingHorizontal: 13, borderWidth: 2 },
   dot: { width: 10, height: 10, margin: 2, borderRadius: RADII.pill },
   label: { flexShrink: 1 },
 });

@@ -24,7 +24,7 @@ export default function ChipField({
   children,
   ...frameProps
 }) {
-  const chipCount = useDeferredValue(Infinity, isScrollable ? FIRST_FRAME_CHIP_COUNT : Infinity);
+  const chipCount = useDeferredValue(Infinity, isScrollable ? FIRST_FRAME_CHIP_COUNT : undefined);
 
   function toggleValue(optionValue) {
     onChange(

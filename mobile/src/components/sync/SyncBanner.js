@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/useAppearance.js';
@@ -34,7 +35,6 @@ function ProblemLine() {
   const session = useSession();
   const { openSheet } = useOverlays();
   const problems = useSyncProblems();
-  if (problems.length === 0) return null;
   const [{ id, message, typedText }] = problems;
   return (
     <View style={[styles.problemLine, { backgroundColor: applyOpacity(palette.error, 0.13) }]}>
@@ -56,15 +56,16 @@ function ProblemLine() {
   );
 }
 
-export default function SyncBanner({ isMissingData }) {
+export default memo(function SyncBanner({ isMissingData }) {
   const isOffline = useSyncStatus((status) => selectSyncPhase(status) === 'offline');
+  const hasProblems = useSyncStatus((status) => status.rejections.length > 0 || Boolean(status.storageErrorCode));
   return (
     <>
       {isOffline && <OfflineLine isMissingData={isMissingData} />}
-      <ProblemLine />
+      {hasProblems && <ProblemLine />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   offlineLine: { paddingVertical: SPACING.xs, paddingHorizontal: SPACING.lg },

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../../hooks/useOverlays.js';
 import { useSyncStatus } from '../../hooks/useSession.js';
@@ -5,10 +7,9 @@ import { selectSyncPhase } from '../../store/syncStatus.js';
 import IconButton from '../IconButton.js';
 import SyncSheet, { SYNC_ICON_NAMES } from './SyncSheet.js';
 
-export default function SyncIndicator() {
+const SyncButton = memo(function SyncButton({ phase }) {
   const { t } = useTranslation();
   const { openSheet } = useOverlays();
-  const phase = useSyncStatus(selectSyncPhase);
   return (
     <IconButton
       iconName={SYNC_ICON_NAMES[phase]}
@@ -18,4 +19,12 @@ export default function SyncIndicator() {
       onPress={() => openSheet(SyncSheet)}
     />
   );
+});
+
+/** Every edit changes the phase, so a covered screen follows it only after the edit's own frame. */
+export default function SyncIndicator() {
+  const navigation = useNavigation();
+  const phase = useSyncStatus(selectSyncPhase);
+  const deferredPhase = useDeferredValue(phase);
+  return <SyncButton phase={navigation.isFocused() ? phase : deferredPhase} />;
 }
