@@ -1,20 +1,27 @@
+const { join } = require('node:path');
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
-const TRANSFORMED_PACKAGES = 'firebase|@firebase|@gorhom|@shopify|@formatjs|@sentry|uuid';
+const REACT_NATIVE_PACKAGES = '@gorhom|@shopify|@sentry';
+const ES_MODULE_PACKAGES = 'firebase|@firebase|@formatjs|uuid';
 
 function createProject({ watchPlugins: _watchPlugins, ...preset }) {
-  // Unlike the default preset, the platform presets name no Babel preset.
-  const scriptTransform = ['babel-jest', { ...preset.transform[SCRIPT_PATTERN][1], presets: ['babel-preset-expo'] }];
   return {
     ...preset,
     rootDir: __dirname,
+    // A project's options are part of Jest's cache key. With both roots, the two suites share their transformed files.
+    roots: [__dirname, join(__dirname, '../e2e/native')],
     testMatch: ['**/*.native.test.js'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
-    transform: { ...preset.transform, [SCRIPT_PATTERN]: scriptTransform, '\\.mjs$': scriptTransform },
+    transform: {
+      [`/node_modules/(${ES_MODULE_PACKAGES})/.+\\.m?js$`]: join(__dirname, 'jest.esmTransformer.cjs'),
+      ...preset.transform,
+      // Unlike the default preset, the platform presets name no Babel preset.
+      [SCRIPT_PATTERN]: ['babel-jest', { ...preset.transform[SCRIPT_PATTERN][1], presets: ['babel-preset-expo'] }],
+    },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES}|`),
+      pattern.replace('(?!(', `(?!(${REACT_NATIVE_PACKAGES}|${ES_MODULE_PACKAGES}|`),
     ),
   };
 }

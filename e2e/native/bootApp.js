@@ -1,13 +1,12 @@
 // Boots the production entry point under the iOS and Android presets, with only Firebase's requests replaced.
-import { execFileSync } from 'node:child_process';
-import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
 import { act, render } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { Linking } from 'react-native';
 import { getScreenPath } from '../support/screenCases.js';
 import { createSnapshotTransport } from './createSnapshotTransport.js';
 
-const seed = JSON.parse(execFileSync(process.execPath, [join(__dirname, 'printSeed.js')], { maxBuffer: Infinity }));
+const seed = JSON.parse(readFileSync(process.env.PORCHLIGHT_SEED_PATH, 'utf8'));
 const mockTransport = createSnapshotTransport(seed.documentsByPath);
 const mockAuth = { currentUser: null, authStateReady: async () => {} };
 const mockAuthListeners = new Set();

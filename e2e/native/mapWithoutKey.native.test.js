@@ -1,3 +1,4 @@
+import './mockNativeModules.js';
 import { screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';

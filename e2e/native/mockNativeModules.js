@@ -1,4 +1,5 @@
 // Replaces the native code that jest-expo does not mock. The app and the libraries' JavaScript run unchanged.
+// A test imports this file first.
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
@@ -31,7 +32,7 @@ jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {}
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-android-widget', () => ({ registerWidgetTaskHandler() {}, async requestWidgetUpdate() {} }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-jest.mock('expo-font', () => ({ isLoaded: () => true }));
+jest.mock('expo-font', () => ({ useFonts: () => [true] }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US' }],
   getCalendars: () => [{ timeZone: 'UTC', uses24hourClock: false, firstWeekday: 1 }],
