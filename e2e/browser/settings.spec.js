@@ -86,7 +86,7 @@ test('verifies the address, changes the password in both ways, which signs other
   await expect.poll(Date.now).toBeGreaterThan(nextSecond);
   await getField(page, 'Current password').fill(user.password);
   await savePassword('a second password');
-  await expect(getButton(otherPage, 'Create account')).toBeVisible();
+  await expect(otherPage.getByText(/signed out, most likely because your password was changed/)).toBeVisible();
   await getButton(page, 'Change password').click();
   await expect(createClient({ ...user, password: 'a second password' })).resolves.toBeTruthy();
 

@@ -16,3 +16,9 @@ export function selectIsProfileMissing(state) {
 export function updateUser(session, newFields) {
   updateDocument(session, userDefinition, selectUser(session.documentStore.getState()), newFields);
 }
+
+/** Returns why a session that the user did not end has ended, as far as its last state shows. */
+export function selectSignOutReason(state) {
+  if (selectIsProfileMissing(state)) return 'accountDeleted';
+  return selectUser(state)?.childProfileSpaceId ? 'deviceUnpaired' : 'sessionEnded';
+}
