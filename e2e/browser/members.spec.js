@@ -63,7 +63,7 @@ test('acceptance membership: invite by mailed link, pair a child profile, remove
 
   await getButton(ownerPage, /^Remove from space/).click();
   await confirmDialog(ownerPage, 'Remove');
-  await expect(getButton(childPage, 'Create account')).toBeVisible();
+  await expect(childPage.getByText(/this account or child profile was deleted/)).toBeVisible();
   await expect.poll(() => childPage.evaluate(() => JSON.stringify(localStorage))).not.toContain('porchlight/users/');
 
   await getButton(ownerPage, 'Daniel Adult').click();
@@ -121,7 +121,7 @@ test('shows a child profile no account settings, and signs its device out for th
 
   await getButton(ownerPage, 'Sign out all devices').click();
   await confirmDialog(ownerPage, 'Sign out');
-  await expect(getButton(childPage, 'Create account')).toBeVisible();
+  await expect(childPage.getByText(/signed this device out/)).toBeVisible();
 });
 
 test('applies a map grant, a role, space settings and an ownership transfer on both devices', async ({

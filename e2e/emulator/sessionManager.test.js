@@ -28,7 +28,7 @@ async function startManager({ sessionTasks = [], ...serviceOverrides } = {}) {
     return session;
   }
 
-  return { manager, signIn, getStoredKeys: () => [...services.asyncStorage.rows.keys()] };
+  return { manager, appStore, signIn, getStoredKeys: () => [...services.asyncStorage.rows.keys()] };
 }
 
 test('keeps the queue of an expired token and sends it only when the same user signs in again', async () => {
@@ -64,7 +64,7 @@ test('keeps the queue of an expired token and sends it only when the same user s
 test('erases the unsent edits and files of an expired session only once its account is deleted', async (context) => {
   const user = await backend.createUser('User');
   const eraseUnsentData = context.mock.fn();
-  const { manager, signIn, getStoredKeys } = await startManager({ sessionTasks: [{ eraseUnsentData }] });
+  const { manager, appStore, signIn, getStoredKeys } = await startManager({ sessionTasks: [{ eraseUnsentData }] });
   const session = await signIn(user);
   await session.deviceStore.setState({ draft: 'Unsent' });
   eraseUnsentData.mock.resetCalls();
@@ -72,11 +72,17 @@ test('erases the unsent edits and files of an expired session only once its acco
   await manager.retrySession();
   assert.ok(getStoredKeys().includes(`porchlight/users/${user.userId}/device`));
   assert.equal(eraseUnsentData.mock.callCount(), 0);
+  assert.equal(appStore.getState().signOutReason, 'sessionEnded');
 
   await backend.callAs(user.userId, 'requestAccountDeletion');
   await manager.retrySession();
   assert.deepEqual(getStoredKeys(), ['app/app']);
   assert.ok(eraseUnsentData.mock.callCount() > 0);
+  assert.equal(appStore.getState().signOutReason, 'accountDeleted');
+
+  await signIn(await backend.createUser('Other'));
+  await manager.signOut();
+  assert.equal(appStore.getState().signOutReason, null);
 });
 
 test('opens the session and reports the error when a session task throws', async () => {

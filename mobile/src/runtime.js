@@ -13,6 +13,7 @@ const INITIAL_APP_STATE = {
   language: null,
   pendingInviteCode: null,
   passwordPromptUserId: null,
+  signOutReason: null,
 };
 
 /** The app without React. The UI, background tasks and widgets of one process share one runtime, and so one queue. */

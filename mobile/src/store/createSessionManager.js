@@ -3,7 +3,11 @@ import { getSignedInUserId, listenToSignedInUser, signOutUser } from '../api/aut
 import { createSerialRunner } from '../sync/createSerialRunner.js';
 import { createSession } from './createSession.js';
 import { eraseDeletedAccountRows, listStoredUserIds, startStoringStatusKey } from './deletedAccounts.js';
+<<<<<<< Updated upstream
 import { loadLastSpaceHome } from './loadLastSpaceHome.js';
+=======
+import { selectSignOutReason } from './users.js';
+>>>>>>> Stashed changes
 
 /**
  * Keeps one session open for the signed-in user. `sessionStore` holds `{ status, session }`, where status is
@@ -30,8 +34,12 @@ export function createSessionManager({ services, appStore, sessionTasks }) {
       const onSessionExpired = () =>
         runTransition(() => sessionStore.getState().session === session && signOutUser(firebase));
       const session = await createSession({ userId, services, onSessionExpired });
+<<<<<<< Updated upstream
       if (appStore.getState().userId !== userId) await appStore.setState({ userId });
       await loadLastSpaceHome(session);
+=======
+      await appStore.setState({ userId, signOutReason: null });
+>>>>>>> Stashed changes
       stopFunctions = sessionTasks.map((task) => runTaskStep(() => task.start?.(session)));
       stopFunctions.push(startStoringStatusKey(session));
       sessionStore.setState({ status: 'signedIn', session });
@@ -58,15 +66,17 @@ export function createSessionManager({ services, appStore, sessionTasks }) {
     const userId = getSignedInUserId(firebase);
     const { session } = sessionStore.getState();
     if (userId === session?.userId) return;
+    if (session && !userId) appStore.setState({ signOutReason: selectSignOutReason(session.documentStore.getState()) });
     if (session || !userId) await closeSession({ keepsUnsentEdits: true });
     if (userId) await openSession(userId);
   }
 
   /** The requests run outside a transition, so that a slow connection delays no sign-in. */
   async function eraseDeletedAccounts() {
-    await eraseDeletedAccountRows(services, getSignedInUserId(firebase));
+    const erasedCount = await eraseDeletedAccountRows(services, getSignedInUserId(firebase));
     await runTransition(async () => {
       if (getSignedInUserId(firebase) || (await listStoredUserIds(services)).length > 0) return;
+      if (erasedCount > 0 && appStore.getState().signOutReason) appStore.setState({ signOutReason: 'accountDeleted' });
       await Promise.all(sessionTasks.map((task) => task.eraseUnsentData?.(services)));
     });
   }

@@ -25,9 +25,10 @@ export async function listStoredUserIds(services) {
   return [...new Set(keys.map((key) => key.split('/')[0]))];
 }
 
-/** Erases the rows of each user, other than signedInUserId, whose account the server reports as deleted. */
+/** Erases the rows of each deleted account other than signedInUserId. Resolves to the number of such accounts. */
 export async function eraseDeletedAccountRows(services, signedInUserId) {
   const storage = createUsersStorage(services);
+  let erasedCount = 0;
   for (const userId of await listStoredUserIds(services)) {
     if (userId === signedInUserId) continue;
     const [deviceRow] = await storage.readRows([`${userId}/device`]);
@@ -35,10 +36,13 @@ export async function eraseDeletedAccountRows(services, signedInUserId) {
     if (!statusKey) continue;
     try {
       const { isDeleted } = await fetchAccountStatus(services.firebase, { userId, statusKey });
-      if (isDeleted) await storage.removeRowsByPrefix(`${userId}/`);
+      if (!isDeleted) continue;
+      await storage.removeRowsByPrefix(`${userId}/`);
+      erasedCount += 1;
     } catch (error) {
       // The next start-up repeats the check.
       if (!TEMPORARY_ERROR_CODES.includes(error.errorCode)) throw error;
     }
   }
+  return erasedCount;
 }
