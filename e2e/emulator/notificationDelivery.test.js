@@ -5,6 +5,7 @@ import { MAIL_LEASE_MS, MAX_MAIL_ATTEMPTS } from '@porchlight/backend/src/notifi
 import { notifyAndMailUsers } from '@porchlight/backend/src/notifications/notifyAndMailUsers.js';
 import { MAIL_DELAY_MS, notifyUsers } from '@porchlight/backend/src/notifications/notifyUsers.js';
 import { DAY_MS } from '@porchlight/common/limits';
+import { WriteBatch } from 'firebase-admin/firestore';
 import { createIsolatedBackend, fetchMails } from '../support/emulators.js';
 
 async function createDeliveryFixture(preferences, { emailVerified = true } = {}) {
@@ -58,6 +59,15 @@ test('sends nothing to the actor, for a muted module or thread, or twice', async
   await sendNotification('mutedThread', { params: { threadId: 'muted' } });
   await Promise.all([sendNotification('accepted'), sendNotification('accepted')]);
   assert.deepEqual([await getInboxIds(), backend.pushGateway.sends.length], [['accepted'], 1]);
+});
+
+test('writes concurrent sends in one commit, and each new one if another already exists', async ({ mock }) => {
+  const { pushGateway } = createIsolatedBackend();
+  const sendToUsers = (userIds) => Promise.all(userIds.map((userId) => pushGateway.send(userId, { id: 'notice' })));
+  const commitSpy = mock.method(WriteBatch.prototype, 'commit');
+  assert.deepEqual(await sendToUsers(['user1', 'user2']), [true, true]);
+  assert.equal(commitSpy.mock.callCount(), 1);
+  assert.deepEqual(await sendToUsers(['user2', 'user3']), [false, true]);
 });
 
 test('mails the unread notifications of the chosen modules once, in one batch', async () => {
