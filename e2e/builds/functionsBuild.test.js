@@ -33,17 +33,17 @@ test('names a runtime that Firebase accepts', () => {
   assert.match(readJsonFile(FUNCTIONS_BUILD_DIRECTORY, 'package.json').engines.node, /^(22|24)$/);
 });
 
-test('loads no installed module at start-up that the bare Firebase SDKs do not load', () => {
-  const baselinePaths = new Set(loadBareSdk().modulePaths);
+test('loads no installed module at start-up that the bare Firebase SDKs do not load', async () => {
+  const baselinePaths = new Set((await loadBareSdk()).modulePaths);
   assert.deepEqual(
-    loadFunctionsEntry().modulePaths.filter((path) => !baselinePaths.has(path)),
+    (await loadFunctionsEntry()).modulePaths.filter((path) => !baselinePaths.has(path)),
     [join(FUNCTIONS_BUILD_DIRECTORY, 'index.js')],
   );
 });
 
-test('evaluates no bundled library at start-up other than START_UP_PACKAGE_NAMES', (context) => {
+test('evaluates no bundled library at start-up other than START_UP_PACKAGE_NAMES', async (context) => {
   const coverageDirectory = createTemporaryDirectory(context);
-  loadFunctionsEntry({ environment: { NODE_V8_COVERAGE: coverageDirectory } });
+  await loadFunctionsEntry({ environment: { NODE_V8_COVERAGE: coverageDirectory } });
   const { result } = readJsonFile(coverageDirectory, readdirSync(coverageDirectory)[0]);
   // esbuild wraps each bundled module in a function that is named after its path.
   const packageNames = result
@@ -56,12 +56,12 @@ test('evaluates no bundled library at start-up other than START_UP_PACKAGE_NAMES
   );
 });
 
-test('installs and loads outside the checkout, and exports only second-generation functions', (context) => {
+test('installs and loads outside the checkout, and exports only second-generation functions', async (context) => {
   const cwd = createTemporaryDirectory(context);
   for (const name of ['index.js', 'package.json']) copyFileSync(join(FUNCTIONS_BUILD_DIRECTORY, name), join(cwd, name));
   execFileSync('npm', ['install', '--prefix', cwd, '--prefer-offline', '--no-audit', '--loglevel=error'], { cwd });
 
-  const endpoints = evaluateScript(PRINT_ENDPOINTS_SCRIPT, { cwd });
+  const endpoints = await evaluateScript(PRINT_ENDPOINTS_SCRIPT, { cwd });
   assert.deepEqual(
     endpoints.filter(({ platform }) => platform !== 'gcfv2'),
     [],

@@ -1,5 +1,6 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { ROOT_DIRECTORY } from '../../dev/scripts/environment.js';
 
 export const FUNCTIONS_BUILD_DIRECTORY = join(ROOT_DIRECTORY, 'backend/dist');
@@ -12,14 +13,16 @@ const BARE_SDK_SCRIPT = `
   require('firebase-admin/app').initializeApp();
   require('firebase-admin/firestore').getFirestore();`;
 
+const runCommand = promisify(execFile);
+
 export function buildFunctions() {
-  execFileSync('npm', ['run', 'build', '--workspace', 'backend'], { cwd: ROOT_DIRECTORY });
+  return runCommand('npm', ['run', 'build', '--workspace', 'backend'], { cwd: ROOT_DIRECTORY });
 }
 
 /** Runs `script` in a new process, and parses its last expression as JSON. */
-export function evaluateScript(script, { cwd = FUNCTIONS_BUILD_DIRECTORY, environment } = {}) {
+export async function evaluateScript(script, { cwd = FUNCTIONS_BUILD_DIRECTORY, environment } = {}) {
   const env = { GCLOUD_PROJECT: 'demo-porchlight', METADATA_SERVER_DETECTION: 'none', ...environment };
-  return JSON.parse(execFileSync(process.execPath, ['--print', script], { cwd, env }));
+  return JSON.parse((await runCommand(process.execPath, ['--print', script], { cwd, env })).stdout);
 }
 
 function measureScript(script, options) {
@@ -27,6 +30,6 @@ function measureScript(script, options) {
   return evaluateScript(`const startTime = performance.now(); ${script} JSON.stringify(${result})`, options);
 }
 
-// Both return `{ durationMs, modulePaths }`.
+// Both resolve to `{ durationMs, modulePaths }`.
 export const loadFunctionsEntry = (options) => measureScript("require('./index.js');", options);
 export const loadBareSdk = () => measureScript(BARE_SDK_SCRIPT);
