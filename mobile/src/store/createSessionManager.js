@@ -3,11 +3,8 @@ import { getSignedInUserId, listenToSignedInUser, signOutUser } from '../api/aut
 import { createSerialRunner } from '../sync/createSerialRunner.js';
 import { createSession } from './createSession.js';
 import { eraseDeletedAccountRows, listStoredUserIds, startStoringStatusKey } from './deletedAccounts.js';
-<<<<<<< Updated upstream
 import { loadLastSpaceHome } from './loadLastSpaceHome.js';
-=======
 import { selectSignOutReason } from './users.js';
->>>>>>> Stashed changes
 
 /**
  * Keeps one session open for the signed-in user. `sessionStore` holds `{ status, session }`, where status is
@@ -34,12 +31,8 @@ export function createSessionManager({ services, appStore, sessionTasks }) {
       const onSessionExpired = () =>
         runTransition(() => sessionStore.getState().session === session && signOutUser(firebase));
       const session = await createSession({ userId, services, onSessionExpired });
-<<<<<<< Updated upstream
-      if (appStore.getState().userId !== userId) await appStore.setState({ userId });
+      if (appStore.getState().userId !== userId) await appStore.setState({ userId, signOutReason: null });
       await loadLastSpaceHome(session);
-=======
-      await appStore.setState({ userId, signOutReason: null });
->>>>>>> Stashed changes
       stopFunctions = sessionTasks.map((task) => runTaskStep(() => task.start?.(session)));
       stopFunctions.push(startStoringStatusKey(session));
       sessionStore.setState({ status: 'signedIn', session });
