@@ -1,3 +1,5 @@
+import { createDataView, readText } from './bytes.js';
+
 // PNG and WebP files are a header and a sequence of chunks, each of which starts with its type and its length.
 
 const CHUNK_HEADER_LENGTH = 8;
@@ -10,9 +12,6 @@ const WEBP_HEADER_LENGTH = 12;
 const WEBP_IMAGE_TYPES = ['VP8 ', 'VP8L', 'VP8X', 'ALPH', 'ANIM', 'ANMF', 'ICCP'];
 /** The bits of a VP8X chunk's first byte that indicate EXIF and XMP. */
 const WEBP_METADATA_FLAGS = 0b1100;
-
-const readText = (bytes, offset, length = 4) => String.fromCharCode(...bytes.subarray(offset, offset + length));
-const createDataView = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 
 /** `readChunk(offset)` returns `{ length, isMetadata, isLast }`. Bytes after the last chunk are omitted. */
 function omitMetadataChunks(bytes, headerLength, readChunk) {

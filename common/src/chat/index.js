@@ -1,5 +1,6 @@
 export * from './attachments.js';
 export * from './imageMetadata.js';
+export * from './locationTags.js';
 export * from './messageOrder.js';
 export * from './readMarks.js';
 export * from './threadRows.js';

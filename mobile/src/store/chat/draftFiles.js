@@ -1,61 +1,14 @@
-import {
-  getJpegFileName,
-  getStoredFileIds,
-  getThumbnailId,
-  normalizeMime,
-  removeImageMetadata,
-  sanitizeFileName,
-} from '@porchlight/common/chat';
-import { LIMITS, MEGABYTE_BYTES } from '@porchlight/common/limits';
+import { getStoredFileIds, getThumbnailId } from '@porchlight/common/chat';
+import { LIMITS } from '@porchlight/common/limits';
 import { AppError } from '../../api/AppError.js';
 import { discardAttachments } from '../../api/attachments.js';
 import { getDeviceValue, setDeviceValue } from '../deviceValues.js';
 import { getDraft, updateDraft } from './drafts.js';
 import { getUnsentFilePath } from './filePaths.js';
-
-const PHOTO_DIMENSION = 2560;
-const THUMBNAIL_DIMENSION = 640;
-
-/** Cameras record a position in these formats, so they are re-encoded even when they are picked as files. */
-const CAMERA_FORMAT_PATTERN = /[./](jpe?g|hei[cf]|avif)$/i;
-
-/** These formats can hold a position too, but conversion to JPEG would lose their transparency and animation. */
-const CHUNKED_FORMAT_PATTERN = /[./](a?png|webp)$/i;
+import { encodePhoto, getValidatedSize, prepareDocument } from './prepareFiles.js';
 
 /** The value is the id of the thread for which the image picker is open. */
 const getOpenPickKey = ({ spaceId }) => ({ spaceId, name: 'chatOpenPick' });
-
-async function encodePhoto({ pickers, clock }, pickedFile) {
-  const name = getJpegFileName(pickedFile.name ?? `IMG_${clock.now()}`);
-  try {
-    const photo = await pickers.encodeJpeg(pickedFile, { maxDimension: PHOTO_DIMENSION });
-    const thumbnail = await pickers.encodeJpeg(photo, { maxDimension: THUMBNAIL_DIMENSION });
-    const aspectRatio = photo.width / photo.height;
-    return { uri: photo.uri, thumbnailUri: thumbnail.uri, name, mime: 'image/jpeg', aspectRatio };
-  } catch (error) {
-    throw new AppError('photo-unreadable', { params: { name: pickedFile.name ?? name }, cause: error });
-  }
-}
-
-/** Resolves to the size of a file in bytes, and throws if it exceeds the limit. */
-async function getValidatedSize({ files }, { uri, name }) {
-  const sizeBytes = await files.getFileSize(uri);
-  if (sizeBytes <= LIMITS.attachmentSizeBytes) return sizeBytes;
-  throw new AppError('attachment-too-large', { params: { name, limit: LIMITS.attachmentSizeBytes / MEGABYTE_BYTES } });
-}
-
-async function prepareDocument(services, { uri, name, mime }) {
-  const file = { uri, name: sanitizeFileName(name), mime: normalizeMime(mime), aspectRatio: null };
-  const hasFormat = (pattern) => pattern.test(file.mime) || pattern.test(file.name);
-  if (hasFormat(CAMERA_FORMAT_PATTERN)) return encodePhoto(services, file);
-  if (!hasFormat(CHUNKED_FORMAT_PATTERN)) return file;
-  await getValidatedSize(services, file);
-  const bytes = removeImageMetadata(await services.files.readBytes(uri));
-  // A JPEG is often saved with another format's extension.
-  return bytes
-    ? { ...file, uri: await services.attachmentFiles.replaceBytes(uri, bytes) }
-    : encodePhoto(services, file);
-}
 
 async function addDraftFile(session, threadAddress, { uri, thumbnailUri, ...fields }) {
   const { attachmentFiles, createId } = session.services;
@@ -87,6 +40,8 @@ async function addPickedFiles(session, threadAddress, pickedFiles, prepareFile) 
     } catch (error) {
       errors.push(error);
     }
+    // The picker's copy still has its location, and would outlive the message.
+    session.services.files.deleteTemporaryFile(pickedFile.uri);
   }
   if (errors.length > 0) throw errors[0];
 }
