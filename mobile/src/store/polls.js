@@ -4,12 +4,17 @@ import { closePoll } from '../api/polls.js';
 import { getRetryDelayMs } from '../sync/getRetryDelayMs.js';
 import { buildCreateEdit, enqueueEdits } from './documents.js';
 import { AppError } from './errors.js';
+import { selectView } from './views.js';
 
 /** A timer pauses while the app is suspended, and a reconnect can correct the estimated server time. */
 const CLOCK_CHECK_INTERVAL_MS = 5000;
 
 export function estimateServerTime({ sync }) {
   return sync.estimateServerTime();
+}
+
+export function selectOwnVote(state, { spaceId, id: pollId }, userId) {
+  return selectView(state, { spaceId, definition: voteDefinition }).documentsById.get(getVoteId(pollId, userId));
 }
 
 /** Casts or changes the user's vote. */

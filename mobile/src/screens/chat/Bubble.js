@@ -31,16 +31,15 @@ function DeletedBubble() {
   );
 }
 
-function MessageStamp({ time, deliveryStatus }) {
-  const { t } = useTranslation();
+function MessageStamp({ time, deliveryStatus, statusLabel }) {
   const isSending = deliveryStatus === 'sending';
   return (
     <View style={[styles.stamp, styles.passive]}>
       <Typography variant="badge" tone={deliveryStatus ? 'onFill' : 'muted'} style={styles.time}>
-        {isSending ? t('chat.status.sending') : time}
+        {isSending ? statusLabel : time}
       </Typography>
       {deliveryStatus && (
-        <View accessible role="img" aria-hidden={isSending} aria-label={t(`chat.status.${deliveryStatus}`)}>
+        <View accessible role="img" aria-hidden={isSending} aria-label={statusLabel}>
           <Icon name={STATUS_ICON_NAMES[deliveryStatus]} size={14} tone="onFill" />
         </View>
       )}
@@ -96,7 +95,11 @@ export default function Bubble(props) {
       )}
       <View style={styles.textLine}>
         {message.text !== '' && <MessageText text={message.text} isOnFill={isOwn} onLongPress={openMenu} />}
-        <MessageStamp time={time} deliveryStatus={deliveryStatus} />
+        <MessageStamp
+          time={time}
+          deliveryStatus={deliveryStatus}
+          statusLabel={isOwn && t(`chat.status.${deliveryStatus}`)}
+        />
       </View>
     </View>
   );

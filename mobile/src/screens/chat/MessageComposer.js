@@ -1,5 +1,5 @@
 import { LIMITS, MEGABYTE_BYTES } from '@porchlight/common/limits';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { memo, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
 import ActionGradient from '../../components/ActionGradient.js';
@@ -12,6 +12,7 @@ import ActionSheet from '../../components/overlays/ActionSheet.js';
 import PressableArea from '../../components/PressableArea.js';
 import { useAction } from '../../hooks/useAction.js';
 import { usePalette, useTextStyle } from '../../hooks/useAppearance.js';
+import { useDescribeError } from '../../hooks/useDescribeError.js';
 import { useOverlays } from '../../hooks/useOverlays.js';
 import { useDocumentState, useSession } from '../../hooks/useSession.js';
 import { useSpace } from '../../hooks/useSpace.js';
@@ -32,6 +33,14 @@ const FILE_SOURCES = [
   { source: 'file', iconName: 'document-text', tone: 'blue' },
 ];
 
+const SendIcon = memo(function SendIcon() {
+  return (
+    <ActionGradient style={styles.sendCircle}>
+      <Icon name="arrow-up" size={22} tone="onFill" />
+    </ActionGradient>
+  );
+});
+
 function ReplyPreview({ messageId, onCancel }) {
   const { t } = useTranslation();
   const { spaceId } = useSpace();
@@ -46,11 +55,12 @@ function ReplyPreview({ messageId, onCancel }) {
   );
 }
 
-export default function MessageComposer({ threadId, inputRef, autoFocus, onSent }) {
+function MessageComposer({ threadId, inputRef, autoFocus, onSent }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const session = useSession();
-  const { openSheet } = useOverlays();
+  const { openSheet, showToast } = useOverlays();
+  const describeError = useDescribeError();
   const textStyle = useTextStyle('message');
   const bottomInset = useComposerInset();
   const threadAddress = { spaceId: useSpace().spaceId, threadId };
@@ -58,10 +68,6 @@ export default function MessageComposer({ threadId, inputRef, autoFocus, onSent 
   const [isFocused, setIsFocused] = useState(false);
   const [pickFiles, isPicking] = useAction((source) => pickDraftFiles(session, threadAddress, source));
   const [removeFile] = useAction((file) => removeDraftFile(session, threadAddress, file));
-  const [sendMessage] = useAction(() => {
-    sendDraft(session, threadAddress);
-    onSent();
-  });
   const changeDraft = (fields) => updateDraft(session, threadAddress, fields);
   const problem = getDraftProblem(draft);
 
@@ -70,6 +76,15 @@ export default function MessageComposer({ threadId, inputRef, autoFocus, onSent 
   useEffect(() => {
     handleThreadOpen();
   }, [threadId]);
+
+  function sendMessage() {
+    try {
+      sendDraft(session, threadAddress);
+      onSent();
+    } catch (error) {
+      showToast(describeError(error), 'error');
+    }
+  }
 
   function openFileSourceMenu() {
     const limit = LIMITS.attachmentSizeBytes / MEGABYTE_BYTES;
@@ -134,14 +149,14 @@ export default function MessageComposer({ threadId, inputRef, autoFocus, onSent 
           onPress={sendMessage}
           style={styles.control}
         >
-          <ActionGradient style={styles.sendCircle}>
-            <Icon name="arrow-up" size={22} tone="onFill" />
-          </ActionGradient>
+          <SendIcon />
         </PressableArea>
       </View>
     </View>
   );
 }
+
+export default memo(MessageComposer);
 
 const styles = StyleSheet.create({
   bar: { gap: SPACING.sm, padding: SPACING.sm, borderTopWidth: 1 },

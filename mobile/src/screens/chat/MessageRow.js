@@ -43,7 +43,7 @@ function MessageRow({ separatorDate, isFirstUnread, isGroupStart, ...bubbleProps
   const { message, membersById, deliveryStatus, timeZone } = bubbleProps;
   const isOwn = deliveryStatus !== null;
   return (
-    <View>
+    <>
       {separatorDate && <DaySeparator date={separatorDate} timeZone={timeZone} />}
       {isFirstUnread && <UnreadSeparator />}
       <View role="article" style={[styles.row, isOwn && styles.ownRow, isGroupStart && styles.groupStart]}>
@@ -57,7 +57,7 @@ function MessageRow({ separatorDate, isFirstUnread, isGroupStart, ...bubbleProps
           {message.files?.length > 0 && <UploadStatus message={message} />}
         </View>
       </View>
-    </View>
+    </>
   );
 }
 

@@ -1,22 +1,13 @@
-import {
-  buildTimelineRows,
-  countUnreadMessages,
-  getDeliveryStatus,
-  getOthersReadUntil,
-  getReadUntil,
-} from '@porchlight/common/chat';
-import { readReceiptDefinition } from '@porchlight/common/collections';
+import { countUnreadMessages, getReadUntil } from '@porchlight/common/chat';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import IconButton from '../../components/IconButton.js';
 import { usePalette } from '../../hooks/useAppearance.js';
 import { useDeviceTimeZone } from '../../hooks/useClock.js';
-import { useCollection } from '../../hooks/useCollection.js';
 import { useOverlays } from '../../hooks/useOverlays.js';
-import { useSession } from '../../hooks/useSession.js';
 import { RADII, SPACING } from '../../theme/index.js';
 import HistoryStatus from './HistoryStatus.js';
 import MessageMenuSheet from './MessageMenuSheet.js';
@@ -24,6 +15,7 @@ import MessageRow from './MessageRow.js';
 import { useMarkRead } from './useMarkRead.js';
 import { useReadState } from './useReadState.js';
 import { useThreadMessages } from './useThreadMessages.js';
+import { useTimelineRows } from './useTimelineRows.js';
 
 /** Within this fraction of the list's height from its end, the list follows new messages. */
 const END_THRESHOLD = 0.2;
@@ -40,12 +32,12 @@ export default function MessageTimeline({ ref, thread, membersById, onReply }) {
   const { spaceId, id: threadId } = thread;
   const { t } = useTranslation();
   const palette = usePalette();
+  // FlashList first draws the last row and twice its drawDistance above it, which must fill the window.
+  const drawDistance = useWindowDimensions().height / 2;
   const isMotionReduced = useReducedMotion();
-  const { userId } = useSession();
   const { openSheet } = useOverlays();
   const timeZone = useDeviceTimeZone();
   const { messages, requestOlderPage, ...history } = useThreadMessages(thread);
-  const { documents: receipts } = useCollection(spaceId, readReceiptDefinition);
   const readState = useReadState(spaceId);
   const unreadCount = readState ? countUnreadMessages(thread, readState) : 0;
   const [initialReadUntil] = useState(() => (unreadCount > 0 ? getReadUntil(threadId, readState) : Infinity));
@@ -53,13 +45,7 @@ export default function MessageTimeline({ ref, thread, membersById, onReply }) {
   const listRef = useRef(null);
   const messagesRef = useRef(messages);
   useMarkRead(thread, { messages, isAtEnd });
-
-  const rows = useMemo(
-    () => buildTimelineRows(messages, { timeZone, userId, readUntil: initialReadUntil }),
-    [messages, timeZone, userId, initialReadUntil],
-  );
-  const messagesById = useMemo(() => new Map(messages.map((message) => [message.id, message])), [messages]);
-  const othersReadUntil = getOthersReadUntil(receipts, { threadId, userId });
+  const rows = useTimelineRows(thread, { messages, timeZone, readUntil: initialReadUntil });
 
   useEffect(() => {
     messagesRef.current = messages;
@@ -85,20 +71,18 @@ export default function MessageTimeline({ ref, thread, membersById, onReply }) {
     setIsAtEnd(distanceToEnd <= layoutMeasurement.height * END_THRESHOLD);
   }
 
-  function renderRow({ item }) {
-    const { senderId, replyToId } = item.message;
-    return (
+  const renderRow = useCallback(
+    ({ item }) => (
       <MessageRow
         {...item}
         membersById={membersById}
-        quotedMessage={messagesById.get(replyToId)}
-        deliveryStatus={senderId === userId ? getDeliveryStatus(item.message, othersReadUntil) : null}
         timeZone={timeZone}
         onOpenMenu={openMenu}
         onShowQuotedMessage={showQuotedMessage}
       />
-    );
-  }
+    ),
+    [membersById, timeZone, openMenu, showQuotedMessage],
+  );
 
   if (rows.length === 0) return <HistoryStatus {...history} isEmpty onRetry={requestOlderPage} />;
   const jumpColors = { backgroundColor: palette.card, borderColor: palette.border, boxShadow: palette.floatingShadow };
@@ -112,6 +96,7 @@ export default function MessageTimeline({ ref, thread, membersById, onReply }) {
         getItemType={getRowType}
         renderItem={renderRow}
         ListHeaderComponent={<HistoryStatus {...history} onRetry={requestOlderPage} />}
+        drawDistance={drawDistance}
         maintainVisibleContentPosition={CONTENT_POSITION}
         onStartReached={requestOlderPage}
         onStartReachedThreshold={1}

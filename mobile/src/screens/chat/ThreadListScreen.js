@@ -9,17 +9,20 @@ import EmptyState from '../../components/EmptyState.js';
 import IconButton from '../../components/IconButton.js';
 import ScreenLayout from '../../components/layout/ScreenLayout.js';
 import Typography from '../../components/Typography.js';
-import { useCollection } from '../../hooks/useCollection.js';
+import { useCollection, useLoadState } from '../../hooks/useCollection.js';
 import { useContentPadding } from '../../hooks/useContentPadding.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useOverlays } from '../../hooks/useOverlays.js';
-import { useDeviceValue } from '../../hooks/useSession.js';
+import { useDeviceValue, useSession } from '../../hooks/useSession.js';
 import { useSpace } from '../../hooks/useSpace.js';
+import { getMessageSource } from '../../store/chat/messages.js';
 import { convertToMessage, getOutboxKey } from '../../store/chat/outbox.js';
 import { canWriteDocument } from '../../store/documents.js';
+import { selectView } from '../../store/views.js';
 import { SPACING } from '../../theme/index.js';
 import ThreadFormSheet from './ThreadFormSheet.js';
 import ThreadRow from './ThreadRow.js';
+import { useFocusedStore } from './useFocusedStore.js';
 import { useReadState } from './useReadState.js';
 
 function getSectionKey(thread) {
@@ -45,7 +48,10 @@ export default function ThreadListScreen() {
   const { openSheet } = useOverlays();
   const contentPadding = useContentPadding();
   const { documents: threads, loadState } = useCollection(spaceId, threadDefinition);
-  const { documents: cachedMessages, tombstones } = useCollection(spaceId, messageDefinition);
+  useLoadState(spaceId, messageDefinition);
+  const { documents: cachedMessages, tombstones } = useFocusedStore(useSession().documentStore, (state) =>
+    selectView(state, getMessageSource(spaceId)),
+  );
   const { membersById, loadState: memberLoadState } = useMembers(spaceId);
   const outbox = useDeviceValue(getOutboxKey(spaceId));
   const readState = useReadState(spaceId);

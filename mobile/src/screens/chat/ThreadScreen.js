@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState.js';
 import IconButton from '../../components/IconButton.js';
 import ScreenLayout from '../../components/layout/ScreenLayout.js';
-import { useCollection } from '../../hooks/useCollection.js';
+import { useCollection, useLoadState } from '../../hooks/useCollection.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useOverlays } from '../../hooks/useOverlays.js';
 import { useDocumentState, useSession, useSyncStatus } from '../../hooks/useSession.js';
@@ -26,8 +26,8 @@ export default function ThreadScreen({ route }) {
   const { spaceId, space } = useSpace();
   const { openSheet } = useOverlays();
   const threadView = useCollection(spaceId, threadDefinition);
-  const messageView = useCollection(spaceId, messageDefinition);
-  const receiptView = useCollection(spaceId, ownReadReceiptDefinition);
+  const messageLoadState = useLoadState(spaceId, messageDefinition);
+  const receiptLoadState = useLoadState(spaceId, ownReadReceiptDefinition);
   const memberView = useMembers(spaceId);
   const thread = threadView.documentsById.get(threadId);
   const isMuted = useDocumentState((state) => selectIsThreadMuted(state, { spaceId, threadId }));
@@ -37,6 +37,7 @@ export default function ThreadScreen({ route }) {
   const inputRef = useRef(null);
   useSuppressNotifications(`spaces/${spaceId}/threads/${threadId}`);
 
+  const scrollToLatest = useCallback(() => timelineRef.current.scrollToLatest(), []);
   const startReply = useCallback(
     (message) => {
       updateDraft(session, { spaceId, threadId }, { replyToId: message.id });
@@ -46,7 +47,7 @@ export default function ThreadScreen({ route }) {
     [session, spaceId, threadId],
   );
 
-  const loadStates = [threadView, messageView, receiptView, memberView].map((view) => view.loadState);
+  const loadStates = [threadView.loadState, messageLoadState, receiptLoadState, memberView.loadState];
   const loadState = ['failed', 'loading'].find((state) => loadStates.includes(state)) ?? threadView.loadState;
   const details = [space.name, thread?.isArchived && t('chat.archived'), isMuted && t('chat.muted')];
 
@@ -78,7 +79,7 @@ export default function ThreadScreen({ route }) {
             threadId={threadId}
             inputRef={inputRef}
             autoFocus={Boolean(isComposing)}
-            onSent={() => timelineRef.current.scrollToLatest()}
+            onSent={scrollToLatest}
           />
         </>
       ) : (

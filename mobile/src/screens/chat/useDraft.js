@@ -1,7 +1,7 @@
-import { useStore } from 'zustand';
 import { useSession } from '../../hooks/useSession.js';
 import { selectDraft } from '../../store/chat/drafts.js';
+import { useFocusedStore } from './useFocusedStore.js';
 
 export function useDraft(threadAddress) {
-  return useStore(useSession().deviceStore, (state) => selectDraft(state, threadAddress));
+  return useFocusedStore(useSession().deviceStore, (state) => selectDraft(state, threadAddress));
 }

@@ -10,11 +10,11 @@ import { useAction } from '../../hooks/useAction.js';
 import { useCurrentMinute, useDeviceTimeZone } from '../../hooks/useClock.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useOverlays } from '../../hooks/useOverlays.js';
-import { useSession } from '../../hooks/useSession.js';
+import { useDocumentState, useSession } from '../../hooks/useSession.js';
 import { useSpace } from '../../hooks/useSpace.js';
 import { formatInstant } from '../../i18n/formatDates.js';
 import { canWriteDocument, deleteDocuments } from '../../store/documents.js';
-import { castVote } from '../../store/polls.js';
+import { castVote, selectOwnVote } from '../../store/polls.js';
 import { SPACING } from '../../theme/index.js';
 import { PollBallot, PollResults } from './PollOptions.js';
 import { usePollPhase } from './usePollPhase.js';
@@ -48,10 +48,33 @@ function DeletePollButton({ poll }) {
   );
 }
 
-/** `vote` is the user's own vote, if there is one. */
-function PollCard({ poll, vote }) {
+function PollVotes({ poll, phase }) {
   const { t } = useTranslation();
   const session = useSession();
+  const vote = useDocumentState((state) => selectOwnVote(state, poll, session.userId));
+
+  function handleVote(optionIndex) {
+    if (optionIndex === vote?.optionIndex) return;
+    session.services.haptics.playTick();
+    castVote(session, poll, optionIndex);
+  }
+
+  return (
+    <>
+      {phase === 'closed' ? (
+        <PollResults poll={poll} selectedIndex={vote?.isPending ? undefined : vote?.optionIndex} />
+      ) : (
+        <PollBallot poll={poll} selectedIndex={vote?.optionIndex} isLocked={phase !== 'open'} onVote={handleVote} />
+      )}
+      <Typography aria-live="polite" variant="metadata" tone="muted">
+        {describeStatus(t, { poll, phase, vote })}
+      </Typography>
+    </>
+  );
+}
+
+function PollCard({ poll }) {
+  const { t } = useTranslation();
   const { spaceId, membership } = useSpace();
   const { membersById } = useMembers(spaceId);
   const phase = usePollPhase(poll);
@@ -59,12 +82,6 @@ function PollCard({ poll, vote }) {
     name: membersById.get(poll.createdBy)?.displayName ?? t('member.former'),
     time: formatInstant(poll.closesAt, { now: useCurrentMinute(), timeZone: useDeviceTimeZone() }),
   };
-
-  function handleVote(optionIndex) {
-    if (optionIndex === vote?.optionIndex) return;
-    session.services.haptics.playTick();
-    castVote(session, poll, optionIndex);
-  }
 
   return (
     <Card>
@@ -79,14 +96,7 @@ function PollCard({ poll, vote }) {
         </View>
         {canWriteDocument(pollDefinition, membership, poll) && <DeletePollButton poll={poll} />}
       </View>
-      {phase === 'closed' ? (
-        <PollResults poll={poll} selectedIndex={vote?.isPending ? undefined : vote?.optionIndex} />
-      ) : (
-        <PollBallot poll={poll} selectedIndex={vote?.optionIndex} isLocked={phase !== 'open'} onVote={handleVote} />
-      )}
-      <Typography aria-live="polite" variant="metadata" tone="muted">
-        {describeStatus(t, { poll, phase, vote })}
-      </Typography>
+      <PollVotes poll={poll} phase={phase} />
     </Card>
   );
 }

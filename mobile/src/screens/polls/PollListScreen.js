@@ -1,9 +1,9 @@
 import { pollDefinition, voteDefinition } from '@porchlight/common/collections';
-import { comparePolls, getVoteId } from '@porchlight/common/polls';
+import { comparePolls } from '@porchlight/common/polls';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import CardListScreen from '../../components/layout/CardListScreen.js';
-import { useCollection } from '../../hooks/useCollection.js';
+import { useCollection, useLoadState } from '../../hooks/useCollection.js';
 import { useOverlays } from '../../hooks/useOverlays.js';
 import { useSpace } from '../../hooks/useSpace.js';
 import { useSuppressNotifications } from '../../hooks/useSuppressNotifications.js';
@@ -11,12 +11,14 @@ import { canWriteDocument } from '../../store/documents.js';
 import NewPollSheet from './NewPollSheet.js';
 import PollCard from './PollCard.js';
 
+const renderPoll = ({ item }) => <PollCard poll={item} />;
+
 export default function PollListScreen() {
   const { t } = useTranslation();
   const { spaceId, membership } = useSpace();
   const { openSheet } = useOverlays();
   const { documents, loadState } = useCollection(spaceId, pollDefinition);
-  const { documentsById: votesById } = useCollection(spaceId, voteDefinition);
+  useLoadState(spaceId, voteDefinition);
   const polls = useMemo(() => [...documents].sort(comparePolls), [documents]);
   useSuppressNotifications(`spaces/${spaceId}/polls`);
 
@@ -34,7 +36,7 @@ export default function PollListScreen() {
         actionLabel: t('polls.emptyAction'),
       }}
       data={polls}
-      renderItem={({ item }) => <PollCard poll={item} vote={votesById.get(getVoteId(item.id, membership.userId))} />}
+      renderItem={renderPoll}
     />
   );
 }
