@@ -1,3 +1,4 @@
+export * from './combineConcurrentItems.js';
 export * from './deriveItemId.js';
 export * from './getItemKey.js';
 export * from './parseItemLine.js';

@@ -1,4 +1,4 @@
-import { foldItemText, groupByItemKey } from './getItemKey.js';
+import { foldItemText, getItemKey, groupByItemKey } from './getItemKey.js';
 
 const HISTORY_SIZE = 300;
 const SUGGESTION_COUNT = 8;
@@ -9,19 +9,23 @@ export function addToItemHistory(history, texts) {
   return [...textsByFoldedText.values()].slice(0, HISTORY_SIZE);
 }
 
-/** Returns the input of findSuggestions: the names in `history` and of checked items, except those still unchecked. */
+/** Returns the input of findSuggestions. */
 export function buildSuggestionIndex(history, listItems) {
-  const entries = [...history.map((text) => ({ text, checked: true })), ...listItems];
-  return [...groupByItemKey(entries).values()]
-    .filter((equalEntries) => equalEntries.every(({ checked }) => checked))
-    .map(([{ text }]) => ({ text, foldedText: foldItemText(text) }));
+  const checkedTexts = listItems.filter(({ checked }) => checked).map(({ text }) => text);
+  return {
+    entries: [...history, ...checkedTexts].map((text) => ({ text, foldedText: ` ${foldItemText(text)}` })),
+    uncheckedItemsByKey: groupByItemKey(listItems.filter(({ checked }) => !checked)),
+  };
 }
 
-/** Returns the most recent names in which a word starts with typedText. */
-export function findSuggestions(suggestionIndex, typedText) {
-  const prefix = foldItemText(typedText);
-  return suggestionIndex
-    .filter(({ foldedText }) => ` ${foldedText}`.includes(` ${prefix}`))
-    .slice(0, SUGGESTION_COUNT)
-    .map(({ text }) => text);
+/** Returns the most recent names in which a word starts with typedText, except those of unchecked items. */
+export function findSuggestions({ entries, uncheckedItemsByKey }, typedText) {
+  const prefix = ` ${foldItemText(typedText)}`;
+  const textsByKey = new Map();
+  for (const { text } of entries.filter(({ foldedText }) => foldedText.includes(prefix))) {
+    const key = getItemKey(text);
+    if (!uncheckedItemsByKey.has(key) && !textsByKey.has(key)) textsByKey.set(key, text);
+    if (textsByKey.size === SUGGESTION_COUNT) break;
+  }
+  return [...textsByKey.values()];
 }

@@ -7,18 +7,19 @@ import {
   POSITION_SPACING,
   SHOPPING_LIST_ID,
 } from '@porchlight/common/lists';
-import { addToItemHistory, parseItemLine, planListAdditions } from '@porchlight/common/shopping';
-import { getDeviceValue, setDeviceValue } from './deviceValues.js';
 import {
-  buildCreateEdit,
-  buildRestoreEdit,
-  buildUpdateEdit,
-  deleteDocuments,
-  enqueueEdits,
-  updateDocument,
-} from './documents.js';
+  addToItemHistory,
+  combineConcurrentItems,
+  getItemDocuments,
+  parseItemLine,
+  planListAdditions,
+} from '@porchlight/common/shopping';
+import { getDeviceValue, setDeviceValue } from './deviceValues.js';
+import { buildCreateEdit, buildRestoreEdit, buildUpdateEdit, deleteDocuments, enqueueEdits } from './documents.js';
 import { parseTextLines } from './textLines.js';
-import { getView } from './views.js';
+import { getView, selectView } from './views.js';
+
+const listContentsByDocuments = new WeakMap();
 
 /** A tombstone has no text, so the names of earlier shopping items are kept on the device. */
 export function getItemHistoryKey({ spaceId, listId }) {
@@ -36,16 +37,48 @@ function recordItemHistory(session, list, entries) {
   setDeviceValue(session, key, addToItemHistory(getDeviceValue(session, key) ?? [], texts));
 }
 
+/** Returns the documents of a list, unordered. */
 export function getListItems(session, { spaceId, listId }) {
   const { documents } = getView(session, { spaceId, definition: listItemDefinition });
   return documents.filter((item) => item.listId === listId);
 }
 
+function buildListContent(documents, listId) {
+  const items = combineConcurrentItems(documents.filter((item) => item.listId === listId).sort(comparePositions));
+  const itemsById = new Map();
+  for (const item of items) itemsById.set(item.id, item);
+  return { items, itemsById, uncheckedCount: items.filter(({ checked }) => !checked).length };
+}
+
+/** Returns `{ items, itemsById, uncheckedCount }` for a list as it is shown: combined, and sorted by position. */
+export function selectListContent(state, { spaceId, listId }) {
+  const { documents } = selectView(state, { spaceId, definition: listItemDefinition });
+  if (!listContentsByDocuments.has(documents)) listContentsByDocuments.set(documents, new Map());
+  const contentsByListId = listContentsByDocuments.get(documents);
+  if (!contentsByListId.has(listId)) contentsByListId.set(listId, buildListContent(documents, listId));
+  return contentsByListId.get(listId);
+}
+
+export function getListContent({ documentStore }, list) {
+  return selectListContent(documentStore.getState(), list);
+}
+
+const getCheckedItems = (session, list) => getListContent(session, list).items.filter(({ checked }) => checked);
+
+/** A new quantity of a combined item goes to its first document, and clears that of the second. */
+function buildItemUpdateEdits(item, newFields) {
+  const edit = buildUpdateEdit(listItemDefinition, item, newFields);
+  if (!edit || !item.parts) return [edit];
+  const fields = { ...edit.fields, ...('qty' in edit.fields && { qty: null }) };
+  return [edit, buildUpdateEdit(listItemDefinition, item.parts[1], fields)];
+}
+
 function buildExistingItemEdits(item, qty) {
+  // Another member can have cleared a checked item, and an update of a tombstone is rejected.
+  const restoredItems = item.checked ? getItemDocuments(item) : [];
   return [
-    // Another member can have cleared a checked item, and an update of a tombstone is rejected.
-    item.checked ? buildRestoreEdit(listItemDefinition, item) : null,
-    buildUpdateEdit(listItemDefinition, item, { checked: false, qty: qty ?? item.qty }),
+    ...restoredItems.map((document) => buildRestoreEdit(listItemDefinition, document)),
+    ...buildItemUpdateEdits(item, { checked: false, qty: qty ?? item.qty }),
   ];
 }
 
@@ -58,7 +91,7 @@ export function addListItems(session, { spaceId, listId, text: typedText }) {
   const entries = parseTextLines(typedText, LIMITS.linesPerPaste).map((line) =>
     listId === SHOPPING_LIST_ID ? parseItemLine(line) : { text: line, qty: null },
   );
-  const items = getListItems(session, { spaceId, listId });
+  const { items } = getListContent(session, { spaceId, listId });
   const firstPosition = getAppendPosition(items);
   const additions = planListAdditions(listId, entries, items);
   enqueueEdits(
@@ -76,26 +109,21 @@ export function addListItems(session, { spaceId, listId, text: typedText }) {
 }
 
 export function updateListItem(session, item, newFields) {
-  updateDocument(session, listItemDefinition, item, newFields);
+  enqueueEdits(session, buildItemUpdateEdits(item, newFields));
 }
 
-export function setListItemChecked(session, item, checked) {
-  updateListItem(session, item, { checked });
-}
-
-/** Returns a function that undoes the change. */
+/** Returns `{ itemCount, undoUncheck }`. */
 export function uncheckListItems(session, list) {
-  const checkedItems = getListItems(session, list).filter(({ checked }) => checked);
-  const checkedIds = new Set(checkedItems.map(({ id }) => id));
+  const checkedIds = new Set(getCheckedItems(session, list).map(({ id }) => id));
   function setChecked(checked) {
-    const items = getListItems(session, list).filter(({ id }) => checkedIds.has(id));
+    const items = getListContent(session, list).items.filter(({ id }) => checkedIds.has(id));
     enqueueEdits(
       session,
-      items.map((item) => buildUpdateEdit(listItemDefinition, item, { checked })),
+      items.flatMap((item) => buildItemUpdateEdits(item, { checked })),
     );
   }
   setChecked(false);
-  return () => setChecked(true);
+  return { itemCount: checkedIds.size, undoUncheck: () => setChecked(true) };
 }
 
 /** Moves sortedItems[fromIndex] to toIndex. Returns false if either index is out of range or they are equal. */
@@ -110,9 +138,7 @@ export function moveListItem(session, sortedItems, fromIndex, toIndex) {
 
 /** Moves an unchecked item by indexOffset rows. Returns its `{ index, itemCount }` among the unchecked items. */
 export function shiftListItem(session, item, indexOffset) {
-  const sortedItems = getListItems(session, item)
-    .filter(({ checked }) => !checked)
-    .sort(comparePositions);
+  const sortedItems = getListContent(session, item).items.filter(({ checked }) => !checked);
   const index = sortedItems.findIndex(({ id }) => id === item.id);
   const hasMoved = moveListItem(session, sortedItems, index, index + indexOffset);
   return { index: hasMoved ? index + indexOffset : index, itemCount: sortedItems.length };
@@ -120,14 +146,17 @@ export function shiftListItem(session, item, indexOffset) {
 
 /** Returns a function that undoes the deletion. */
 export function deleteListItem(session, item) {
-  return deleteDocuments(session, listItemDefinition, [item]);
+  return deleteDocuments(session, listItemDefinition, getItemDocuments(item));
 }
 
 /**
- * Deletes checkedItems, which the user saw as checked, except any that is unchecked when the request arrives.
- * Returns a function that undoes the deletion.
+ * Deletes the items that this device shows as checked, except any that is unchecked when the request arrives.
+ * Returns `{ itemCount, undoClear }`.
  */
-export function clearCheckedItems(session, list, checkedItems) {
-  recordItemHistory(session, list, checkedItems);
-  return deleteDocuments(session, listItemDefinition, checkedItems, { expectedFields: { checked: true } });
+export function clearCheckedItems(session, list) {
+  const items = getCheckedItems(session, list);
+  recordItemHistory(session, list, items);
+  const documents = items.flatMap(getItemDocuments);
+  const undoClear = deleteDocuments(session, listItemDefinition, documents, { expectedFields: { checked: true } });
+  return { itemCount: items.length, undoClear };
 }

@@ -1,20 +1,23 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { SHOPPING_LIST_ID } from '@porchlight/common/lists';
+import { planIngredientAdditions } from '@porchlight/common/meals';
 import { SPACE_ID } from '../sync/testing/createSimulatedServer.js';
-import { addListItems, clearCheckedItems, getListItems, setListItemChecked, updateListItem } from './shopping.js';
+import { addIngredientsToList } from './meals.js';
+import { addListItems, clearCheckedItems, getListContent, updateListItem } from './shopping.js';
 import { runOfflineEdits } from './testing/runOfflineEdits.js';
 
 const LIST = { spaceId: SPACE_ID, listId: SHOPPING_LIST_ID };
 
 const addText = (session, text) => addListItems(session, { ...LIST, text });
-const findItem = (session, text) => getListItems(session, LIST).find((item) => item.text === text);
-const checkItem = (session, text) => setListItemChecked(session, findItem(session, text), true);
-const clearItem = (session, text) => clearCheckedItems(session, LIST, [findItem(session, text)]);
+const findItem = (session, text) => getListContent(session, LIST).items.find((item) => item.text === text);
+const checkItem = (session, text) => updateListItem(session, findItem(session, text), { checked: true });
+const clearItems = (session) => clearCheckedItems(session, LIST);
 
 function assertItems(sessions, expectedLabels) {
   const formatLabel = ({ checked, qty, text }) => [checked && '✓', qty, text].filter(Boolean).join(' ');
-  for (const session of sessions) assert.deepEqual(getListItems(session, LIST).map(formatLabel).sort(), expectedLabels);
+  for (const session of sessions)
+    assert.deepEqual(getListContent(session, LIST).items.map(formatLabel).sort(), expectedLabels);
 }
 
 test('creates one item, with its quantity, when two offline members type the same name', async (testContext) => {
@@ -29,7 +32,7 @@ test('adds a cleared name again, unchecked and without its earlier quantity', as
   function prepareData(session) {
     addText(session, '6 eggs');
     checkItem(session, 'eggs');
-    clearItem(session, 'eggs');
+    clearItems(session);
   }
   const addEggs = (session) => addText(session, 'Eggs');
   assertItems(await runOfflineEdits(testContext, [addEggs, addEggs], { prepareData }), ['Eggs', 'Milk']);
@@ -45,10 +48,36 @@ test('keeps a renamed item when its earlier name is added again', async (testCon
 });
 
 test('adds the name of a checked item that another member has already cleared', async (testContext) => {
-  const sessions = await runOfflineEdits(
-    testContext,
-    [(session) => clearItem(session, 'Milk'), (session) => addText(session, '2 l milk')],
-    { prepareData: (session) => checkItem(session, 'Milk') },
-  );
+  const sessions = await runOfflineEdits(testContext, [clearItems, (session) => addText(session, '2 l milk')], {
+    prepareData: (session) => checkItem(session, 'Milk'),
+  });
   assertItems(sessions, ['2 l Milk']);
 });
+
+const typeOnions = (session) => addText(session, '1 Onion');
+
+function addOnionIngredient(session) {
+  const slot = { id: '2030-01-07_dinner', dish: 'Curry', ingredients: ['2 onions'] };
+  addIngredientsToList(session, SPACE_ID, planIngredientAdditions([slot], []));
+}
+
+test('shows one item with the total when it is typed and added from a meal concurrently', async (testContext) => {
+  assertItems(await runOfflineEdits(testContext, [typeOnions, addOnionIngredient]), ['3 Onion', 'Milk']);
+});
+
+const checkOnions = (session) => checkItem(session, 'Onion');
+const updateOnions = (fields) => (session) => updateListItem(session, findItem(session, 'Onion'), fields);
+
+for (const [editName, editFunctions, expectedLabels] of [
+  ['a tick', [checkOnions], ['Milk', '✓ 3 Onion']],
+  ['a new name', [updateOnions({ text: 'Leeks', qty: '3' })], ['3 Leeks', 'Milk']],
+  ['a new quantity', [updateOnions({ qty: '1' })], ['1 Onion', 'Milk']],
+  ['a typed quantity', [checkOnions, (session) => addText(session, '5 onions')], ['5 Onion', 'Milk']],
+  ['Clear checked', [checkOnions, clearItems], ['Milk']],
+]) {
+  test(`applies ${editName} to both documents of a combined item`, async (testContext) => {
+    const prepareData = (session) => [typeOnions, addOnionIngredient].forEach((addItem) => addItem(session));
+    const runEdits = (session) => editFunctions.forEach((runEdit) => runEdit(session));
+    assertItems(await runOfflineEdits(testContext, [runEdits, () => {}], { prepareData }), expectedLabels);
+  });
+}

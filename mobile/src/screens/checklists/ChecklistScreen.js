@@ -13,9 +13,15 @@ import { canWriteDocument } from '../../store/documents.js';
 import { uncheckListItems } from '../../store/shopping.js';
 import { SPACING } from '../../theme/index.js';
 import ItemList from '../shopping/ItemList.js';
-import { useListItems } from '../shopping/useListItems.js';
+import { useList, useListContent } from '../shopping/useList.js';
 import ChecklistProgress from './ChecklistProgress.js';
 import ChecklistSheet from './ChecklistSheet.js';
+
+function ListProgress({ list }) {
+  const itemCount = useListContent(list, ({ items }) => items.length);
+  const checkedCount = itemCount - useListContent(list, ({ uncheckedCount }) => uncheckedCount);
+  return <ChecklistProgress checkedCount={checkedCount} itemCount={itemCount} style={styles.progress} />;
+}
 
 export default function ChecklistScreen({ route }) {
   const { checklistId } = route.params;
@@ -25,11 +31,12 @@ export default function ChecklistScreen({ route }) {
   const { spaceId, membership } = useSpace();
   const { openSheet, showUndoToast } = useOverlays();
   const { documentsById, loadState: checklistLoadState } = useCollection(spaceId, checklistDefinition);
-  const { list, items, checkedItems, loadState } = useListItems(checklistId);
+  const { list, hasItems, loadState } = useList(checklistId);
   const checklist = documentsById.get(checklistId);
 
   function handleUncheckAll() {
-    showUndoToast(t('checklists.unchecked', { count: checkedItems.length }), uncheckListItems(session, list));
+    const { itemCount, undoUncheck } = uncheckListItems(session, list);
+    showUndoToast(t('checklists.unchecked', { count: itemCount }), undoUncheck);
   }
 
   if (!checklist) {
@@ -55,13 +62,10 @@ export default function ChecklistScreen({ route }) {
   );
   return (
     <ScreenLayout title={checklist.name} actions={editButton} loadState={loadState}>
-      {items.length > 0 && (
-        <ChecklistProgress checkedCount={checkedItems.length} itemCount={items.length} style={styles.progress} />
-      )}
+      {hasItems && <ListProgress list={list} />}
       <ItemList
         key={checklistId}
         list={list}
-        items={items}
         checkedActionLabel={t('checklists.uncheckAll')}
         onCheckedAction={handleUncheckAll}
         emptyState={

@@ -24,10 +24,12 @@ export default function ChooseSlotSheet() {
   }
 
   return (
-    <Sheet title={t('meals.planMeal')}>
+    <Sheet
+      title={t('meals.planMeal')}
+      footer={<Button label={t('action.continue')} isBusy={loadState === 'loading'} onPress={handleContinue} />}
+    >
       <SlotPicker value={slotKey} onChange={setSlotKey} />
       {Boolean(slot.dish) && <Notice message={t('meals.alreadyPlanned', { dish: slot.dish })} />}
-      <Button label={t('action.continue')} isBusy={loadState === 'loading'} onPress={handleContinue} />
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { listItemDefinition } from '@porchlight/common/collections';
 import { SHOPPING_LIST_ID } from '@porchlight/common/lists';
 import { getMealSlot, planIngredientAdditions } from '@porchlight/common/meals';
 import { memo, useCallback, useMemo, useState } from 'react';
@@ -13,12 +14,12 @@ import RowGroup from '../../components/RowGroup.js';
 import Section from '../../components/Section.js';
 import Typography from '../../components/Typography.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useCollection } from '../../hooks/useCollection.js';
 import { useCloseSheet, useOverlays } from '../../hooks/useOverlays.js';
 import { useSession } from '../../hooks/useSession.js';
 import { addIngredientsToList, getExcludedIngredientIds, setExcludedIngredientIds } from '../../store/meals.js';
 import { SPACING } from '../../theme/index.js';
 import ItemSummary, { getItemLabel } from '../shopping/ItemSummary.js';
-import { useListItems } from '../shopping/useListItems.js';
 import { useMealPlan } from './useMealPlan.js';
 
 const IngredientRow = memo(function IngredientRow({ row, isSelected, onToggle }) {
@@ -42,7 +43,8 @@ export default function IngredientPreviewSheet({ slotKeys }) {
   const closeSheet = useCloseSheet();
   const { showToast } = useOverlays();
   const { spaceId, slotsById, today } = useMealPlan();
-  const { items, loadState } = useListItems(SHOPPING_LIST_ID);
+  const { documents, loadState } = useCollection(spaceId, listItemDefinition);
+  const items = useMemo(() => documents.filter(({ listId }) => listId === SHOPPING_LIST_ID), [documents]);
   const [excludedIds, setExcludedIds] = useState(() => getExcludedIngredientIds(session, spaceId));
   const [skipsPastDays, setSkipsPastDays] = useState(false);
   // Keeps the content still while the sheet closes.
@@ -80,8 +82,15 @@ export default function IngredientPreviewSheet({ slotKeys }) {
       </Sheet>
     );
   }
+  const addButton = missingRows.length > 0 && (
+    <Button
+      label={t('meals.addCount', { count: selectedRows.length })}
+      isDisabled={selectedRows.length === 0 || submittedRows !== null}
+      onPress={addSelectedRows}
+    />
+  );
   return (
-    <Sheet title={t('meals.addIngredients')}>
+    <Sheet title={t('meals.addIngredients')} footer={addButton}>
       {spansToday && (
         <ChipField
           label={t('meals.days')}
@@ -107,11 +116,6 @@ export default function IngredientPreviewSheet({ slotKeys }) {
               />
             ))}
           </RowGroup>
-          <Button
-            label={t('meals.addCount', { count: selectedRows.length })}
-            isDisabled={selectedRows.length === 0 || submittedRows !== null}
-            onPress={addSelectedRows}
-          />
         </>
       ) : (
         <Notice tone="success" message={t('meals.nothingToAdd')} />

@@ -29,10 +29,12 @@ export default function MoveMealSheet({ slot }) {
   });
 
   return (
-    <Sheet title={t('meals.moveTitle')}>
+    <Sheet
+      title={t('meals.moveTitle')}
+      footer={<Button label={t('meals.move')} isDisabled={isSameSlot} onPress={moveMeal} />}
+    >
       <SlotPicker value={targetKey} onChange={setTargetKey} />
       {!isSameSlot && Boolean(target.dish) && <Notice message={t('meals.swapNotice', { dish: target.dish })} />}
-      <Button label={t('meals.move')} isDisabled={isSameSlot} onPress={moveMeal} />
     </Sheet>
   );
 }

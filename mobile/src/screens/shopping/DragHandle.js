@@ -1,46 +1,52 @@
-import { useEffect, useRef } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Icon from '../../components/Icon.js';
 import { SIZES } from '../../theme/index.js';
 
-/** Hidden from screen readers, which use the row's Move up and Move down actions. */
-export default function DragHandle({ itemId, dragHandlers }) {
-  const { startDrag, updateDrag, finishDrag, cancelDrag } = dragHandlers;
-  const touchRef = useRef({ startY: 0, isDragging: false });
+function createDragGesture(itemIdRef, { startDrag, updateDrag, finishDrag, cancelDrag }) {
+  const touch = { startY: 0, isDragging: false };
+  function endDrag(isSuccessful) {
+    if (touch.isDragging) (isSuccessful ? finishDrag : cancelDrag)();
+    touch.isDragging = false;
+  }
   const gesture = Gesture.Pan()
     .runOnJS(true)
     .minDistance(2)
     .onBegin(({ absoluteY }) => {
-      touchRef.current = { startY: absoluteY, isDragging: false };
+      touch.startY = absoluteY;
     })
     .onStart(() => {
-      touchRef.current.isDragging = startDrag(itemId, touchRef.current.startY);
+      touch.isDragging = startDrag(itemIdRef.current, touch.startY);
     })
     .onUpdate(({ absoluteY }) => {
-      if (touchRef.current.isDragging) updateDrag(absoluteY);
+      if (touch.isDragging) updateDrag(absoluteY);
     })
-    .onEnd((_event, isSuccessful) => {
-      if (touchRef.current.isDragging) (isSuccessful ? finishDrag : cancelDrag)();
-      touchRef.current.isDragging = false;
-    });
+    .onEnd((_event, isSuccessful) => endDrag(isSuccessful));
+  return { gesture, endDrag };
+}
+
+/**
+ * Hidden from screen readers, which use the row's Move up and Move down actions. The item's id is in a ref, so that
+ * recycling the row does not configure the native gesture again.
+ */
+function DragHandle({ itemIdRef, dragHandlers }) {
+  const { gesture, endDrag } = useMemo(() => createDragGesture(itemIdRef, dragHandlers), [itemIdRef, dragHandlers]);
 
   // Another member can tick or delete the item during the drag, which unmounts this handle without an onEnd.
-  useEffect(
-    () => () => {
-      if (touchRef.current.isDragging) cancelDrag();
-    },
-    [cancelDrag],
-  );
+  useEffect(() => () => endDrag(false), [endDrag]);
 
-  return (
-    <GestureDetector gesture={gesture}>
-      <View aria-hidden collapsable={false} testID="drag-handle" style={styles.handle}>
-        <Icon name="reorder-three" size={22} tone="muted" />
-      </View>
-    </GestureDetector>
+  // Attaching the gesture is the most expensive part of mounting a row, and changes nothing that is drawn.
+  const hasGesture = useDeferredValue(true, false);
+  const handle = (
+    <View aria-hidden collapsable={false} testID={hasGesture ? 'drag-handle' : undefined} style={styles.handle}>
+      <Icon name="reorder-three" size={22} tone="muted" />
+    </View>
   );
+  return hasGesture ? <GestureDetector gesture={gesture}>{handle}</GestureDetector> : handle;
 }
+
+export default memo(DragHandle);
 
 const styles = StyleSheet.create({
   handle: { width: SIZES.touchTarget, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },

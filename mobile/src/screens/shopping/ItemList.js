@@ -1,16 +1,14 @@
 import { listItemDefinition } from '@porchlight/common/collections';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button.js';
 import Typography from '../../components/Typography.js';
 import { useContentPadding } from '../../hooks/useContentPadding.js';
-import { useServices } from '../../hooks/useRuntime.js';
-import { useSession } from '../../hooks/useSession.js';
+import { useDeferredDrawDistance } from '../../hooks/useDeferredDrawDistance.js';
 import { useSpace } from '../../hooks/useSpace.js';
 import { canWriteDocument } from '../../store/documents.js';
-import { setListItemChecked } from '../../store/shopping.js';
 import { SIZES, SPACING } from '../../theme/index.js';
 import DraggedRow from './DraggedRow.js';
 import ListItemComposer from './ListItemComposer.js';
@@ -18,13 +16,16 @@ import ListItemRow from './ListItemRow.js';
 import ReorderableCell, { DragContext } from './ReorderableCell.js';
 import { useDragReorder } from './useDragReorder.js';
 import { useItemHighlight } from './useItemHighlight.js';
-import { useItemSections } from './useItemSections.js';
+import { useListRows } from './useListRows.js';
+import { useRowActions } from './useRowActions.js';
 
-/** Not a valid document id. */
-const CHECKED_HEADER_ID = '_checkedHeader';
 const SCROLL_ANCHORING = { disabled: true };
+/** By default FlashList mounts and measures the first screen two rows at a time. */
+const INITIAL_DRAW = { initialDrawBatchSize: 16 };
 
 const getRowKey = ({ id }) => id;
+// A drag outlives the recycling of its row, so a row is recycled only within its section, which keeps its handle.
+const getRowType = ({ type }) => type;
 
 function CheckedHeader({ count, actionLabel, onAction }) {
   const { t } = useTranslation();
@@ -39,60 +40,36 @@ function CheckedHeader({ count, actionLabel, onAction }) {
 }
 
 /**
- * The rows and the composer of the shopping list or a checklist. `list` and `items` come from useListItems. The header
- * of the checked items has a button with checkedActionLabel.
+ * The rows and the composer of the shopping list or a checklist. `list` comes from useList. The header of the checked
+ * items has a button with checkedActionLabel.
  */
-export default function ItemList({ list, items, checkedActionLabel, onCheckedAction, isAdding, emptyState }) {
-  const session = useSession();
-  const { haptics } = useServices();
+export default function ItemList({ list, checkedActionLabel, onCheckedAction, isAdding, emptyState }) {
   const { paddingBottom } = useContentPadding();
   const canEdit = canWriteDocument(listItemDefinition, useSpace().membership);
   const listRef = useRef(null);
-  const { upperItems, lowerItems, holdItem } = useItemSections(items);
-  const rows = useMemo(() => {
-    const headerRow = { id: CHECKED_HEADER_ID, count: lowerItems.length, onAction: onCheckedAction };
-    return lowerItems.length > 0 ? [...upperItems, headerRow, ...lowerItems] : upperItems;
-  }, [upperItems, lowerItems, onCheckedAction]);
-  const { drag, draggedRowTop, dragHandlers } = useDragReorder(listRef, upperItems);
-  const [highlightedId, highlightItem] = useItemHighlight(listRef, rows);
-
-  // handleToggle must keep its identity, or every tick would render every row.
-  const itemsRef = useRef(items);
-  useLayoutEffect(() => {
-    itemsRef.current = items;
-  });
-  const handleToggle = useCallback(
-    (item) => {
-      const completesList = !item.checked && itemsRef.current.every(({ id, checked }) => checked || id === item.id);
-      holdItem(item);
-      setListItemChecked(session, item, !item.checked);
-      (completesList ? haptics.playSuccess : haptics.playTick)();
-    },
-    [session, haptics, holdItem],
-  );
-
-  // A drag outlives the recycling of its row, so a row is recycled only within its section, which keeps its handle.
-  const getRowType = (_row, index) => Math.sign(index - upperItems.length);
+  const { rows, holdItem } = useListRows(list);
+  const { drag, draggedRowTop, dragHandlers } = useDragReorder(listRef, list, rows);
+  const { highlightStore, highlightItem } = useItemHighlight(listRef);
+  const actions = useRowActions(list, { holdItem, dragHandlers });
+  const drawDistance = useDeferredDrawDistance();
+  const contentStyle = useMemo(() => ({ paddingBottom }), [paddingBottom]);
 
   // FlashList renders every cell again when renderItem changes.
   const renderRow = useCallback(
-    ({ item }) => {
-      if (item.id === CHECKED_HEADER_ID) {
-        return (
-          <CheckedHeader count={item.count} actionLabel={checkedActionLabel} onAction={canEdit && item.onAction} />
-        );
-      }
-      return (
+    ({ item: { id, type, count } }) =>
+      type === 'header' ? (
+        <CheckedHeader count={count} actionLabel={checkedActionLabel} onAction={canEdit && onCheckedAction} />
+      ) : (
         <ListItemRow
-          item={item}
+          list={list}
+          itemId={id}
+          isDraggable={type === 'unchecked'}
           canEdit={canEdit}
-          isHighlighted={item.id === highlightedId}
-          onToggle={handleToggle}
-          dragHandlers={dragHandlers}
+          highlightStore={highlightStore}
+          actions={actions}
         />
-      );
-    },
-    [canEdit, checkedActionLabel, highlightedId, handleToggle, dragHandlers],
+      ),
+    [list, canEdit, checkedActionLabel, onCheckedAction, highlightStore, actions],
   );
 
   return (
@@ -107,9 +84,11 @@ export default function ItemList({ list, items, checkedActionLabel, onCheckedAct
             renderItem={renderRow}
             CellRendererComponent={ReorderableCell}
             ListEmptyComponent={emptyState}
+            drawDistance={drawDistance}
+            overrideProps={INITIAL_DRAW}
             maintainVisibleContentPosition={SCROLL_ANCHORING}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ paddingBottom }}
+            contentContainerStyle={contentStyle}
           />
         </DragContext>
         {drag && <DraggedRow drag={drag} top={draggedRowTop} />}

@@ -9,7 +9,7 @@ import { createMemoryStorage } from '../../sync/testing/createMemoryStorage.js';
 import { PALETTES } from '../../theme/index.js';
 import ItemList from './ItemList.js';
 import ItemSummary from './ItemSummary.js';
-import { useListItems } from './useListItems.js';
+import { useList } from './useList.js';
 
 jest.mock('./ItemSummary.js', () => ({
   ...jest.requireActual('./ItemSummary.js'),
@@ -31,8 +31,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 const LIST = { spaceId: 'home', listId: 'shopping' };
 
 function ShoppingList() {
-  const { list, items } = useListItems(LIST.listId);
-  return <ItemList list={list} items={items} />;
+  return <ItemList list={useList(LIST.listId).list} />;
 }
 
 let session;

@@ -6,12 +6,12 @@ import Chip from '../../components/forms/Chip.js';
 import { useDeviceValue } from '../../hooks/useSession.js';
 import { getItemHistoryKey } from '../../store/shopping.js';
 import { SPACING } from '../../theme/index.js';
-import { useListItems } from './useListItems.js';
+import { useListContent } from './useList.js';
 
 /** Offers earlier items that match typedLine. onSelect receives the completed line, with the typed quantity. */
 export default function ItemSuggestions({ list, typedLine, onSelect }) {
   const { t } = useTranslation();
-  const { items } = useListItems(list.listId);
+  const items = useListContent(list, (content) => content.items);
   const history = useDeviceValue(getItemHistoryKey(list));
   const suggestionIndex = useMemo(() => buildSuggestionIndex(history ?? [], items), [history, items]);
   const { text: typedName, qty } = parseItemLine(typedLine);

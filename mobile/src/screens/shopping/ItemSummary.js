@@ -14,19 +14,17 @@ export default function ItemSummary({ text, qty, detail, isChecked, isDone = fal
   return (
     <>
       <CheckMark isChecked={isChecked} />
-      <View style={styles.textColumn}>
-        <View style={styles.nameLine}>
-          <Typography variant="rowTitle" tone={isDone ? 'muted' : 'text'} style={[styles.name, isDone && styles.done]}>
-            {text}
-          </Typography>
-          {Boolean(qty) && (
-            <View style={styles.name}>
-              <Pill label={qty} tone={isDone ? 'muted' : 'accent'} />
-            </View>
-          )}
-        </View>
+      <View style={styles.content}>
+        <Typography variant="rowTitle" tone={isDone ? 'muted' : 'text'} style={[styles.name, isDone && styles.done]}>
+          {text}
+        </Typography>
+        {Boolean(qty) && (
+          <View style={styles.name}>
+            <Pill label={qty} tone={isDone ? 'muted' : 'accent'} />
+          </View>
+        )}
         {Boolean(detail) && (
-          <Typography variant="metadata" tone="muted" numberOfLines={2}>
+          <Typography variant="metadata" tone="muted" numberOfLines={2} style={styles.detail}>
             {detail}
           </Typography>
         )}
@@ -36,8 +34,8 @@ export default function ItemSummary({ text, qty, detail, isChecked, isDone = fal
 }
 
 const styles = StyleSheet.create({
-  textColumn: { flex: 1, gap: 2 },
-  nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: SPACING.xs },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: 3 },
   name: { maxWidth: '100%' },
   done: { textDecorationLine: 'line-through' },
+  detail: { width: '100%' },
 });

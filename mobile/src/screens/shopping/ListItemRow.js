@@ -1,66 +1,71 @@
-import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import IconButton from '../../components/IconButton.js';
+import { useStore } from 'zustand';
+import Icon from '../../components/Icon.js';
 import PressableArea from '../../components/PressableArea.js';
 import { usePalette } from '../../hooks/useAppearance.js';
-import { useOverlays } from '../../hooks/useOverlays.js';
-import { SPACING } from '../../theme/index.js';
+import { SIZES, SPACING } from '../../theme/index.js';
 import DragHandle from './DragHandle.js';
 import ItemSummary, { getItemLabel } from './ItemSummary.js';
-import ListItemSheet from './ListItemSheet.js';
-import { useDeleteItem } from './useDeleteItem.js';
-import { useMoveActions } from './useMoveActions.js';
+import { useListContent } from './useList.js';
 
-function RowControls({ item, dragHandlers }) {
-  const { t } = useTranslation();
-  const { openSheet } = useOverlays();
-  const deleteItem = useDeleteItem(item);
-  const iconProps = { size: 18, tone: 'muted' };
+// React skips a constant element when the row is recycled.
+const EDIT_ICON = <Icon name="ellipsis-horizontal" size={18} tone="muted" />;
+const DELETE_ICON = <Icon name="trash-outline" size={18} tone="muted" />;
+
+const RowControls = memo(function RowControls({ itemId, text, isDraggable, actions }) {
+  const itemIdRef = useRef(itemId);
+  useLayoutEffect(() => {
+    itemIdRef.current = itemId;
+  });
   return (
     <>
-      <IconButton
-        iconName="ellipsis-horizontal"
-        label={t('list.editNamed', { text: item.text })}
-        onPress={() => openSheet(ListItemSheet, { item })}
-        {...iconProps}
-      />
-      {item.checked ? (
-        <IconButton
-          iconName="trash-outline"
-          label={t('action.deleteNamed', { label: item.text })}
-          onPress={deleteItem}
-          {...iconProps}
-        />
+      <PressableArea
+        aria-label={actions.getEditLabel(text)}
+        onPress={() => actions.editItem(itemId)}
+        style={styles.button}
+      >
+        {EDIT_ICON}
+      </PressableArea>
+      {isDraggable ? (
+        <DragHandle itemIdRef={itemIdRef} dragHandlers={actions.dragHandlers} />
       ) : (
-        <DragHandle itemId={item.id} dragHandlers={dragHandlers} />
+        <PressableArea
+          aria-label={actions.getDeleteLabel(text)}
+          onPress={() => actions.deleteItem(itemId)}
+          style={styles.button}
+        >
+          {DELETE_ICON}
+        </PressableArea>
       )}
     </>
   );
-}
+});
 
-function ListItemRow({ item, canEdit, isHighlighted, onToggle, dragHandlers }) {
+/** Subscribes to the fields that it shows, so the server's acknowledgement of an edit renders nothing. */
+function ListItemRow({ list, itemId, isDraggable, canEdit, highlightStore, actions }) {
   const palette = usePalette();
-  const moveActions = useMoveActions(item);
+  const text = useListContent(list, ({ itemsById }) => itemsById.get(itemId)?.text);
+  const qty = useListContent(list, ({ itemsById }) => itemsById.get(itemId)?.qty);
+  const isChecked = useListContent(list, ({ itemsById }) => itemsById.get(itemId)?.checked);
+  const isHighlighted = useStore(highlightStore, (highlightedId) => highlightedId === itemId);
   return (
     <View
       style={[styles.row, { borderColor: palette.divider }, isHighlighted && { backgroundColor: palette.accentTint }]}
     >
       <PressableArea
         role="checkbox"
-        aria-label={getItemLabel(item)}
-        aria-checked={item.checked}
-        accessibilityActions={canEdit ? moveActions.map(({ name, label }) => ({ name, label })) : []}
-        onAccessibilityAction={({ nativeEvent }) =>
-          moveActions.find(({ name }) => name === nativeEvent.actionName)?.onPress()
-        }
+        aria-label={getItemLabel({ text, qty })}
+        aria-checked={isChecked}
+        accessibilityActions={canEdit && !isChecked ? actions.moveActions : []}
+        onAccessibilityAction={({ nativeEvent }) => actions.moveItem(itemId, nativeEvent.actionName)}
         disabled={!canEdit}
-        onPress={() => onToggle(item)}
+        onPress={() => actions.toggleItem(itemId)}
         style={styles.checkbox}
       >
-        <ItemSummary text={item.text} qty={item.qty} isChecked={item.checked} isDone={item.checked} />
+        <ItemSummary text={text} qty={qty} isChecked={isChecked} isDone={isChecked} />
       </PressableArea>
-      {canEdit && <RowControls item={item} dragHandlers={dragHandlers} />}
+      {canEdit && <RowControls itemId={itemId} text={text} isDraggable={isDraggable} actions={actions} />}
     </View>
   );
 }
@@ -74,6 +79,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
+  button: { width: SIZES.touchTarget, height: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
   checkbox: {
     flex: 1,
     minHeight: 56,

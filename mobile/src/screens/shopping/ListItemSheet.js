@@ -4,23 +4,27 @@ import * as v from 'valibot';
 import FormField from '../../components/forms/FormField.js';
 import FormSheet from '../../components/forms/FormSheet.js';
 import SecondaryActions from '../../components/SecondaryActions.js';
-import { useCollection } from '../../hooks/useCollection.js';
 import { useCloseSheet } from '../../hooks/useOverlays.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useSession } from '../../hooks/useSession.js';
 import { updateListItem } from '../../store/shopping.js';
-import { useDeleteItem } from './useDeleteItem.js';
-import { useMoveActions } from './useMoveActions.js';
+import { useItemActions } from './useItemActions.js';
+import { useListContent } from './useList.js';
 
+const MOVE_ICON_NAMES = { moveUp: 'arrow-up', moveDown: 'arrow-down' };
 const itemFormSchema = v.pick(listItemDefinition.schema, ['text', 'qty']);
 
 export default function ListItemSheet({ item }) {
   const { t } = useTranslation();
   const session = useSession();
   const closeSheet = useCloseSheet();
-  const currentItem = useCollection(item.spaceId, listItemDefinition).documentsById.get(item.id) ?? item;
-  const deleteItem = useDeleteItem(currentItem);
-  const moveActions = useMoveActions(currentItem);
+  const currentItem = useListContent(item, ({ itemsById }) => itemsById.get(item.id)) ?? item;
+  const { moveActions, moveItem, deleteItem } = useItemActions();
+  const moveButtons = moveActions.map(({ name, label }) => ({
+    label,
+    iconName: MOVE_ICON_NAMES[name],
+    onPress: () => moveItem(currentItem, name),
+  }));
   const form = useSchemaForm({
     schema: itemFormSchema,
     defaultValues: { text: item.text, qty: item.qty ?? '' },
@@ -31,7 +35,7 @@ export default function ListItemSheet({ item }) {
   });
 
   function handleDelete() {
-    deleteItem();
+    deleteItem(currentItem);
     closeSheet();
   }
 
@@ -45,7 +49,7 @@ export default function ListItemSheet({ item }) {
         autoCapitalize="none"
         onSubmitEditing={form.submitForm}
       />
-      <SecondaryActions actions={moveActions} />
+      {!currentItem.checked && <SecondaryActions actions={moveButtons} />}
     </FormSheet>
   );
 }

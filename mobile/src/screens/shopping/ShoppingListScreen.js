@@ -6,26 +6,33 @@ import { useOverlays } from '../../hooks/useOverlays.js';
 import { useSession } from '../../hooks/useSession.js';
 import { clearCheckedItems } from '../../store/shopping.js';
 import ItemList from './ItemList.js';
-import { useListItems } from './useListItems.js';
+import { useList, useListContent } from './useList.js';
+
+function RemainingCount({ list }) {
+  const { t } = useTranslation();
+  const count = useListContent(list, ({ uncheckedCount }) => uncheckedCount);
+  return count > 0 ? t('shopping.remaining', { count }) : t('shopping.allBought');
+}
 
 export default function ShoppingListScreen({ route }) {
   const { t } = useTranslation();
   const session = useSession();
   const { showUndoToast } = useOverlays();
-  const { list, items, checkedItems, loadState } = useListItems(SHOPPING_LIST_ID);
-  const remainingCount = items.length - checkedItems.length;
-  const summary = remainingCount > 0 ? t('shopping.remaining', { count: remainingCount }) : t('shopping.allBought');
+  const { list, hasItems, loadState } = useList(SHOPPING_LIST_ID);
 
   function handleClear() {
-    const undoClear = clearCheckedItems(session, list, checkedItems);
-    showUndoToast(t('shopping.cleared', { count: checkedItems.length }), undoClear);
+    const { itemCount, undoClear } = clearCheckedItems(session, list);
+    showUndoToast(t('shopping.cleared', { count: itemCount }), undoClear);
   }
 
   return (
-    <ScreenLayout title={t('shopping.title')} subtitle={items.length > 0 && summary} loadState={loadState}>
+    <ScreenLayout
+      title={t('shopping.title')}
+      subtitle={hasItems && <RemainingCount list={list} />}
+      loadState={loadState}
+    >
       <ItemList
         list={list}
-        items={items}
         checkedActionLabel={t('shopping.clearChecked')}
         onCheckedAction={handleClear}
         isAdding={Boolean(route.params.isAdding)}

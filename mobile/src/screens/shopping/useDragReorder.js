@@ -2,7 +2,7 @@ import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { useServices } from '../../hooks/useRuntime.js';
 import { useSession } from '../../hooks/useSession.js';
-import { moveListItem } from '../../store/shopping.js';
+import { getListContent, moveListItem } from '../../store/shopping.js';
 
 /** Within this distance of the list's top or bottom, a dragged row scrolls the list. */
 const AUTO_SCROLL_DISTANCE = 48;
@@ -29,32 +29,33 @@ function findRowIndex(flashList, contentY, startIndex, itemCount) {
 }
 
 /**
- * Reorders `items`, the first rows of the FlashList in listRef, by drag. It reads FlashList's layouts rather than
+ * Reorders the unchecked `rows` of the FlashList in listRef by drag. It reads FlashList's layouts rather than
  * mounted rows, so the list stays virtualized. Returns:
  * - drag: `{ item, fromIndex, toIndex, rowHeight }`, or null;
  * - draggedRowTop: a shared value with the dragged row's offset in the list's window;
  * - dragHandlers: stable callbacks for DragHandle.
  */
-export function useDragReorder(listRef, items) {
+export function useDragReorder(listRef, list, rows) {
   const session = useSession();
   const { haptics } = useServices();
   const draggedRowTop = useSharedValue(0);
   const [target, setTarget] = useState(null);
-  const itemsRef = useRef(items);
+  const draggableRows = useMemo(() => rows.filter(({ type }) => type === 'unchecked'), [rows]);
+  const rowsRef = useRef(draggableRows);
   useLayoutEffect(() => {
-    itemsRef.current = items;
+    rowsRef.current = draggableRows;
   });
 
   const dragHandlers = useMemo(() => {
     let gesture = null;
     let frameId;
-    const findItemIndex = (itemId) => itemsRef.current.findIndex(({ id }) => id === itemId);
+    const findItemIndex = (itemId) => rowsRef.current.findIndex(({ id }) => id === itemId);
     const getContentOffset = () => listRef.current.getAbsoluteLastScrollOffset() - listRef.current.getFirstItemOffset();
 
     function updateTarget() {
       const { itemId, rowTop, rowHeight } = gesture;
       const contentY = getContentOffset() + rowTop + rowHeight / 2;
-      const toIndex = findRowIndex(listRef.current, contentY, gesture.toIndex, itemsRef.current.length);
+      const toIndex = findRowIndex(listRef.current, contentY, gesture.toIndex, rowsRef.current.length);
       if (toIndex === gesture.toIndex) return;
       gesture.toIndex = toIndex;
       haptics.playTick();
@@ -65,7 +66,7 @@ export function useDragReorder(listRef, items) {
       const flashList = listRef.current;
       if (!flashList) return;
       const scrollDelta = computeScrollDelta(gesture, flashList.getWindowSize().height);
-      if (scrollDelta < 0 || (scrollDelta > 0 && gesture.toIndex < itemsRef.current.length - 1)) {
+      if (scrollDelta < 0 || (scrollDelta > 0 && gesture.toIndex < rowsRef.current.length - 1)) {
         const offset = Math.max(0, flashList.getAbsoluteLastScrollOffset() + scrollDelta);
         flashList.scrollToOffset({ offset, animated: false });
       }
@@ -105,18 +106,21 @@ export function useDragReorder(listRef, items) {
       finishDrag() {
         if (!gesture) return;
         updateTarget();
-        moveListItem(session, itemsRef.current, findItemIndex(gesture.itemId), gesture.toIndex);
+        const { itemsById } = getListContent(session, list);
+        const items = rowsRef.current.map(({ id }) => itemsById.get(id));
+        moveListItem(session, items, findItemIndex(gesture.itemId), gesture.toIndex);
         cancelDrag();
       },
     };
-  }, [listRef, session, haptics, draggedRowTop]);
+  }, [listRef, list, session, haptics, draggedRowTop]);
 
   useEffect(() => dragHandlers.cancelDrag, [dragHandlers]);
 
   const drag = useMemo(() => {
-    const fromIndex = target ? items.findIndex(({ id }) => id === target.itemId) : -1;
-    return fromIndex < 0 ? null : { ...target, item: items[fromIndex], fromIndex };
-  }, [target, items]);
+    const fromIndex = target ? draggableRows.findIndex(({ id }) => id === target.itemId) : -1;
+    if (fromIndex < 0) return null;
+    return { ...target, item: getListContent(session, list).itemsById.get(target.itemId), fromIndex };
+  }, [session, list, target, draggableRows]);
 
   return { drag, draggedRowTop, dragHandlers };
 }
