@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState.js';
 import FeatureSlot from '../../components/FeatureSlot.js';
@@ -21,7 +21,7 @@ import SpaceCard from './SpaceCard.js';
 /** As many as fit on a phone below My day. */
 const FIRST_FRAME_CARD_COUNT = 6;
 
-function SpaceList() {
+const SpaceList = memo(function SpaceList() {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
   const { openSheet } = useOverlays();
@@ -79,7 +79,7 @@ function SpaceList() {
       </ScreenScrollView>
     </ScreenLayout>
   );
-}
+});
 
 /** The app starts with this screen beneath the last space, and must not load every other space for it. */
 export default function SpaceListScreen() {
