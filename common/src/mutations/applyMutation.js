@@ -3,11 +3,15 @@ import * as v from 'valibot';
 import { isTombstone } from '../collections/documents.js';
 import { isCommand } from './mutationSchema.js';
 
-const pickFields = (source, fieldNames) =>
-  Object.fromEntries(fieldNames.filter((name) => source[name] !== undefined).map((name) => [name, source[name]]));
-
 const rejectMutation = (errorCode) => ({ status: 'rejected', errorCode });
 const keepDocument = (document) => ({ status: 'superseded', document });
+
+/** Leaves out the fields that are undefined. */
+export function pickFields(source, fieldNames) {
+  return Object.fromEntries(
+    fieldNames.filter((name) => source[name] !== undefined).map((name) => [name, source[name]]),
+  );
+}
 
 export function getFieldEditedAt(document, fieldName) {
   return document?.fieldEditedAt?.[fieldName] ?? 0;

@@ -1,10 +1,8 @@
-import { getPermissionErrorCode } from '@porchlight/common/mutations';
+import { getPermissionErrorCode, pickFields } from '@porchlight/common/mutations';
 import { dequal } from 'dequal';
 import * as v from 'valibot';
 
 // The build*Edit functions describe one mutation each. A module's actions combine them and call enqueueEdits.
-
-const pickFields = (source, fieldNames) => Object.fromEntries(fieldNames.map((name) => [name, source[name]]));
 
 function buildEdit({ collection }, { spaceId, id }, operation, fields) {
   return { spaceId, collection, documentId: id, operation, fields };

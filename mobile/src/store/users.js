@@ -1,8 +1,7 @@
 import { userDefinition } from '@porchlight/common/collections';
+import { USER_SOURCE } from '../sync/sources.js';
 import { updateDocument } from './documents.js';
 import { selectView } from './views.js';
-
-const USER_SOURCE = { spaceId: null, definition: userDefinition };
 
 export function selectUser(state) {
   return selectView(state, USER_SOURCE).documents[0];

@@ -1,7 +1,6 @@
 import { spaceDefinition, userDefinition } from '@porchlight/common/collections';
-import { ownMembershipDefinition } from './sources.js';
+import { ownMembershipDefinition, USER_SOURCE } from './sources.js';
 
-const USER_SOURCE = { spaceId: null, definition: userDefinition };
 const SPACE_SUMMARY_DEFINITIONS = [ownMembershipDefinition, spaceDefinition];
 
 const getSummarySources = (spaceId) => SPACE_SUMMARY_DEFINITIONS.map((definition) => ({ spaceId, definition }));

@@ -1,9 +1,11 @@
-import { getCollectionDefinition, membershipDefinition } from '@porchlight/common/collections';
+import { getCollectionDefinition, membershipDefinition, userDefinition } from '@porchlight/common/collections';
 
 // A source is `{ spaceId, definition }`: one cached, subscribable set of documents. spaceId is null under users/.
 // A copy of a definition with its own cacheName and getReadPlan is a second source on the same collection.
 
 const USER_SCOPE = '_user';
+
+export const USER_SOURCE = { spaceId: null, definition: userDefinition };
 
 export const ownMembershipDefinition = {
   ...membershipDefinition,
