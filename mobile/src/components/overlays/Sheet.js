@@ -122,5 +122,5 @@ const styles = StyleSheet.create({
   handleArea: { alignItems: 'center', paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   handle: { width: 40, height: 4, borderRadius: RADII.pill },
   header: { flexDirection: 'row', marginRight: -SPACING.md, marginBottom: -SPACING.xs },
-  title: { flex: 1, alignSelf: 'center' },
+  title: { flex: 1, minWidth: 0, alignSelf: 'center' },
 });
