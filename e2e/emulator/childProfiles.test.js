@@ -52,11 +52,11 @@ test('keeps a child profile in its one space, with role=child', async () => {
 test('pairs and signs out only a child profile, for the owner of its space', async () => {
   const { backend, adult, spaceId, userId, callAsOwner } = await createChildFixture();
   const otherSpaceId = await backend.createSpace(adult);
-  const isRefused = matchRejection('role-not-permitted');
+  const isRejected = matchRejection('role-not-permitted');
   for (const functionName of ['createPairingCode', 'signOutChildDevices']) {
-    await assert.rejects(callAsOwner(functionName, { userId: adult.userId }), isRefused);
-    await assert.rejects(backend.callAs(adult.userId, functionName, { spaceId, userId }), isRefused);
-    await assert.rejects(backend.callAs(adult.userId, functionName, { spaceId: otherSpaceId, userId }), isRefused);
+    await assert.rejects(callAsOwner(functionName, { userId: adult.userId }), isRejected);
+    await assert.rejects(backend.callAs(adult.userId, functionName, { spaceId, userId }), isRejected);
+    await assert.rejects(backend.callAs(adult.userId, functionName, { spaceId: otherSpaceId, userId }), isRejected);
   }
 });
 

@@ -31,11 +31,11 @@ async function createSpaceFixture() {
 
 test('rejects every membership change from a member who is not the owner', async () => {
   const { adult, guest, callOnMember } = await createSpaceFixture();
-  const isRefused = matchRejection('role-not-permitted');
-  await assert.rejects(callOnMember(guest, 'updateMembership', guest, { canViewMap: true }), isRefused);
-  await assert.rejects(callOnMember(adult, 'updateMembership', guest, { role: 'adult' }), isRefused);
-  await assert.rejects(callOnMember(adult, 'removeMember', guest), isRefused);
-  await assert.rejects(callOnMember(adult, 'transferSpaceOwnership', adult), isRefused);
+  const isRejected = matchRejection('role-not-permitted');
+  await assert.rejects(callOnMember(guest, 'updateMembership', guest, { canViewMap: true }), isRejected);
+  await assert.rejects(callOnMember(adult, 'updateMembership', guest, { role: 'adult' }), isRejected);
+  await assert.rejects(callOnMember(adult, 'removeMember', guest), isRejected);
+  await assert.rejects(callOnMember(adult, 'transferSpaceOwnership', adult), isRejected);
 });
 
 test('rejects each change that would leave a space without exactly one adult owner', async () => {

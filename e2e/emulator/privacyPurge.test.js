@@ -165,9 +165,9 @@ async function createChildFixture() {
 test('deleting a child profile purges its messages and files, and reserves its id until then', async () => {
   const { backend, owner, adult, childKey, createProfile } = await createChildFixture();
   const deleteProfile = (caller, key) => backend.callAs(caller.userId, 'deleteChildProfile', key);
-  const isRefused = matchRejection('role-not-permitted');
-  await assert.rejects(deleteProfile(adult, childKey), isRefused);
-  await assert.rejects(deleteProfile(owner, { ...childKey, userId: adult.userId }), isRefused);
+  const isRejected = matchRejection('role-not-permitted');
+  await assert.rejects(deleteProfile(adult, childKey), isRejected);
+  await assert.rejects(deleteProfile(owner, { ...childKey, userId: adult.userId }), isRejected);
   await deleteProfile(owner, childKey);
   await deleteProfile(owner, childKey);
   await assert.rejects(createProfile(), { code: 'already-exists' });

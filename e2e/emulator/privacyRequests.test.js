@@ -115,13 +115,13 @@ test('no sign-in, password reset or createProfile revives an account whose reque
 
 test('only the owner deletes a space or cancels, and a child profile cannot delete itself', async () => {
   const { backend, members, spaceId, callAsOwner, deleteAccount } = await createSpaceFixture(['adult']);
-  const isRefused = matchRejection('role-not-permitted');
+  const isRejected = matchRejection('role-not-permitted');
   for (const name of ['requestSpaceDeletion', 'cancelSpaceDeletion']) {
-    await assert.rejects(backend.callAs(members[0].userId, name, { spaceId }), isRefused);
+    await assert.rejects(backend.callAs(members[0].userId, name, { spaceId }), isRejected);
   }
   const childProfile = { userId: randomUUID(), displayName: 'Leo' };
   await callAsOwner('createChildProfile', childProfile);
-  await assert.rejects(deleteAccount(childProfile), isRefused);
+  await assert.rejects(deleteAccount(childProfile), isRejected);
 });
 
 test('a pending space notifies once and admits nobody, until the owner cancels', async () => {

@@ -13,30 +13,34 @@ const PARK = { ...createPosition(-200), radiusM: 300 };
 
 const stayIndoors = (durationS) => ({ durationS, deviationM: INDOOR_DEVIATION_M });
 
-function createSchoolVisit(getRandom, { deskM, durationS, returnsHome = false }) {
+function createSchoolVisit(getRandom, { destinationM, durationS, returnsHome = false }) {
   const fromM = -700 - 400 * getRandom();
   const speedMps = 1 + 0.6 * getRandom();
-  const legs = [{ toM: deskM, speedMps }, stayIndoors(durationS), ...(returnsHome ? [{ toM: fromM, speedMps }] : [])];
+  const legs = [
+    { toM: destinationM, speedMps },
+    stayIndoors(durationS),
+    ...(returnsHome ? [{ toM: fromM, speedMps }] : []),
+  ];
   return createSamples({ fromM, legs }, getRandom);
 }
 
-/** Each returns `{ samples, zones, expectsSilence? }`. Otherwise every true crossing must give one alert. */
+/** Each returns `{ samples, zones, expectsNoAlerts? }`. Otherwise every true crossing must give one alert. */
 export const SCENARIOS = {
   walkToSchool: (getRandom) => ({
     zones: [SCHOOL],
-    samples: createSchoolVisit(getRandom, { deskM: 0, durationS: 1200, returnsHome: true }),
+    samples: createSchoolVisit(getRandom, { destinationM: 0, durationS: 1200, returnsHome: true }),
   }),
   classroomNearEdge: (getRandom) => ({
     zones: [SCHOOL],
     samples: createSchoolVisit(getRandom, {
-      deskM: (getRandom() < 0.5 ? -1 : 1) * (70 + 20 * getRandom()),
+      destinationM: (getRandom() < 0.5 ? -1 : 1) * (70 + 20 * getRandom()),
       durationS: 3600,
     }),
   }),
   drivePast(getRandom) {
     const legs = [{ toM: 2000, speedMps: 8 + 6 * getRandom() }];
     const route = { fromM: -2000 - 1000 * getRandom(), northM: 150 * getRandom(), legs };
-    return { zones: [SCHOOL], samples: createSamples(route, getRandom), expectsSilence: true };
+    return { zones: [SCHOOL], samples: createSamples(route, getRandom), expectsNoAlerts: true };
   },
   singleJump(getRandom) {
     const samples = createSamples({ fromM: 0, legs: [stayIndoors(3600)] }, getRandom);
@@ -51,13 +55,13 @@ export const SCENARIOS = {
 export function scoreScenario(name, trackCount, seed = 'test') {
   const score = { expectedCount: 0, missedCount: 0, falseCount: 0, delaysMs: [] };
   for (let trackIndex = 0; trackIndex < trackCount; trackIndex += 1) {
-    const { samples, zones, expectsSilence } = SCENARIOS[name](createRandom(`${seed}/${name}/${trackIndex}`));
+    const { samples, zones, expectsNoAlerts } = SCENARIOS[name](createRandom(`${seed}/${name}/${trackIndex}`));
     const { alertsByZone } = replayReadings(
       samples.map(({ reading }) => reading),
       zones,
     );
     alertsByZone.forEach((alerts, zoneIndex) => {
-      const crossingTimes = expectsSilence ? [] : findCrossingTimes(samples, zones[zoneIndex]);
+      const crossingTimes = expectsNoAlerts ? [] : findCrossingTimes(samples, zones[zoneIndex]);
       score.expectedCount += crossingTimes.length;
       score.missedCount += Math.max(0, crossingTimes.length - alerts.length);
       score.falseCount += Math.max(0, alerts.length - crossingTimes.length);

@@ -30,7 +30,7 @@ export function createLocationReporter(session) {
   const listActiveSwitches = () => (isStopped ? [] : listSharingSwitches(session).filter(({ isOn }) => isOn));
 
   /** The zones tell planUpload which readings matter. */
-  function followZones() {
+  function subscribeToZones() {
     const previousUnsubscribers = zoneUnsubscribers;
     zoneUnsubscribers = listActiveSwitches().map(({ spaceId }) =>
       subscribeToSource(session, { spaceId, definition: safeZoneDefinition }),
@@ -44,7 +44,7 @@ export function createLocationReporter(session) {
       const isMapDenied = selectMapAccess(session.documentStore.getState(), sharingSwitch.spaceId) === 'denied';
       if (isMapDenied || permission.status !== 'granted') endDeviceSharing(session, sharingSwitch);
     }
-    followZones();
+    subscribeToZones();
     if (listActiveSwitches().length === 0) return setMode('off');
     const canStart = lifecycle.isActive() && permission.isServiceEnabled;
     if (!permission.isBackgroundAllowed) return setMode(canStart ? 'foreground' : 'off');
@@ -81,7 +81,7 @@ export function createLocationReporter(session) {
     stopReporting() {
       isStopped = true;
       clearTimeout(retryTimer);
-      followZones();
+      subscribeToZones();
     },
 
     /** Turns every switch off, and resolves once no reading can be uploaded any more. */
