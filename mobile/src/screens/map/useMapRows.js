@@ -4,17 +4,20 @@ import { hasMapAccess } from '@porchlight/common/spaces';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentMinute, useDeviceTimeZone } from '../../hooks/useClock.js';
-import { useCollection } from '../../hooks/useCollection.js';
+import { useLoadState } from '../../hooks/useCollection.js';
 import { useMembers } from '../../hooks/useMembers.js';
-import { useDeviceValue, useDocumentList, useSession } from '../../hooks/useSession.js';
+import { useDeviceValue, useDocumentList, useDocumentState, useSession } from '../../hooks/useSession.js';
 import { estimateServerTime, getSharingKey } from '../../store/location/sharing.js';
 import { selectView } from '../../store/views.js';
 import { describePoint } from './describeLocations.js';
 
-/** Like useCollection, but `documents` keeps its identity when only the state of the listener changes. */
+/** Like useCollection, but it renders only when a document, isSynced or loadState changes. */
 function useStableCollection(spaceId, definition) {
-  const view = useCollection(spaceId, definition);
-  return { ...view, documents: useDocumentList((state) => selectView(state, { spaceId, definition }).documents) };
+  return {
+    documents: useDocumentList((state) => selectView(state, { spaceId, definition }).documents),
+    isSynced: useDocumentState((state) => selectView(state, { spaceId, definition }).isSynced),
+    loadState: useLoadState(spaceId, definition),
+  };
 }
 
 /**
