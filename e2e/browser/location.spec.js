@@ -150,7 +150,7 @@ test('merges overlapping markers, and separates them after a press or a zoom', a
   await expect(markers).toHaveCount(2);
 });
 
-test('shares with one space from Settings, stops from a second device, and deletes the point after an offline sign-out', async ({
+test('shares with one space from Settings, and stops after an offline sign-out on either device', async ({
   backend,
   openDevice,
 }) => {
@@ -171,7 +171,12 @@ test('shares with one space from Settings, stops from a second device, and delet
   const secondPage = await openDevice({ user: owner });
   await getButton(secondPage, 'Settings').click();
   await expect(secondPage.getByText('Another of your devices is sharing')).toHaveCount(1);
+  await setOffline(secondPage, true);
   await getButton(secondPage, 'Stop sharing').click();
+  await expect(secondPage.getByText('Your other device keeps sharing until')).toBeVisible();
+  await getButton(secondPage, 'Sign out').click();
+  await expect(getSharingSwitch(secondPage)).toHaveCount(0);
+  await setOffline(secondPage, false);
   await expect(homeSwitch).not.toBeChecked();
   await expectPointCount(0);
   await homeSwitch.click();

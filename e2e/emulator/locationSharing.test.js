@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { revokeSessions } from '@porchlight/backend/src/accounts/sessions.js';
+import { DAY_MS } from '@porchlight/common/limits';
 import { planUpload } from '@porchlight/common/location';
 import { writeLocationPoint } from '@porchlight/mobile/src/api/location.js';
 import { initializeTranslations } from '@porchlight/mobile/src/i18n/index.js';
@@ -9,7 +10,7 @@ import { sendRevocations } from '@porchlight/mobile/src/store/location/revocatio
 import { getSharingSwitch, setLocationSharing } from '@porchlight/mobile/src/store/location/sharing.js';
 import { handleBackgroundReadings, locationTask } from '@porchlight/mobile/src/tasks/location/locationTask.js';
 import { createBackendDriver } from '../../dev/server/createBackendDriver.js';
-import { matchRejection } from '../support/emulators.js';
+import { createClient, matchRejection } from '../support/emulators.js';
 import { disconnectSession, killSession, openSession, restoreConnection, waitForSync } from '../support/openSession.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -59,6 +60,8 @@ async function createFixture(context) {
         return handleBackgroundReadings({ waitForSession: async () => session }, [reading]);
       },
       advanceTime: (durationMs) => (elapsedMs += durationMs),
+      signOut: () => stopApp().then(() => locationTask.erase(session)),
+      sendRevocations: async () => sendRevocations({ ...session.services, firebase: await createClient() }),
     };
   }
 
@@ -115,7 +118,7 @@ test('stops the first device when a second takes over, even if the second has si
   await waitUntil(() => !device.location.isRunning);
 });
 
-test('deletes the point at sign-out only with the revocationKey of the reporting device', async (context) => {
+test('deletes the point at sign-out, and ignores a wrong revocationKey', async (context) => {
   const { key, device, fetchLatitude } = await createFixture(context);
   const revokeSharing = (args) => backend.callAs(null, 'revokeLocationSharing', { ...key, ...args });
   const { revocationKey } = device.getSwitch();
@@ -129,9 +132,8 @@ test('deletes the point at sign-out only with the revocationKey of the reporting
     await assert.rejects(revokeSharing(args), matchRejection('invalid-argument'));
   assert.equal((await backend.getDocuments(`spaces/${key.spaceId}/locationSwitches`)).length, 1);
   assert.equal(await fetchLatitude(), 1);
-  await device.stopApp();
-  await locationTask.erase(device.session);
-  assert.equal(await sendRevocations(device.session.services), true);
+  await device.signOut();
+  assert.equal(await device.sendRevocations(), true);
   assert.deepEqual([await fetchLatitude(), device.location.isRunning], [null, false]);
 });
 
@@ -144,6 +146,72 @@ test('ignores the revocationKey of a device that another has superseded', async 
   await secondDevice.reportLatitude(2);
   await backend.callAs(null, 'revokeLocationSharing', { ...key, revocationKey });
   assert.equal(await fetchLatitude(), 2);
+});
+
+for (const [action, switchValues] of [
+  ['stops sharing', [false]],
+  ['switches on and off', [true, false]],
+  ['takes over', [true]],
+]) {
+  test(`stops the first device when a second ${action} offline and signs out before reconnecting`, async (context) => {
+    const { device, startDevice, fetchLatitude } = await createFixture(context);
+    const secondDevice = await startDevice();
+    secondDevice.advanceTime(20_000);
+    await disconnectSession(secondDevice.session);
+    for (const isOn of switchValues) await secondDevice.setSharing(isOn);
+    await secondDevice.signOut();
+    assert.equal(await fetchLatitude(), 1);
+    assert.equal(await secondDevice.sendRevocations(), true);
+    await device.reportLatitude(3, { afterMs: 60_000 });
+    assert.deepEqual([await fetchLatitude(), device.getSwitch()], [null, undefined]);
+  });
+}
+
+test('stops sharing on reconnecting when the clock was set a day forward offline', async (context) => {
+  const { device, fetchLatitude } = await createFixture(context);
+  await disconnectSession(device.session);
+  device.advanceTime(DAY_MS);
+  await device.setSharing(false);
+  await restoreConnection(device.session);
+  await waitUntil(async () => (await fetchLatitude()) === null);
+});
+
+test('deletes the own point when the stored switchedAt is ahead of the server time', async (context) => {
+  const { device, fetchLatitude } = await createFixture(context);
+  device.advanceTime(180_000);
+  await device.setSharing(true);
+  await device.reportLatitude(2);
+  assert.equal(await fetchLatitude(), 2);
+  await disconnectSession(device.session);
+  await device.setSharing(false);
+  await restoreConnection(device.session);
+  await waitUntil(async () => (await fetchLatitude()) === null);
+});
+
+test('accepts accountRevocationKey only for an earlier switch in a joined space, until sessions are revoked', async (context) => {
+  const { key, device, fetchLatitude } = await createFixture(context);
+  const { switchedAt } = device.getSwitch();
+  const { accountRevocationKey } = await backend.getDocument(`users/${key.userId}`);
+  const revocation = { ...key, revocationKey: randomUUID(), accountRevocationKey, switchedAt: switchedAt + DAY_MS };
+  const revokeSharing = (args) => backend.callAs(null, 'revokeLocationSharing', { ...revocation, ...args });
+  const fetchSwitch = (spaceId) => backend.getDocument(`spaces/${spaceId}/locationSwitches/${key.userId}`);
+  await device.stopApp();
+  for (const args of [
+    { accountRevocationKey: randomUUID() },
+    { accountRevocationKey: null },
+    { switchedAt: switchedAt - 1 },
+    { spaceId: 'other' },
+  ])
+    await revokeSharing(args);
+  assert.deepEqual([await fetchLatitude(), await fetchSwitch('other')], [1, undefined]);
+
+  await revokeSharing();
+  const expectedSwitch = await fetchSwitch(key.spaceId);
+  assert.equal(await fetchLatitude(), null);
+  assert.ok(expectedSwitch.switchedAt < revocation.switchedAt, 'switchedAt must be capped at the server time');
+  await revokeSessions(backend.context, key.userId);
+  await revokeSharing();
+  assert.deepEqual(await fetchSwitch(key.spaceId), expectedSwitch);
 });
 
 test('does not resume sharing on a device that was offline while the module was off', async (context) => {

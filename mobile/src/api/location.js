@@ -58,16 +58,17 @@ export function writeLocationPoint(firebase, target, { switchedAt, revocationKey
   });
 }
 
-/** Deletes the point and stops every device that began to share up to switchedAt. One that began later carries on. */
-export function deleteLocationPoint(firebase, target, { switchedAt }) {
+/** Deletes the point and stops the reporting device, unless that is another one that began after switchedAt. */
+export function deleteLocationPoint(firebase, target, { switchedAt, revocationKey }) {
   return runLocationTransaction(firebase, target, async ({ getSwitch, setSwitch, deletePoint }) => {
-    if ((await getSwitch())?.switchedAt > switchedAt) return;
-    setSwitch({ switchedAt, revocationKey: null });
+    const storedSwitch = await getSwitch();
+    if (storedSwitch?.switchedAt > switchedAt && storedSwitch.revocationKey !== revocationKey) return;
+    setSwitch({ switchedAt: Math.max(switchedAt, storedSwitch?.switchedAt ?? 0), revocationKey: null });
     deletePoint();
   });
 }
 
-/** Works signed out. `revocation` is `{ spaceId, userId, revocationKey }`. */
+/** Works signed out. `revocation` is `{ spaceId, userId, revocationKey, accountRevocationKey?, switchedAt? }`. */
 export function revokeLocationSharing(firebase, revocation) {
   return callFunction(firebase, 'revokeLocationSharing', revocation, { timeoutMs: LOCATION_TIMEOUT_MS });
 }

@@ -24,7 +24,9 @@ export default {
     'Another of your devices is sharing your location here. Turn on the switch to use this one instead.',
   'location.stopSharing': 'Stop sharing',
   'location.offline': 'Positions aren’t sent or updated while you’re offline.',
-  'location.deletionPending': 'Sharing is off. Your last position will be removed as soon as you’re back online.',
+  'location.stopPending': 'Your other device keeps sharing until this one is back online.',
+  'location.deletionPending':
+    'Sharing is off on this device. Your last position will be removed as soon as you’re back online.',
   'location.denied':
     'Porchlight isn’t allowed to use your location, so your position isn’t shared and safe zones can’t tell when you arrive. To share it, allow location in Settings.',
   'location.serviceDisabled': 'Location is turned off on this phone, so your position isn’t being updated.',

@@ -24,7 +24,9 @@ export default {
     'Otro de tus dispositivos comparte aquí tu ubicación. Activa el interruptor para usar este en su lugar.',
   'location.stopSharing': 'Dejar de compartir',
   'location.offline': 'Sin conexión, las posiciones no se envían ni se actualizan.',
-  'location.deletionPending': 'Ya no compartes. Tu última posición se borrará en cuanto vuelvas a tener conexión.',
+  'location.stopPending': 'Tu otro dispositivo seguirá compartiendo hasta que este vuelva a tener conexión.',
+  'location.deletionPending':
+    'Este dispositivo ya no comparte. Tu última posición se borrará en cuanto vuelvas a tener conexión.',
   'location.denied':
     'Porchlight no tiene permiso para usar tu ubicación, así que tu posición no se comparte y las zonas seguras no saben cuándo llegas. Para compartirla, permite la ubicación en Ajustes.',
   'location.serviceDisabled': 'La ubicación está desactivada en este teléfono, así que tu posición no se actualiza.',

@@ -6,28 +6,28 @@ import { useSession, useSyncStatus } from '../../hooks/useSession.js';
 import { setLocationSharing } from '../../store/location/sharing.js';
 import { SPACING } from '../../theme/index.js';
 import ActionNotice from './ActionNotice.js';
-import { useIsSharedElsewhere } from './useIsSharedElsewhere.js';
+import { useOtherDeviceStatus } from './useOtherDeviceStatus.js';
 
 /** Says why the space can still see the user's position although this device's switch is off. */
 export default function SharingStatusNotice({ spaceId, sharingSwitch }) {
   const { t } = useTranslation();
   const session = useSession();
   const isOffline = useSyncStatus(({ connectionStatus }) => connectionStatus === 'offline');
-  const isSharedElsewhere = useIsSharedElsewhere(spaceId, sharingSwitch);
+  const otherDeviceStatus = useOtherDeviceStatus(spaceId, sharingSwitch);
   const isDeletionPending = isOffline && sharingSwitch?.isOn === false;
   const [handleStop] = useAction(() => setLocationSharing(session, spaceId, false));
-  if (!isSharedElsewhere && !isDeletionPending) return null;
+  if (otherDeviceStatus !== 'sharing' && !isDeletionPending) return null;
   return (
     <View style={styles.container}>
-      {isSharedElsewhere ? (
+      {otherDeviceStatus === 'sharing' && (
         <ActionNotice
           message={t('location.otherDevice')}
           actionLabel={t('location.stopSharing')}
           onAction={handleStop}
         />
-      ) : (
-        <Notice message={t('location.deletionPending')} />
       )}
+      {otherDeviceStatus === 'stopping' && <Notice tone="warning" message={t('location.stopPending')} />}
+      {otherDeviceStatus === 'none' && <Notice message={t('location.deletionPending')} />}
     </View>
   );
 }

@@ -1,16 +1,18 @@
 import { revokeLocationSharing } from '../../api/location.js';
 import { AppError } from '../errors.js';
+import { selectUser } from '../users.js';
 
-// Sign-out discards the user's token, perhaps offline. A revocation `{ spaceId, userId, revocationKey }` can still
-// delete the point that this device wrote, so it is stored outside the user's rows until the server has answered.
+// Sign-out discards the user's token, perhaps offline. A revocation, the arguments of revokeLocationSharing, can still
+// turn a switch off without one, so it is stored outside the user's rows until the server has answered.
 
 const KEY_PREFIX = 'porchlight/locationRevocations/';
 
-export function storeRevocations({ services, userId }, sharingSwitches) {
+export function storeRevocations({ services, userId, documentStore }, sharingSwitches) {
+  const accountRevocationKey = selectUser(documentStore.getState())?.accountRevocationKey;
   return services.asyncStorage.multiSet(
-    sharingSwitches.map(({ spaceId, revocationKey }) => [
+    sharingSwitches.map(({ spaceId, revocationKey, switchedAt }) => [
       KEY_PREFIX + revocationKey,
-      JSON.stringify({ spaceId, userId, revocationKey }),
+      JSON.stringify({ spaceId, userId, revocationKey, accountRevocationKey, switchedAt }),
     ]),
   );
 }

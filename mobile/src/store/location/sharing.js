@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@porchlight/common/limits';
 import { isModuleAvailable } from '@porchlight/common/modules';
 import { deleteLocationPoint } from '../../api/location.js';
 import { getDeviceValue, setDeviceValue } from '../deviceValues.js';
@@ -5,6 +6,8 @@ import { selectOwnMembership, selectSpace, selectSpaceAccess } from '../spaces.j
 
 // A space's switch is the device value `{ isOn, switchedAt, revocationKey }`, with switchedAt in server time.
 // It stays, with isOn=false, until the server has deleted the point.
+
+const CLOCK_TOLERANCE_MS = MINUTE_MS;
 
 export const getSharingKey = (spaceId) => ({ spaceId, name: 'locationSharing' });
 
@@ -55,10 +58,10 @@ export function endDeviceSharing(session, { spaceId, ...sharingSwitch }) {
 }
 
 export async function deleteOwnPoint(session, sharingSwitch) {
-  await deleteLocationPoint(
-    session.firebase,
-    { spaceId: sharingSwitch.spaceId, userId: session.userId },
-    sharingSwitch,
-  );
+  // A device clock that was set forward offline gives a future switchedAt, which the rules would reject.
+  const now = estimateServerTime(session);
+  const switchedAt = sharingSwitch.switchedAt > now + CLOCK_TOLERANCE_MS ? now : sharingSwitch.switchedAt;
+  const target = { spaceId: sharingSwitch.spaceId, userId: session.userId };
+  await deleteLocationPoint(session.firebase, target, { ...sharingSwitch, switchedAt });
   removeSharingSwitch(session, sharingSwitch);
 }
