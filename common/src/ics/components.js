@@ -83,5 +83,5 @@ export function parseProperties(component) {
       hasMalformedLine = true;
     }
   }
-  return { ...component, properties, hasMalformedLine };
+  return { properties, hasMalformedLine, ...component };
 }

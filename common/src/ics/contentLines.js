@@ -34,6 +34,7 @@ function decodeQuotedPrintable(line) {
 
 /** Rewrites the deviations from RFC 5545 that exporters make, so that ical.js can parse the line. */
 export function normalizeLine(line) {
+  if (!/[;\\]/.test(line)) return line;
   // ical.js takes quadratic time in the number of parameters. The cut is far past the limit of any text field.
   const isQuotedPrintable = QUOTED_PRINTABLE_PATTERN.test(line);
   const isUnbounded = isQuotedPrintable || line.split(';', MAX_PARAMETER_COUNT).length === MAX_PARAMETER_COUNT;

@@ -9,7 +9,7 @@ import { getLocalDate } from '../time/index.js';
 import { getKeyword, getProperty } from './components.js';
 import { createSeriesParts } from './createSeriesParts.js';
 import { getEndInstant, readEventFields } from './readEventFields.js';
-import { getAllDayDate } from './readRule.js';
+import { getAllDayDate } from './timeValues.js';
 
 export const isCancelled = (component) =>
   component.isCancellation || /^CANCELL?ED$/.test(getKeyword(component, 'status'));
@@ -58,7 +58,7 @@ function getExtraTimeFields(series, value) {
 }
 
 /** Returns `(value) => date`: the date of the occurrence of the series that a time value falls on, if there is one. */
-function createDateFinder(series) {
+export function createDateFinder(series) {
   const recurrence = compileRecurrence(series);
   const isOccurrenceDate = (date) =>
     recurrence ? recurrence.listDates(date, date).length > 0 : date === getEventStartDate(series);
@@ -73,8 +73,12 @@ function createDateFinder(series) {
 /**
  * Converts an event with its RDATE, EXDATE and overrides. An occurrence of its rule that is changed or excluded becomes
  * an exception, and an occurrence outside the rule becomes a single event. Each id starts with that of the series.
+ * excludedDates count as EXDATE values, and an RDATE or override whose time value fails isInSeries is ignored.
  */
-export function convertSeries(series, { component, overrideComponents }, context) {
+export function convertSeries(series, options, context) {
+  const { component, overrideComponents, excludedDates = [], isInSeries = () => true } = options;
+  const hasListedDates = getProperty(component, 'rdate') || getProperty(component, 'exdate');
+  if (!hasListedDates && overrideComponents.length + excludedDates.length === 0) return [series];
   const findDate = createDateFinder(series);
   const getStart = (value) => getExtraTimeFields(series, value).start;
   const isOccurrenceStart = (value, date) => series.allDay || getStart(value) === moveEventToDate(series, date).start;
@@ -87,7 +91,7 @@ export function convertSeries(series, { component, overrideComponents }, context
   const extrasByStart = new Map();
   const changesByDate = new Map();
   const futureChangesByDate = new Map();
-  for (const value of extraValues) {
+  for (const value of extraValues.filter(isInSeries)) {
     const date = findDate(value);
     if (!date || !isOccurrenceStart(value, date))
       extrasByStart.set(getStart(value), { ...series, ...getExtraTimeFields(series, value) });
@@ -95,11 +99,12 @@ export function convertSeries(series, { component, overrideComponents }, context
   for (const { original, fields, isForFuture } of overrideComponents.flatMap((override) =>
     readOverride(override, series, context),
   )) {
+    if (!isInSeries(original)) continue;
     const date = findDate(original);
     if (!date || extrasByStart.has(getStart(original))) extrasByStart.set(getStart(original), fields);
     else (isForFuture && series.rrule ? futureChangesByDate : changesByDate).set(date, fields);
   }
-  for (const value of excludedValues) {
+  for (const value of [...excludedValues, ...excludedDates.map((date) => ({ date }))]) {
     if (extrasByStart.delete(getStart(value))) continue;
     // An EXDATE at another time of day excludes nothing, except that exporters write midnight to mean the whole date.
     const candidates = value.time === '00:00:00' ? [value, { date: value.date }] : [value];

@@ -63,9 +63,9 @@ export function createTimeReader(components, defaultTimeZone) {
     if (!value?.time) return value;
     const localTime = `${value.date}T${value.time}`;
     if (value.offsetMs !== null)
-      return { ...value, instant: Date.parse(`${localTime}Z`) - value.offsetMs, timeZone: 'UTC' };
+      return { instant: Date.parse(`${localTime}Z`) - value.offsetMs, timeZone: 'UTC', ...value };
     if (zoneId) return { ...value, ...resolveLocalTime(localTime, zoneId, calendarIndex) };
-    return { ...value, instant: getInstant(localTime, floatingTimeZone), timeZone: floatingTimeZone };
+    return { instant: getInstant(localTime, floatingTimeZone), timeZone: floatingTimeZone, ...value };
   }
 
   return (component, propertyName, floatingTimeZone = defaultTimeZone) =>

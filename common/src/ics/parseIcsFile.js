@@ -3,12 +3,13 @@ import { compileRecurrence } from '../calendar/index.js';
 import { eventDefinition } from '../collections/definitions/calendar.js';
 import { LIMITS } from '../limits/index.js';
 import { getProperties, getText, parseProperties, splitComponents } from './components.js';
+import { convertRuleSet } from './convertRuleSet.js';
 import { convertOrphanOverrides, convertSeries, isCancelled } from './convertSeries.js';
 import { createTimeReader } from './createTimeReader.js';
 import { groupRevisions } from './groupRevisions.js';
 import { checkEventCount, checkIcsFileSize } from './IcsFileError.js';
 import { readEventFields, truncateText } from './readEventFields.js';
-import { isRuleTooFrequent, readRule } from './readRule.js';
+import { isRuleTooFrequent, readRules } from './readRules.js';
 
 const ITEMS_PER_STEP = 200;
 const NON_EVENT_NAMES = ['VTODO', 'VJOURNAL', 'VFREEBUSY'];
@@ -20,6 +21,7 @@ const SKIP_CODES = [
   'not-an-event',
   'out-of-range',
   'repeat-empty',
+  'repeat-too-complex',
   'repeat-too-frequent',
   'superseded',
 ];
@@ -35,7 +37,13 @@ function convertGroup({ id, component, overrideComponents }, context) {
   if (!start) return skipEvent('invalid-start');
   if (isRuleTooFrequent(component)) return skipEvent('repeat-too-frequent');
   const event = { id, ...readEventFields(component, start, context) };
-  const series = { ...event, rrule: readRule(component, { event, start }, context) };
+  const { rules, exclusionRules } = readRules(component, { event, start }, context);
+  if (rules.length > 1 || exclusionRules.length > 0) {
+    const events = convertRuleSet(event, { component, overrideComponents, rules, exclusionRules }, context);
+    return events ?? skipEvent('repeat-too-complex');
+  }
+  if (rules[0] === null) context.addWarning(component, 'invalid-repeat');
+  const series = { rrule: rules[0] ?? null, ...event };
   const recurrence = compileRecurrence(series);
   if (recurrence && recurrence.lastDate < recurrence.firstDate) {
     return [...skipEvent('repeat-empty', { eventId: id }), ...convertOrphanOverrides(id, overrideComponents, context)];
@@ -91,7 +99,13 @@ export function* parseIcsFileInSteps(text, { timeZone, defaultTitle = '(No title
   if (truncatedLineNumber) addWarning({ properties: [], lineNumber: truncatedLineNumber }, 'file-truncated');
   checkEventCount(eventComponents.reduce((count, component) => count + countListedDates(component), 0));
 
-  const context = { timeZone, defaultTitle, addWarning, readTimes: createTimeReader(components, timeZone) };
+  const context = {
+    timeZone,
+    defaultTitle,
+    addWarning,
+    readTimes: createTimeReader(components, timeZone),
+    combinedRuleCount: 0,
+  };
   const eventLists = yield* mapInSteps(
     groupRevisions(eventComponents, context),
     (group) => convertToValidEvents(group, context),

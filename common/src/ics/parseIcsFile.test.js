@@ -96,7 +96,7 @@ test('keeps an event that has one unusable property, and says which', () => {
     ['DTEND:20270301T160000Z', 'invalid-end'],
     ['DURATION:soon', 'invalid-end'],
     ['RRULE:FREQ=WEEKLY;BYDAY=XX', 'invalid-repeat'],
-    ['RRULE:FREQ=DAILY;COUNT=1|EXRULE:FREQ=WEEKLY', 'partial-repeat'],
+    ['RRULE:FREQ=DAILY;COUNT=1|EXDATE:tomorrow', 'partial-repeat'],
     ['a line that was never folded', 'malformed-line'],
   ];
   for (const [content, expectedCode] of cases) {

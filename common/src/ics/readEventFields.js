@@ -1,12 +1,12 @@
 import ICAL from 'ical.js';
 import { MINUTES_PER_DAY } from '../calendar/index.js';
 import { DAY_MS, HOUR_MS, LIMITS } from '../limits/index.js';
-import { addDaysToDate, getDayStartInstant, getInstant } from '../time/index.js';
+import { addDaysToDate, formatIsoInstant, getDayStartInstant, getInstant } from '../time/index.js';
 import { getKeyword, getProperty, getText, parseProperties } from './components.js';
 import { convertRichText } from './convertRichText.js';
 import { isOwnUid } from './eventIds.js';
-import { getAllDayDate } from './readRule.js';
 import { replaceControlCharacters } from './replaceControlCharacters.js';
+import { getAllDayDate } from './timeValues.js';
 
 const MIDNIGHT = '00:00:00';
 const REPLACEMENT_CHARACTER = '\uFFFD';
@@ -52,8 +52,9 @@ function readTextFields(component, { defaultTitle, addWarning }) {
 function readAlarmMinutes(alarm, { start, end, allDay }, { readTimes }) {
   const duration = parseDuration(getText(alarm, 'trigger'));
   const isFromEnd = String(getProperty(alarm, 'trigger')?.params.related).toUpperCase() === 'END';
-  const instant =
-    readTimes(alarm, 'trigger')[0]?.instant ?? Date.parse(isFromEnd ? end : start) + duration?.toSeconds() * 1000;
+  const instant = duration
+    ? Date.parse(isFromEnd ? end : start) + duration.toSeconds() * 1000
+    : readTimes(alarm, 'trigger')[0]?.instant;
   const minutes = Math.round((Date.parse(start) - instant) / 60_000);
   // The reminder of an all-day event counts whole days. Adding 0 turns -0 into 0.
   return (allDay ? Math.ceil(minutes / MINUTES_PER_DAY) * MINUTES_PER_DAY : minutes) + 0;
@@ -107,8 +108,8 @@ function readTimeFields(component, start, { readTimes, timeZone, addWarning }) {
   if (allDay) return { start: from, end: to > from ? addDaysToDate(to, -1) : from, allDay, timeZone };
   const isSingleInUtc = start.timeZone === 'UTC' && !getText(component, 'rrule');
   return {
-    start: new Date(from).toISOString(),
-    end: new Date(to > from ? to : from).toISOString(),
+    start: formatIsoInstant(from),
+    end: formatIsoInstant(to > from ? to : from),
     allDay,
     timeZone: isSingleInUtc ? timeZone : start.timeZone,
   };
@@ -121,9 +122,6 @@ export function readEventFields(component, start, context) {
     context.addWarning(component, warning.code, warning.params);
   if (component.hasMalformedLine) context.addWarning(component, 'malformed-line');
   const timeFields = readTimeFields(component, start, context);
-  return {
-    ...readTextFields(component, context),
-    ...timeFields,
-    reminderMinutes: readReminderMinutes(component, timeFields, context),
-  };
+  const { title, location, note } = readTextFields(component, context);
+  return { title, location, note, reminderMinutes: readReminderMinutes(component, timeFields, context), ...timeFields };
 }

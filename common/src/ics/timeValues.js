@@ -23,3 +23,9 @@ export function parseTimeValue(text) {
   // Date cannot represent a leap second.
   return { date, time: `${hour}:${minute}:${second === '60' ? '59' : second}`, offsetMs };
 }
+
+/** Exchange names a day of an all-day series by its local midnight in UTC, which east of Greenwich is the day before. */
+export function getAllDayDate({ date, time, offsetMs }) {
+  const isEasternMidnight = offsetMs === 0 && time >= '11' && /:[03]0:00$/.test(time);
+  return isEasternMidnight ? addDaysToDate(date, 1) : date;
+}

@@ -37,6 +37,8 @@ export default {
   'calendarFiles.warning.not-an-event': 'It’s a task, journal entry or availability record, not an event.',
   'calendarFiles.warning.out-of-range': 'One of its dates is too far in the past or future.',
   'calendarFiles.warning.repeat-empty': 'Its repeat ends before it starts.',
+  'calendarFiles.warning.repeat-too-complex':
+    'It combines several repeat rules in a way that can’t be copied exactly. Add it by hand.',
   'calendarFiles.warning.repeat-too-frequent': 'It repeats by the hour or minute. The limit is once a day.',
   'calendarFiles.warning.invalid-end': 'Its end is unreadable or before its start, so only the start is kept.',
   'calendarFiles.warning.invalid-repeat': 'Its repeat can’t be read, so only the first date is kept.',

@@ -39,6 +39,8 @@ export default {
     'Es una tarea, una nota de diario o un registro de disponibilidad, no un evento.',
   'calendarFiles.warning.out-of-range': 'Una de sus fechas queda demasiado lejos en el pasado o el futuro.',
   'calendarFiles.warning.repeat-empty': 'Su repetición termina antes de empezar.',
+  'calendarFiles.warning.repeat-too-complex':
+    'Combina varias reglas de repetición de un modo que no se puede copiar con exactitud. Añádelo a mano.',
   'calendarFiles.warning.repeat-too-frequent': 'Se repite por horas o minutos. El límite es una vez al día.',
   'calendarFiles.warning.invalid-end': 'Su fin es ilegible o anterior al inicio, así que solo se conserva el inicio.',
   'calendarFiles.warning.invalid-repeat': 'No se puede leer su repetición, así que solo se conserva la primera fecha.',

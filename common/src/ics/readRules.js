@@ -1,8 +1,7 @@
 import { compileRecurrence, formatRuleParts, formatRuleUntil, parseRuleParts } from '../calendar/index.js';
 import { LIMITS } from '../limits/index.js';
-import { addDaysToDate } from '../time/index.js';
 import { getProperties, getText } from './components.js';
-import { parseTimeValue } from './timeValues.js';
+import { getAllDayDate, parseTimeValue } from './timeValues.js';
 
 const SUB_DAILY_FREQUENCIES = ['HOURLY', 'MINUTELY', 'SECONDLY'];
 const TIME_PART_NAMES = ['BYHOUR', 'BYMINUTE', 'BYSECOND'];
@@ -17,12 +16,6 @@ export function isRuleTooFrequent(component) {
   return SUB_DAILY_FREQUENCIES.includes(parts.FREQ) || TIME_PART_NAMES.some((name) => parts[name]?.includes(','));
 }
 
-/** Exchange names a day of an all-day series by its local midnight in UTC, which east of Greenwich is the day before. */
-export function getAllDayDate({ date, time, offsetMs }) {
-  const isEasternMidnight = offsetMs === 0 && time >= '11' && /:[03]0:00$/.test(time);
-  return isEasternMidnight ? addDaysToDate(date, 1) : date;
-}
-
 function normalizeUntil(text, event, component) {
   const value = parseTimeValue(text);
   if (!value) return text;
@@ -34,26 +27,32 @@ function normalizeUntil(text, event, component) {
   return formatRuleUntil(isFromExchange ? getAllDayDate(value) : value.date, event);
 }
 
-/** Returns the rrule of a VEVENT whose other fields are `event`, or null if it has none or an invalid one. */
-export function readRule(component, { event, start }, { addWarning }) {
-  const ruleTexts = [...new Set(getProperties(component, 'rrule').map(({ values }) => values[0].trim()))].filter(
-    Boolean,
-  );
-  if (ruleTexts.length === 0) return null;
-  const { BYHOUR, BYMINUTE, BYSECOND, ...parts } = parseLooseRule(ruleTexts[0]);
+/** Returns the rrule for the value of an RRULE or EXRULE, or null if it is invalid. */
+function convertRule(text, { component, event, start, addWarning }) {
+  const { BYHOUR, BYMINUTE, BYSECOND, ...parts } = parseLooseRule(text);
   // Some exporters write 0 or -1 for a part that is not set.
   for (const name of ['COUNT', 'INTERVAL']) if (Number(parts[name]) <= 0) delete parts[name];
   parts.UNTIL &&= normalizeUntil(parts.UNTIL, event, component);
   const rrule = formatRuleParts(parts);
-  if (rrule.length > LIMITS.recurrenceRuleLength || !compileRecurrence({ ...event, rrule })) {
-    addWarning(component, 'invalid-repeat');
-    return null;
-  }
+  if (rrule.length > LIMITS.recurrenceRuleLength || !compileRecurrence({ ...event, rrule })) return null;
   const hasOtherTime =
     !event.allDay &&
     [BYHOUR, BYMINUTE, BYSECOND].some(
       (value, index) => value && Number(value) !== Number(start.time.split(':')[index]),
     );
-  if (ruleTexts.length > 1 || hasOtherTime || getText(component, 'exrule')) addWarning(component, 'partial-repeat');
+  if (hasOtherTime) addWarning(component, 'partial-repeat');
   return rrule;
+}
+
+/**
+ * Returns the distinct `rules` and `exclusionRules` of a VEVENT whose other fields are `event`, with null for each
+ * invalid one.
+ */
+export function readRules(component, { event, start }, { addWarning }) {
+  const [rules, exclusionRules] = ['rrule', 'exrule'].map((name) =>
+    [...new Set(getProperties(component, name).map(({ values }) => values[0].trim()))]
+      .filter(Boolean)
+      .map((text) => convertRule(text, { component, event, start, addWarning })),
+  );
+  return { rules, exclusionRules };
 }
