@@ -1,5 +1,6 @@
 import { IANA_ALIAS_MAP, WINDOWS_TO_IANA_MAP } from 'windows-iana';
 import { isValidTimeZone } from '../time/index.js';
+import { SPANISH_PLACE_NAMES } from './spanishPlaceNames.js';
 
 const MAX_RESULT_COUNT = 30;
 const WORLD_TERRITORY = '001';
@@ -15,6 +16,15 @@ function normalizeWords(text) {
     .replace(/[\s/_,.()-]+/g, ' ');
 }
 
+function translateToSpanish(description) {
+  return description
+    .replace(/^(\d+) hours? ahead of UTC$/, 'UTC+$1')
+    .replace(/^(\d+) hours? behind UTC$/, 'UTC-$1')
+    .split(', ')
+    .map((placeName) => SPANISH_PLACE_NAMES[placeName] ?? placeName)
+    .join(', ');
+}
+
 /** The principal zone of each offset region comes first, so that a country's largest cities lead its results. */
 function buildSearchIndex() {
   const principalZones = new Set(
@@ -22,16 +32,18 @@ function buildSearchIndex() {
   );
   return IANA_ALIAS_MAP.map(({ description, alias }) => ({
     timeZone: alias[0],
-    words: normalizeWords(`${description} ${alias}`),
+    words: normalizeWords(`${description} ${translateToSpanish(description)} ${alias}`),
   })).sort((left, right) => principalZones.has(right.timeZone) - principalZones.has(left.timeZone));
 }
 
-/** Returns the city and country of an IANA time zone, in English. */
-export function describeTimeZone(timeZone) {
-  return IANA_ALIAS_MAP.find(({ alias }) => alias.includes(timeZone))?.description ?? timeZone.replaceAll('_', ' ');
+/** Returns the city and country of an IANA time zone, in Spanish for language='es' and otherwise in English. */
+export function describeTimeZone(timeZone, language) {
+  const description = IANA_ALIAS_MAP.find(({ alias }) => alias.includes(timeZone))?.description;
+  if (!description) return timeZone.replaceAll('_', ' ');
+  return language === 'es' ? translateToSpanish(description) : description;
 }
 
-/** Returns the time zones in whose city, country or IANA names every word of `query` starts a word. */
+/** Returns the time zones in whose English, Spanish or IANA names every word of `query` starts a word. */
 export function searchTimeZones(query) {
   searchIndex ??= buildSearchIndex();
   const queryWords = normalizeWords(query).trim().split(' ');

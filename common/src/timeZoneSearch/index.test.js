@@ -8,6 +8,11 @@ for (const [query, expectedTimeZone] of [
   ['são paulo', 'America/Sao_Paulo'],
   ['sao pau', 'America/Sao_Paulo'],
   ['spain', 'Europe/Madrid'],
+  ['España', 'Europe/Madrid'],
+  ['nueva york', 'America/New_York'],
+  ['londres reino unido', 'Europe/London'],
+  ['ciudad de mexico', 'America/Mexico_City'],
+  ['alemania', 'Europe/Berlin'],
   ['Kolkata', 'Asia/Calcutta'],
 ]) {
   test(`searchTimeZones finds ${expectedTimeZone} for ${JSON.stringify(query)}`, () => {
@@ -23,5 +28,6 @@ test('searchTimeZones lists a principal zone before a minor one, and nothing for
 
 test('describeTimeZone names the city for any alias, and falls back to the IANA name', () => {
   assert.equal(describeTimeZone('Asia/Kolkata'), 'Kolkata, India');
+  assert.equal(describeTimeZone('US/Eastern', 'es'), 'Nueva York, Estados Unidos');
   assert.equal(describeTimeZone('America/Ciudad_Juarez'), 'America/Ciudad Juarez');
 });
