@@ -5,5 +5,6 @@ import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import '@formatjs/intl-pluralrules/locale-data/es.js';
 import '@formatjs/intl-datetimeformat/polyfill-force.js';
-import '@formatjs/intl-datetimeformat/locale-data/en.js';
+// Intl.DateTimeFormat supplies only UTC offsets, and the root locale has the least data to prepare at start-up.
+import '@formatjs/intl-datetimeformat/locale-data/und.js';
 import '@formatjs/intl-datetimeformat/add-all-tz.js';
