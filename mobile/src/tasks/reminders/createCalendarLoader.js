@@ -23,7 +23,9 @@ function selectCalendars(state) {
 
 /** Returns the values on which loadCalendars depends, for a shallow comparison. The cost grows only with the spaces. */
 export function selectCalendarDependencies(state) {
-  return selectUser(state)?.spaceIds.flatMap((spaceId) => [
+  const user = selectUser(state);
+  if (!user) return [null];
+  return user.spaceIds.flatMap((spaceId) => [
     spaceId,
     selectSpace(state, spaceId),
     selectOwnMembership(state, spaceId),

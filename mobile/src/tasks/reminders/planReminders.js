@@ -4,7 +4,8 @@ import { getLocalDate } from '@porchlight/common/time';
 import hashString from 'string-hash';
 import { formatInstant, formatRelativeDate } from '../../i18n/formatDates.js';
 import { i18n } from '../../i18n/index.js';
-import { getReminderTime } from './getReminderTime.js';
+import { createReminderTimeResolver } from './createReminderTimeResolver.js';
+import { widenSearch } from './widenSearch.js';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
 export const MAX_PENDING_REMINDERS = 60;
@@ -12,7 +13,6 @@ export const MAX_PENDING_REMINDERS = 60;
 /** Android can fire an alarm late, so a reminder that is this much overdue is still in the plan and is not cancelled. */
 const OVERDUE_TOLERANCE_MS = 30 * MINUTE_MS;
 
-/** The search widens only while it has found fewer than MAX_PENDING_REMINDERS. */
 const SEARCH_DAY_COUNTS = [3, 31, 367];
 
 /** Keeps the exceptions and earlier parts of series too, because they decide which occurrences exist. */
@@ -30,12 +30,9 @@ function listSpaceReminders({ space, events, memberships }, { userId, timeZone, 
     endDate: getLocalDate(toTime + maxLeadMs + 2 * DAY_MS, timeZone),
     timeZone,
   };
+  const getReminderTime = createReminderTimeResolver({ userId, memberships, timeZone });
   return expandOccurrences(events, range)
-    .map((occurrence) => ({
-      space,
-      occurrence,
-      fireAt: getReminderTime(occurrence, { userId, memberships, timeZone }),
-    }))
+    .map((occurrence) => ({ space, occurrence, fireAt: getReminderTime(occurrence) }))
     .filter(({ fireAt }) => fireAt !== null && fireAt > fromTime && fireAt <= toTime);
 }
 
@@ -69,12 +66,13 @@ export function planReminders(calendars, { userId, now, timeZone, maxCount = MAX
     events: selectReminderEvents(calendar.events),
   }));
   const isUpcoming = ({ fireAt }) => fireAt > now;
-  let reminders;
-  for (const dayCount of SEARCH_DAY_COUNTS) {
-    const options = { userId, timeZone, fromTime: now - OVERDUE_TOLERANCE_MS, toTime: now + dayCount * DAY_MS };
-    reminders = reminderCalendars.flatMap((calendar) => listSpaceReminders(calendar, options));
-    if (reminders.filter(isUpcoming).length >= maxCount) break;
-  }
+  const reminders = widenSearch(SEARCH_DAY_COUNTS, {
+    searchDays(dayCount) {
+      const options = { userId, timeZone, fromTime: now - OVERDUE_TOLERANCE_MS, toTime: now + dayCount * DAY_MS };
+      return reminderCalendars.flatMap((calendar) => listSpaceReminders(calendar, options));
+    },
+    isSufficient: (results) => results.filter(isUpcoming).length >= maxCount,
+  });
   const overdueCount = reminders.length - reminders.filter(isUpcoming).length;
   return reminders
     .sort((left, right) => left.fireAt - right.fireAt)

@@ -1,4 +1,3 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import { i18n } from '../../i18n/index.js';
 import { selectMirroredSpaceIds } from '../../store/calendarMirror.js';
 import { selectDeviceValue } from '../../store/deviceValues.js';
@@ -17,7 +16,10 @@ function listenToDependencies(store, selectDependencies, onChange) {
   return store.subscribe((state) => {
     const previousDependencies = dependencies;
     dependencies = selectDependencies(state);
-    if (!shallow(dependencies, previousDependencies)) onChange();
+    const isUnchanged =
+      dependencies.length === previousDependencies.length &&
+      dependencies.every((value, index) => value === previousDependencies[index]);
+    if (!isUnchanged) onChange();
   });
 }
 
