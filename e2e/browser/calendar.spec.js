@@ -21,6 +21,12 @@ async function goToDate(page, date) {
   await getButton(page, 'Go').click();
 }
 
+async function scrollAgendaUntilVisible(page, locator) {
+  await page.mouse.move(180, 450);
+  const scrollOnce = () => page.mouse.wheel(0, 4000).then(() => locator.isVisible());
+  await expect.poll(scrollOnce, { intervals: [50] }).toBe(true);
+}
+
 async function pickCalendarFile(page, text) {
   await getButton(page, 'Calendar options').click();
   const fileChooser = page.waitForEvent('filechooser');
@@ -153,7 +159,7 @@ END:VCALENDAR`;
   await expect(sheet).toContainText('Your calendar already has these events.');
 });
 
-test('merges My day across spaces, opens an event read-only for a guest, and copies one as an adult', async ({
+test('merges My day across spaces, opens an event read-only for a guest, and pages an adult’s copy in the agenda', async ({
   backend,
   openDevice,
 }) => {
@@ -198,4 +204,12 @@ test('merges My day across spaces, opens an event read-only for a guest, and cop
   const [copy] = await backend.getDocuments(`spaces/${clubId}/events`);
   await page.goto(`/spaces/${clubId}/calendar?date=2090-05-04&eventId=${copy.id}`);
   await expect(getSheet(page, 'Piano')).toContainText('May 4, 2090, 4:30 – 5:30 PM');
+
+  await getButton(page, 'Close').click();
+  await getRadio(page, 'Agenda').click();
+  await scrollAgendaUntilVisible(page, page.getByRole('heading', { name: 'Thursday, August 3' }));
+  await getButton(page, /^Show later/).click();
+  await scrollAgendaUntilVisible(page, page.getByRole('heading', { name: 'Friday, November 3' }));
+  await getButton(page, 'Next month').click();
+  await expect(page.getByRole('heading', { name: 'Thursday, June 1', exact: true })).toBeInViewport();
 });

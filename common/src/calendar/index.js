@@ -7,6 +7,7 @@ export * from './eventTimes.js';
 export * from './expandOccurrences.js';
 export * from './getEventRecipientIds.js';
 export * from './layout.js';
+export * from './listCalendarDays.js';
 export * from './months.js';
 export * from './planEventChanges.js';
 export * from './recurrenceRules.js';

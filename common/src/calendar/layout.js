@@ -1,7 +1,10 @@
-import { addDaysToDate, countDaysBetween, getLocalTime, getWeekStartDate } from '../time/index.js';
+import { MINUTE_MS } from '../limits/index.js';
+import { addDaysToDate, countDaysBetween, getOffsetMs, getUtcDayStart, getWeekStartDate } from '../time/index.js';
 import { addMonthsToDate, getMonthStartDate } from './months.js';
 
 export const MINUTES_PER_DAY = 24 * 60;
+
+const CROWDED_OVERFLOW_RATIO = 0.25;
 
 /** Returns the dates of a range whose endDate is exclusive. */
 function listRangeDates({ startDate, endDate }) {
@@ -42,14 +45,14 @@ export function groupOccurrencesByDay(occurrences, range) {
   return days;
 }
 
-/** Gives each `{ from, to }` interval, in the order of `from`, the lowest laneIndex that is free at its start. */
+/** Gives each `{ occurrence, from, to }`, in the order of `from`, the lowest laneIndex that is free at its start. */
 function assignLanes(intervals) {
   const laneEnds = [];
-  return intervals.map((interval) => {
-    const freeIndex = laneEnds.findIndex((laneEnd) => laneEnd <= interval.from);
+  return intervals.map(({ occurrence, from, to }) => {
+    const freeIndex = laneEnds.findIndex((laneEnd) => laneEnd <= from);
     const laneIndex = freeIndex === -1 ? laneEnds.length : freeIndex;
-    laneEnds[laneIndex] = interval.to;
-    return { ...interval, laneIndex };
+    laneEnds[laneIndex] = to;
+    return { occurrence, from, to, laneIndex };
   });
 }
 
@@ -86,18 +89,24 @@ function countLanes(intervals) {
 
 /** Returns the clock time of an instant in minutes since midnight on `date`, limited to that day. */
 export function getMinuteOfDay(instant, date, timeZone) {
-  const [localDate, hour, minute] = getLocalTime(instant, timeZone).split(/[T:]/);
-  if (localDate === date) return Number(hour) * 60 + Number(minute);
-  return localDate < date ? 0 : MINUTES_PER_DAY;
+  const minute = Math.floor((instant + getOffsetMs(instant, timeZone) - getUtcDayStart(date)) / MINUTE_MS);
+  return Math.max(0, Math.min(MINUTES_PER_DAY, minute));
 }
 
 /**
  * Lays out one day's timed occurrences as groups `{ from, to, blocks, overflows }`, in minutes. Overlapping blocks
  * `{ occurrence, from, to, laneIndex, laneCount }` are side by side. A group is large enough to be one touch target.
- * Each of `overflows` is a group of the consecutive blocks that do not fit in maxLaneCount lanes.
+ * Each of `overflows` is a group of the consecutive blocks beyond their laneCount. That is at most maxLaneCount, and
+ * crowdedLaneCount where more than CROWDED_OVERFLOW_RATIO of the overlapping blocks would still not fit.
  */
 export function layOutDayColumn({ date, occurrences }, options) {
-  const { timeZone, minimumBlockMinutes, minimumGroupMinutes, maxLaneCount = Infinity } = options;
+  const {
+    timeZone,
+    minimumBlockMinutes,
+    minimumGroupMinutes,
+    maxLaneCount = Infinity,
+    crowdedLaneCount = maxLaneCount,
+  } = options;
   const intervals = occurrences
     .map((occurrence) => {
       const from = getMinuteOfDay(occurrence.startMs, date, timeZone);
@@ -109,11 +118,13 @@ export function layOutDayColumn({ date, occurrences }, options) {
     })
     .sort((left, right) => left.from - right.from);
   const blocks = groupIntervals(assignLanes(intervals)).flatMap((group) => {
-    const laneCount = Math.min(countLanes(group.blocks), maxLaneCount);
-    return group.blocks.map((block) => ({ ...block, laneCount }));
+    const overflowCount = group.blocks.filter(({ laneIndex }) => laneIndex >= maxLaneCount).length;
+    const isCrowded = overflowCount > CROWDED_OVERFLOW_RATIO * group.blocks.length;
+    const laneCount = isCrowded ? crowdedLaneCount : Math.min(countLanes(group.blocks), maxLaneCount);
+    return group.blocks.map(({ occurrence, from, to, laneIndex }) => ({ occurrence, from, to, laneIndex, laneCount }));
   });
   return groupIntervals(blocks, minimumGroupMinutes).map((group) => ({
     ...group,
-    overflows: groupIntervals(group.blocks.filter(({ laneIndex }) => laneIndex >= maxLaneCount)),
+    overflows: groupIntervals(group.blocks.filter(({ laneIndex, laneCount }) => laneIndex >= laneCount)),
   }));
 }

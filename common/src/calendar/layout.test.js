@@ -74,3 +74,15 @@ test('counts the events that need too many lanes at their own times', () => {
     ['615-690 +2', '930-960 +1'],
   );
 });
+
+test('uses crowdedLaneCount only where more than a quarter of the overlapping events would not fit', () => {
+  const ranges = [...Array(4).fill('10'), ...Array(5).fill('14')].map((hour) => [`2027-03-01T${hour}:00`]);
+  const [day] = buildDays(ranges, '2027-03-01', '2027-03-02');
+  const options = { timeZone: NEW_YORK, minimumBlockMinutes: 15, maxLaneCount: 3, crowdedLaneCount: 1 };
+  assert.deepEqual(
+    layOutDayColumn(day, options).map(
+      ({ blocks, overflows }) => `${blocks[0].laneCount} +${overflows[0].blocks.length}`,
+    ),
+    ['3 +1', '1 +4'],
+  );
+});

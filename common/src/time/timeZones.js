@@ -1,6 +1,6 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
 import { DAY_MS, MINUTE_MS } from '../limits/index.js';
-import { addDaysToDate, getUtcDate, getUtcDayStart } from './calendarDates.js';
+import { addDaysToDate, formatIsoInstant, getUtcDate, getUtcDayStart } from './calendarDates.js';
 
 // A local time is a `YYYY-MM-DDTHH:mm` string. An instant is a number of epoch milliseconds.
 
@@ -35,11 +35,10 @@ function createOffsetReader(timeZone) {
 }
 
 export function isValidTimeZone(timeZone) {
-  if (!IANA_NAME_PATTERN.test(timeZone)) return false;
   if (!validityByTimeZone.has(timeZone)) {
     try {
       new Intl.DateTimeFormat('en-US', { timeZone });
-      validityByTimeZone.set(timeZone, true);
+      validityByTimeZone.set(timeZone, IANA_NAME_PATTERN.test(timeZone));
     } catch {
       validityByTimeZone.set(timeZone, false);
     }
@@ -53,7 +52,7 @@ export function getOffsetMs(instant, timeZone) {
 }
 
 export function getLocalTime(instant, timeZone) {
-  return new Date(instant + getOffsetMs(instant, timeZone)).toISOString().slice(0, 16);
+  return formatIsoInstant(instant + getOffsetMs(instant, timeZone)).slice(0, 16);
 }
 
 export function getLocalDate(instant, timeZone) {

@@ -1,7 +1,7 @@
 import { addMonthsToDate } from '@porchlight/common/calendar';
 import { addDaysToDate } from '@porchlight/common/time';
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button.js';
@@ -18,24 +18,44 @@ import { useCalendarDays } from './useCalendarDays.js';
 import { useOpenOccurrence } from './useOpenOccurrence.js';
 
 const MONTHS_PER_PAGE = 3;
-const FIRST_FRAME_DAY_COUNT = 14;
+const OCCURRENCES_PER_BATCH = 40;
 
 function listDayItems({ date, occurrences }) {
   const items = occurrences.map((occurrence) => ({ key: `${date}/${occurrence.key}`, date, occurrence }));
   return items.length > 0 ? [{ key: date, date }, ...items] : [];
 }
 
-function AgendaList({ startDate, memberId }) {
+const createExtent = (startDate) => ({
+  startDate,
+  monthCount: MONTHS_PER_PAGE,
+  minOccurrenceCount: OCCURRENCES_PER_BATCH,
+});
+
+/** Days are expanded as the list nears its end, up to monthCount months from selectedDate. */
+export default function AgendaView({ selectedDate, memberId, onStep }) {
   const { t } = useTranslation();
   const contentPadding = useContentPadding();
   const openOccurrence = useOpenOccurrence();
-  const [monthCount, setMonthCount] = useState(MONTHS_PER_PAGE);
-  const isFirstFrame = useDeferredValue(false, true);
-  const endDate = isFirstFrame
-    ? addDaysToDate(startDate, FIRST_FRAME_DAY_COUNT)
-    : addMonthsToDate(startDate, monthCount);
-  const { days, members, timeZone, today } = useCalendarDays({ startDate, endDate }, memberId);
+  const listRef = useRef(null);
+  const [lastExtent, setExtent] = useState(null);
+  const extent = lastExtent?.startDate === selectedDate ? lastExtent : createExtent(selectedDate);
+  const endDate = addMonthsToDate(selectedDate, extent.monthCount);
+  const { days, members, timeZone, today } = useCalendarDays({ ...extent, endDate }, memberId);
   const items = useMemo(() => days.flatMap(listDayItems), [days]);
+  const lastDate = days.at(-1).date;
+  const isComplete = addDaysToDate(lastDate, 1) === endDate;
+
+  useLayoutEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [selectedDate]);
+
+  function extendList(addedMonthCount) {
+    setExtent({
+      startDate: selectedDate,
+      monthCount: extent.monthCount + addedMonthCount,
+      minOccurrenceCount: items.length + OCCURRENCES_PER_BATCH,
+    });
+  }
 
   function renderItem({ item: { date, occurrence } }) {
     if (occurrence)
@@ -56,44 +76,37 @@ function AgendaList({ startDate, memberId }) {
     );
   }
 
-  if (isFirstFrame && items.length === 0) return null;
-  return (
-    <FlashList
-      data={items}
-      keyExtractor={({ key }) => key}
-      getItemType={({ occurrence }) => (occurrence ? 'occurrence' : 'heading')}
-      renderItem={renderItem}
-      ListEmptyComponent={
-        <EmptyState
-          iconName="calendar-outline"
-          title={t('calendar.emptyAgendaTitle')}
-          message={t('calendar.emptyAgendaMessage')}
-        />
-      }
-      ListFooterComponent={
-        !isFirstFrame && (
-          <View style={styles.footer}>
-            <Typography variant="secondary" tone="muted" align="center">
-              {t('calendar.agendaEnd', { date: formatDate(days.at(-1).date, 'shortWithYear') })}
-            </Typography>
-            <Button
-              variant="text"
-              label={t('calendar.showLater')}
-              onPress={() => setMonthCount(monthCount + MONTHS_PER_PAGE)}
-            />
-          </View>
-        )
-      }
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ ...contentPadding, paddingTop: 0 }}
+  const emptyState = (
+    <EmptyState
+      iconName="calendar-outline"
+      title={t('calendar.emptyAgendaTitle')}
+      message={t('calendar.emptyAgendaMessage')}
     />
   );
-}
+  const footer = (
+    <View style={styles.footer}>
+      <Typography variant="secondary" tone="muted" align="center">
+        {t('calendar.agendaEnd', { date: formatDate(lastDate, 'shortWithYear') })}
+      </Typography>
+      <Button variant="text" label={t('calendar.showLater')} onPress={() => extendList(MONTHS_PER_PAGE)} />
+    </View>
+  );
 
-export default function AgendaView({ selectedDate, memberId, onStep }) {
   return (
     <SwipeArea onSwipe={onStep} style={styles.container}>
-      <AgendaList key={selectedDate} startDate={selectedDate} memberId={memberId} />
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={({ key }) => key}
+        getItemType={({ occurrence }) => (occurrence ? 'occurrence' : 'heading')}
+        renderItem={renderItem}
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={isComplete ? footer : null}
+        onEndReached={isComplete ? null : () => extendList(0)}
+        onEndReachedThreshold={1.5}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ ...contentPadding, paddingTop: 0 }}
+      />
     </SwipeArea>
   );
 }

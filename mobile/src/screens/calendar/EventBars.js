@@ -19,6 +19,7 @@ export default function EventBars({ bars, days, members, top }) {
         event={occurrence.event}
         members={members}
         style={[
+          StyleSheet.absoluteFill,
           occurrence.startDate < days[0].date ? styles.openStart : styles.closedStart,
           occurrence.endDate > days.at(-1).date ? styles.openEnd : styles.closedEnd,
         ]}

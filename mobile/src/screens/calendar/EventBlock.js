@@ -7,40 +7,44 @@ import ColorStripe from './ColorStripe.js';
 
 const BLOCK_TEXT_MAX_SCALE = 1.15;
 export const BLOCK_LINE_HEIGHT = 16;
+const TINT_OPACITY = 0.28;
+const EDGE_WIDTH = 3;
 
 /**
- * An event drawn in a grid. It is decorative: the control that contains it or lies beneath it has the name. With
- * verticalLength, the title runs that many points down the block.
+ * An event drawn in a grid, in the absolute frame that `style` gives. It is decorative: the control that contains it or
+ * lies beneath it has the name. With verticalLength, the title runs that many points down the block.
  */
 export default function EventBlock({ event, members, lineCount = 1, verticalLength, style }) {
   const colors = getEventColors(event, members, usePalette());
+  const tints = colors.map((color) => applyOpacity(color, TINT_OPACITY));
+  // A busy week has hundreds of blocks, so the usual single color adds no view.
+  const isStriped = colors.length > 1;
+  const fill = isStriped ? styles.striped : [styles.plain, { backgroundColor: tints[0], borderLeftColor: colors[0] }];
   return (
-    <View style={[styles.block, style]}>
-      <ColorStripe colors={colors.map((color) => applyOpacity(color, 0.28))} style={StyleSheet.absoluteFill} />
-      <ColorStripe colors={colors} style={styles.edge} />
-      <View style={verticalLength ? [styles.verticalFrame, { width: verticalLength }] : styles.frame}>
-        <Typography
-          variant="badge"
-          maxScale={verticalLength ? 1 : BLOCK_TEXT_MAX_SCALE}
-          numberOfLines={verticalLength ? 1 : lineCount}
-          style={styles.title}
-        >
-          {event.title}
-        </Typography>
-      </View>
+    <View style={[styles.block, fill, style]}>
+      {isStriped && <ColorStripe colors={tints} style={StyleSheet.absoluteFill} />}
+      {isStriped && <ColorStripe colors={colors} style={styles.edge} />}
+      <Typography
+        variant="badge"
+        maxScale={verticalLength ? 1 : BLOCK_TEXT_MAX_SCALE}
+        numberOfLines={verticalLength ? 1 : lineCount}
+        style={verticalLength ? [styles.title, styles.verticalTitle, { minWidth: verticalLength }] : styles.title}
+      >
+        {event.title}
+      </Typography>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  block: { flex: 1, flexDirection: 'row', borderRadius: 4, overflow: 'hidden' },
-  edge: { width: 3 },
-  frame: { flex: 1 },
-  verticalFrame: {
-    position: 'absolute',
-    left: BLOCK_LINE_HEIGHT + 1,
+  block: { position: 'absolute', borderRadius: 4, overflow: 'hidden' },
+  plain: { borderLeftWidth: EDGE_WIDTH },
+  striped: { paddingLeft: EDGE_WIDTH },
+  edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: EDGE_WIDTH },
+  title: { paddingLeft: 2, paddingTop: 1, fontWeight: '600' },
+  verticalTitle: {
+    left: BLOCK_LINE_HEIGHT + 1 - EDGE_WIDTH,
     transformOrigin: 'left top',
     transform: [{ rotate: '90deg' }],
   },
-  title: { paddingLeft: 2, paddingTop: 1, fontWeight: '600' },
 });

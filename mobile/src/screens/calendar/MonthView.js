@@ -30,6 +30,7 @@ export default function MonthView({ selectedDate, memberId, onSelectDate, onStep
   );
   const isSelected = ({ date }) => date === selectedDate;
 
+  // Rows and cells are keyed by position, so that paging updates their views instead of replacing them.
   const grid = (
     <>
       <SwipeArea onSwipe={onStep}>
@@ -41,9 +42,9 @@ export default function MonthView({ selectedDate, memberId, onSelectDate, onStep
           ))}
         </View>
         <View role="radiogroup" aria-label={formatDate(selectedDate, 'monthAndYear')}>
-          {weeks.map((week) => (
+          {weeks.map((week, index) => (
             <MonthWeekRow
-              key={week[0].date}
+              key={index}
               days={week}
               month={selectedDate.slice(0, 7)}
               today={today}

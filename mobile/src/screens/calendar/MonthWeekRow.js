@@ -15,6 +15,7 @@ import EventBars, { BAR_LANE_HEIGHT } from './EventBars.js';
 const MAX_DOT_COUNT = 3;
 const DOT_ROW_HEIGHT = 12;
 const BARS_TOP = DAY_NUMBER_HEIGHT + DOT_ROW_HEIGHT;
+const OVERFLOW_ICON = <Icon name="add" size={10} tone="muted" />;
 const BAR_OPTIONS = {
   maxLaneCount: 3,
   isBar: ({ startDate, endDate, startMs, endMs }) => startDate !== endDate && endMs - startMs >= DAY_MS,
@@ -24,11 +25,11 @@ function EventDots({ occurrences, members }) {
   const palette = usePalette();
   return (
     <View style={styles.dots}>
-      {occurrences.slice(0, MAX_DOT_COUNT).map(({ key, event }) => {
+      {occurrences.slice(0, MAX_DOT_COUNT).map(({ event }, index) => {
         const colors = getEventColors(event, members, palette);
-        return <ColorStripe key={key} colors={colors} style={[styles.dot, colors.length > 1 && styles.wideDot]} />;
+        return <ColorStripe key={index} colors={colors} style={[styles.dot, colors.length > 1 && styles.wideDot]} />;
       })}
-      {occurrences.length > MAX_DOT_COUNT && <Icon name="add" size={10} tone="muted" />}
+      {occurrences.length > MAX_DOT_COUNT && OVERFLOW_ICON}
     </View>
   );
 }
@@ -39,9 +40,9 @@ function MonthWeekRow({ days, month, today, selectedDate, members, onSelectDate 
   const { bars, laneCount, shownOccurrences } = layOutBars(days, BAR_OPTIONS);
   return (
     <View style={[styles.row, { height: BARS_TOP + laneCount * BAR_LANE_HEIGHT + 3 }]}>
-      {days.map(({ date, occurrences }) => (
+      {days.map(({ date, occurrences }, index) => (
         <PressableArea
-          key={date}
+          key={index}
           role="radio"
           aria-checked={date === selectedDate}
           aria-label={t('calendar.dayWithEvents', { date: formatDate(date, 'long'), count: occurrences.length })}

@@ -1,5 +1,5 @@
 import { getMinuteOfDay, layOutDayColumn } from '@porchlight/common/calendar';
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import PressableArea from '../../components/PressableArea.js';
@@ -17,8 +17,9 @@ import { isHeaderOccurrence } from './WeekHeader.js';
 export const HOUR_HEIGHT = 60;
 const LAYOUT_OPTIONS = { minimumBlockMinutes: 15, minimumGroupMinutes: SIZES.touchTarget };
 const MAX_DESCRIBED_BLOCK_COUNT = 10;
-const MIN_WRAPPED_TEXT_WIDTH = 40;
+const MIN_WRAPPED_TEXT_WIDTH = 38;
 const MIN_LANE_WIDTH = 15;
+const BLOCK_GAP = 1;
 
 const isDrawn = ({ laneIndex, laneCount }) => laneIndex < laneCount;
 
@@ -35,6 +36,18 @@ function CurrentTimeLine({ date, timeZone }) {
     </View>
   );
 }
+
+const TimedBlock = memo(function TimedBlock({ event, members, top, left, width, height }) {
+  return (
+    <EventBlock
+      event={event}
+      members={members}
+      lineCount={Math.max(1, Math.floor(height / BLOCK_LINE_HEIGHT))}
+      verticalLength={width < Math.min(MIN_WRAPPED_TEXT_WIDTH, height) ? height : undefined}
+      style={{ top, left, width, height }}
+    />
+  );
+});
 
 /** It is drawn at the end of its first event, where it covers the least of the titles. */
 function OverflowCount({ blocks, groupTop }) {
@@ -74,48 +87,55 @@ export default function WeekDayColumn({ day, width, isToday, timeZone, members, 
   const openOccurrence = useOpenOccurrence();
   const { date } = day;
   const occurrences = day.occurrences.filter((occurrence) => !isHeaderOccurrence(occurrence));
-  const maxLaneCount = Math.floor(width / MIN_LANE_WIDTH);
-  const groups = layOutDayColumn({ date, occurrences }, { timeZone, maxLaneCount, ...LAYOUT_OPTIONS });
-  const describeBlock = ({ occurrence }) => `${occurrence.title}, ${describeOccurrenceTime(occurrence, timeZone)}`;
-  const describeGroup = (blocks) =>
-    blocks.length > MAX_DESCRIBED_BLOCK_COUNT
-      ? t('calendar.dayWithEvents', { date: formatDate(date, 'long'), count: blocks.length })
-      : blocks.map(describeBlock).join('; ');
+  const groups = layOutDayColumn(
+    { date, occurrences },
+    {
+      ...LAYOUT_OPTIONS,
+      timeZone,
+      maxLaneCount: Math.floor(width / MIN_LANE_WIDTH),
+      crowdedLaneCount: Math.max(1, Math.floor(width / MIN_WRAPPED_TEXT_WIDTH)),
+    },
+  );
 
-  function renderBlock({ occurrence, from, to, laneIndex, laneCount }, groupTop) {
-    const lineCount = Math.max(1, Math.floor((to - from) / BLOCK_LINE_HEIGHT));
-    const isVertical = width / laneCount < Math.min(MIN_WRAPPED_TEXT_WIDTH, to - from);
-    const frame = {
-      top: from - groupTop,
-      height: to - from,
-      left: `${(laneIndex / laneCount) * 100}%`,
-      width: `${100 / laneCount}%`,
-    };
+  function describeGroup(blocks) {
+    const drawnBlocks = blocks.filter(isDrawn);
+    if (drawnBlocks.length > MAX_DESCRIBED_BLOCK_COUNT)
+      return t('calendar.dayWithEvents', { date: formatDate(date, 'long'), count: blocks.length });
+    const events = drawnBlocks
+      .map(({ occurrence }) => `${occurrence.title}, ${describeOccurrenceTime(occurrence, timeZone)}`)
+      .join('; ');
+    const count = blocks.length - drawnBlocks.length;
+    return count > 0 ? `${events}; ${t('calendar.overflowCount', { count })}` : events;
+  }
+
+  function renderBlock({ occurrence, from, to, laneIndex, laneCount }, index, groupTop) {
+    const laneWidth = (width - StyleSheet.hairlineWidth) / laneCount;
     return (
-      <View key={occurrence.key} style={[styles.block, frame]}>
-        <EventBlock
-          event={occurrence.event}
-          members={members}
-          lineCount={lineCount}
-          verticalLength={isVertical ? to - from : undefined}
-        />
-      </View>
+      <TimedBlock
+        key={index}
+        event={occurrence.event}
+        members={members}
+        top={from - groupTop}
+        left={laneIndex * laneWidth}
+        width={laneWidth - BLOCK_GAP}
+        height={to - from - BLOCK_GAP}
+      />
     );
   }
 
   return (
     <View style={[styles.column, { borderColor: palette.divider }]}>
       {onAddEvent && <FreeTimeButton date={date} onAddEvent={onAddEvent} />}
-      {groups.map(({ from, to, blocks, overflows }) => (
+      {groups.map(({ from, to, blocks, overflows }, groupIndex) => (
         <PressableArea
-          key={blocks[0].occurrence.key}
+          key={groupIndex}
           aria-label={describeGroup(blocks)}
           onPress={() => (blocks.length === 1 ? openOccurrence(blocks[0].occurrence) : onOpenDay(date))}
           style={[styles.group, { top: from, height: to - from }]}
         >
-          {blocks.filter(isDrawn).map((block) => renderBlock(block, from))}
-          {overflows.map((overflow) => (
-            <OverflowCount key={overflow.from} blocks={overflow.blocks} groupTop={from} />
+          {blocks.filter(isDrawn).map((block, index) => renderBlock(block, index, from))}
+          {overflows.map((overflow, index) => (
+            <OverflowCount key={index} blocks={overflow.blocks} groupTop={from} />
           ))}
         </PressableArea>
       ))}
@@ -127,7 +147,6 @@ export default function WeekDayColumn({ day, width, isToday, timeZone, members, 
 const styles = StyleSheet.create({
   column: { flex: 1, borderLeftWidth: StyleSheet.hairlineWidth },
   group: { position: 'absolute', left: 0, right: 0 },
-  block: { position: 'absolute', paddingRight: 1, paddingBottom: 1 },
   overflowCount: { position: 'absolute', right: 1, paddingHorizontal: 3, borderRadius: 4 },
   timeLine: { position: 'absolute', left: 0, right: 0, height: 2, pointerEvents: 'none' },
   timeDot: { width: 8, height: 8, marginTop: -3, marginLeft: -4, borderRadius: 4 },

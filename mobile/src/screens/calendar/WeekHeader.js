@@ -21,13 +21,13 @@ export default function WeekHeader({ days, today, members, onOpenDay }) {
   const { bars, laneCount, shownOccurrences } = layOutBars(days, { isBar: isHeaderOccurrence, maxLaneCount: 3 });
   return (
     <View style={styles.row}>
-      {days.map(({ date, occurrences }) => {
+      {days.map(({ date, occurrences }, index) => {
         const hiddenCount = occurrences.filter(
           (occurrence) => isHeaderOccurrence(occurrence) && !shownOccurrences.has(occurrence),
         ).length;
         return (
           <PressableArea
-            key={date}
+            key={index}
             aria-label={t('calendar.dayWithEvents', { date: formatDate(date, 'long'), count: occurrences.length })}
             onPress={() => onOpenDay(date)}
             style={styles.cell}

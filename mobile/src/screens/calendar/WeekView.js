@@ -1,5 +1,6 @@
 import { getMinuteOfDay, getWeekRange } from '@porchlight/common/calendar';
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Divider from '../../components/Divider.js';
 import Typography from '../../components/Typography.js';
@@ -27,8 +28,10 @@ function getFirstEventHour(days, timeZone) {
   return startMinutes.length > 0 ? Math.floor(Math.min(...startMinutes) / 60) : DEFAULT_FIRST_HOUR;
 }
 
-function HourLines() {
+const HourLines = memo(function HourLines() {
   const palette = usePalette();
+  // Subscribes to the language, on which formatTime depends.
+  useTranslation();
   return HOURS.map((hour) => (
     <View key={hour} aria-hidden style={styles.hour}>
       <Typography variant="badge" tone="muted" align="right" maxScale={1} numberOfLines={1} style={styles.hourLabel}>
@@ -37,7 +40,7 @@ function HourLines() {
       <View style={[styles.hourLine, { backgroundColor: palette.divider }]} />
     </View>
   ));
-}
+});
 
 export default function WeekView({ selectedDate, memberId, onStep, onAddEvent }) {
   const { openSheet } = useOverlays();
@@ -57,6 +60,7 @@ export default function WeekView({ selectedDate, memberId, onStep, onAddEvent })
     scrollViewRef.current.scrollTo({ y: getFirstEventHour(days, timeZone) * HOUR_HEIGHT, animated: false });
   }
 
+  // Columns and blocks are keyed by position, so that paging updates their views instead of replacing them.
   return (
     <SwipeArea onSwipe={onStep} style={styles.container}>
       <View style={styles.header}>
@@ -73,9 +77,9 @@ export default function WeekView({ selectedDate, memberId, onStep, onAddEvent })
         <View>
           <HourLines />
           <View style={styles.columns}>
-            {days.map((day) => (
+            {days.map((day, index) => (
               <WeekDayColumn
-                key={day.date}
+                key={index}
                 day={day}
                 width={columnWidth}
                 isToday={day.date === today}
