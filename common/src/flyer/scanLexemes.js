@@ -65,10 +65,10 @@ const LEXEME_RULES = [
 const LEXEME_PATTERN = new RegExp(LEXEME_RULES.map(([, source]) => `(${source})`).join('|'), 'g');
 
 function getValue(symbol, text) {
-  const [name] = text.match(/^[a-z]*/);
   if (symbol === 'Y' && text.length < 4) return 2000 + Number(text.slice(-2));
-  if (symbol === 'M') return MONTH_INDEX_BY_NAME.get(name) + 1;
-  return symbol === 'W' ? WEEKDAY_INDEX_BY_NAME.get(name) : Number.parseInt(text, 10);
+  if (symbol !== 'M' && symbol !== 'W') return Number.parseInt(text, 10);
+  const [name] = text.match(/^[a-z]*/);
+  return symbol === 'M' ? MONTH_INDEX_BY_NAME.get(name) + 1 : WEEKDAY_INDEX_BY_NAME.get(name);
 }
 
 /**
@@ -78,7 +78,7 @@ function getValue(symbol, text) {
  */
 export function scanLexemes(text) {
   const lexemes = [...foldText(text).matchAll(LEXEME_PATTERN)].map((match) => {
-    const [symbol] = LEXEME_RULES.find((_, ruleIndex) => match[ruleIndex + 1] !== undefined);
+    const [symbol] = LEXEME_RULES[match.indexOf(match[0], 1) - 1];
     const endIndex = match.index + match[0].length;
     return { symbol, text: match[0], value: getValue(symbol, match[0]), startIndex: match.index, endIndex };
   });

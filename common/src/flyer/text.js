@@ -1,5 +1,6 @@
 /** Lower-cases text and strips its accents. Every index of the result is valid in the input. */
 export function foldText(text) {
+  if (!/[^\t -~]/.test(text)) return text.toLowerCase();
   return text.replace(/[A-ZÀ-ž]/g, (character) => character.normalize('NFD')[0].toLowerCase());
 }
 
