@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@porchlight/common/limits';
 import { addDaysToDate, getLocalDate } from '@porchlight/common/time';
 import hashString from 'string-hash';
 import { i18n } from '../../i18n/index.js';
-import { createReminderTimeResolver } from './createReminderTimeResolver.js';
+import { createReminderTimeResolver } from './reminderTimes.js';
 import { widenSearch } from './widenSearch.js';
 
 export const MIRRORED_FUTURE_DAYS = 366;

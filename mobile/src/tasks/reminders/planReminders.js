@@ -4,7 +4,7 @@ import { getLocalDate } from '@porchlight/common/time';
 import hashString from 'string-hash';
 import { formatInstant, formatRelativeDate } from '../../i18n/formatDates.js';
 import { i18n } from '../../i18n/index.js';
-import { createReminderTimeResolver } from './createReminderTimeResolver.js';
+import { createReminderMatcher, createReminderTimeResolver } from './reminderTimes.js';
 import { widenSearch } from './widenSearch.js';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
@@ -16,11 +16,10 @@ const OVERDUE_TOLERANCE_MS = 30 * MINUTE_MS;
 const SEARCH_DAY_COUNTS = [3, 31, 367];
 
 /** Keeps the exceptions and earlier parts of series too, because they decide which occurrences exist. */
-function selectReminderEvents(events) {
+function selectReminderEvents({ events, memberships }, userId) {
+  const hasReminder = createReminderMatcher({ userId, memberships });
   const previousSeriesIds = new Set(events.map(({ previousSeriesId }) => previousSeriesId));
-  return events.filter(
-    (event) => event.reminderMinutes !== null || event.recurrenceId || previousSeriesIds.has(event.id),
-  );
+  return events.filter((event) => hasReminder(event) || event.recurrenceId || previousSeriesIds.has(event.id));
 }
 
 function listSpaceReminders({ space, events, memberships }, { userId, timeZone, fromTime, toTime }) {
@@ -63,7 +62,7 @@ function buildRequest({ space, occurrence, fireAt }, { userId, timeZone }) {
 export function planReminders(calendars, { userId, now, timeZone, maxCount = MAX_PENDING_REMINDERS }) {
   const reminderCalendars = calendars.map((calendar) => ({
     ...calendar,
-    events: selectReminderEvents(calendar.events),
+    events: selectReminderEvents(calendar, userId),
   }));
   const isUpcoming = ({ fireAt }) => fireAt > now;
   const reminders = widenSearch(SEARCH_DAY_COUNTS, {
