@@ -93,6 +93,22 @@ export function getMinuteOfDay(instant, date, timeZone) {
   return Math.max(0, Math.min(MINUTES_PER_DAY, minute));
 }
 
+const hasOverlap = ({ blocks }) => blocks.some(({ laneIndex }) => laneIndex > 0);
+
+/** Merges groups that touch and both have overlapping blocks, since a tap on either lists the same day. */
+function mergeSharedGroups(groups) {
+  const mergedGroups = [];
+  for (const group of groups) {
+    const previousGroup = mergedGroups.at(-1);
+    if (previousGroup?.to === group.from && hasOverlap(previousGroup) && hasOverlap(group)) {
+      Object.assign(previousGroup, { to: group.to, blocks: previousGroup.blocks.concat(group.blocks) });
+    } else {
+      mergedGroups.push(group);
+    }
+  }
+  return mergedGroups;
+}
+
 /**
  * Lays out one day's timed occurrences as groups `{ from, to, blocks, overflows }`, in minutes. Overlapping blocks
  * `{ occurrence, from, to, laneIndex, laneCount }` are side by side. A group is large enough to be one touch target.
@@ -123,7 +139,7 @@ export function layOutDayColumn({ date, occurrences }, options) {
     const laneCount = isCrowded ? crowdedLaneCount : Math.min(countLanes(group.blocks), maxLaneCount);
     return group.blocks.map(({ occurrence, from, to, laneIndex }) => ({ occurrence, from, to, laneIndex, laneCount }));
   });
-  return groupIntervals(blocks, minimumGroupMinutes).map((group) => ({
+  return mergeSharedGroups(groupIntervals(blocks, minimumGroupMinutes)).map((group) => ({
     ...group,
     overflows: groupIntervals(group.blocks.filter(({ laneIndex, laneCount }) => laneIndex >= laneCount)),
   }));

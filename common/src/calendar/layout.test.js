@@ -86,3 +86,13 @@ test('uses crowdedLaneCount only where more than a quarter of the overlapping ev
     ['3 +1', '1 +4'],
   );
 });
+
+test('gives consecutive sets of overlapping events one touch target, and a single event its own', () => {
+  const ranges = ['10', '10', '11', '11', '12', '14', '14'].map((hour) => [`2027-03-01T${hour}:00`]);
+  const [day] = buildDays(ranges, '2027-03-01', '2027-03-02');
+  const groups = layOutDayColumn(day, { timeZone: NEW_YORK, minimumBlockMinutes: 15 });
+  assert.deepEqual(
+    groups.map(({ from, to }) => `${from / 60}-${to / 60}`),
+    ['10-12', '12-13', '14-15'],
+  );
+});

@@ -1,13 +1,12 @@
-import { buildEventTimeFields } from '@porchlight/common/calendar';
+import { buildEventTimeFields, MINUTES_PER_DAY } from '@porchlight/common/calendar';
 import { eventDefinition } from '@porchlight/common/collections';
 import { buildMovedEventFields, createScanDrafts, parseFlyerText } from '@porchlight/common/flyer';
-import { DAY_MS, LIMITS, MINUTE_MS } from '@porchlight/common/limits';
+import { LIMITS } from '@porchlight/common/limits';
 import { getLocalDate } from '@porchlight/common/time';
 import { buildCreateEdit, buildDeleteEdit, buildUpdateEdit, enqueueEdits } from './documents.js';
 import { AppError } from './errors.js';
 
 const MAXIMUM_PHOTO_DIMENSION = 2400;
-const DAY_MINUTES = DAY_MS / MINUTE_MS;
 
 /** Resolves to the lines or blocks of text in a picked image. */
 export async function recognizeFlyer({ services }, image) {
@@ -35,7 +34,7 @@ export function readScanDrafts({ services }, lines, { defaultTitle }) {
 
 /** An all-day event is reminded in whole days, so `30 min before` becomes `on the day`. */
 function getReminderMinutes({ timing }, minutes) {
-  return timing.allDay && minutes !== null ? minutes - (minutes % DAY_MINUTES) : minutes;
+  return timing.allDay && minutes !== null ? minutes - (minutes % MINUTES_PER_DAY) : minutes;
 }
 
 function planCreation(target, draft, { timeZone, importId, assigneeIds, reminderMinutes }) {

@@ -24,7 +24,6 @@ export default {
   'calendar.dayWithEvents_zero': '{{date}}, no events',
   'calendar.dayWithEvents_one': '{{date}}, {{count}} event',
   'calendar.dayWithEvents_other': '{{date}}, {{count}} events',
-  'calendar.overflowCount': '+{{count}}',
   'calendar.showMore': 'Show {{count}} more',
   'calendar.emptyDay': 'Nothing planned',
   'calendar.emptyToday': 'Nothing planned today',

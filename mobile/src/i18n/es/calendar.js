@@ -24,7 +24,6 @@ export default {
   'calendar.dayWithEvents_zero': '{{date}}, sin eventos',
   'calendar.dayWithEvents_one': '{{date}}, {{count}} evento',
   'calendar.dayWithEvents_other': '{{date}}, {{count}} eventos',
-  'calendar.overflowCount': '+{{count}}',
   'calendar.showMore': 'Mostrar {{count}} más',
   'calendar.emptyDay': 'No hay nada previsto',
   'calendar.emptyToday': 'No hay nada previsto para hoy',

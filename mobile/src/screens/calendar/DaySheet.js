@@ -15,8 +15,11 @@ export default function DaySheet({ date, memberId, onAddEvent }) {
   const { days, members, timeZone } = useCalendarDays({ startDate: date, endDate: addDaysToDate(date, 1) }, memberId);
   const [{ occurrences }] = days;
   const rowProps = { date, timeZone, members, onPress: openOccurrence };
+  const addButton = onAddEvent && (
+    <Button variant="secondary" iconName="add" label={t('calendar.addEvent')} onPress={() => onAddEvent({ date })} />
+  );
   return (
-    <Sheet title={formatDate(date, 'long')}>
+    <Sheet title={formatDate(date, 'long')} footer={addButton}>
       {occurrences.length > 0 ? (
         <ExpandableRowGroup
           items={occurrences}
@@ -24,14 +27,6 @@ export default function DaySheet({ date, memberId, onAddEvent }) {
         />
       ) : (
         <Typography tone="muted">{t('calendar.emptyDay')}</Typography>
-      )}
-      {onAddEvent && (
-        <Button
-          variant="secondary"
-          iconName="add"
-          label={t('calendar.addEvent')}
-          onPress={() => onAddEvent({ date })}
-        />
       )}
     </Sheet>
   );

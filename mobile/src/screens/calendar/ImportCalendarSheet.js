@@ -61,8 +61,13 @@ export default function ImportCalendarSheet({ file }) {
 
   const isWorking = stage === 'reading' || stage === 'saving';
   const canImport = plan?.changes.length > 0;
+  const mainButton = canImport ? (
+    <Button label={t('calendarFiles.confirm')} onPress={handleImport} />
+  ) : (
+    <Button variant="secondary" label={t('action.done')} onPress={closeSheet} />
+  );
   return (
-    <Sheet title={t('calendarFiles.import')}>
+    <Sheet title={t('calendarFiles.import')} footer={!isWorking && mainButton}>
       <Typography tone="muted" numberOfLines={2}>
         {file.name}
       </Typography>
@@ -73,8 +78,6 @@ export default function ImportCalendarSheet({ file }) {
         <Notice message={t(plan.unchangedCount > 0 ? 'calendarFiles.upToDate' : 'calendarFiles.noEvents')} />
       )}
       {stage === 'saved' && <UploadStatus importId={importId} />}
-      {canImport && <Button label={t('calendarFiles.confirm')} onPress={handleImport} />}
-      {!canImport && !isWorking && <Button variant="secondary" label={t('action.done')} onPress={closeSheet} />}
     </Sheet>
   );
 }

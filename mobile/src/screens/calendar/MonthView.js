@@ -55,7 +55,6 @@ export default function MonthView({ selectedDate, memberId, onSelectDate, onStep
           ))}
         </View>
       </SwipeArea>
-      <Divider />
       <DayHeading date={selectedDate} today={today} />
     </>
   );

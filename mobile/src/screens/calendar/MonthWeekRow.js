@@ -3,8 +3,8 @@ import { DAY_MS } from '@porchlight/common/limits';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Icon from '../../components/Icon.js';
 import PressableArea from '../../components/PressableArea.js';
+import Typography from '../../components/Typography.js';
 import { usePalette } from '../../hooks/useAppearance.js';
 import { formatDate } from '../../i18n/formatDates.js';
 import { getEventColors } from './assignees.js';
@@ -13,9 +13,10 @@ import DayNumber, { DAY_NUMBER_HEIGHT } from './DayNumber.js';
 import EventBars, { BAR_LANE_HEIGHT } from './EventBars.js';
 
 const MAX_DOT_COUNT = 3;
+const OVERFLOW_MARK = '+';
 const DOT_ROW_HEIGHT = 12;
-const BARS_TOP = DAY_NUMBER_HEIGHT + DOT_ROW_HEIGHT;
-const OVERFLOW_ICON = <Icon name="add" size={10} tone="muted" />;
+const CELL_TOP_PADDING = 2;
+const BARS_TOP = CELL_TOP_PADDING + DAY_NUMBER_HEIGHT + DOT_ROW_HEIGHT;
 const BAR_OPTIONS = {
   maxLaneCount: 3,
   isBar: ({ startDate, endDate, startMs, endMs }) => startDate !== endDate && endMs - startMs >= DAY_MS,
@@ -29,7 +30,11 @@ function EventDots({ occurrences, members }) {
         const colors = getEventColors(event, members, palette);
         return <ColorStripe key={index} colors={colors} style={[styles.dot, colors.length > 1 && styles.wideDot]} />;
       })}
-      {occurrences.length > MAX_DOT_COUNT && OVERFLOW_ICON}
+      {occurrences.length > MAX_DOT_COUNT && (
+        <Typography variant="badge" tone="muted" maxScale={1} style={styles.overflowMark}>
+          {OVERFLOW_MARK}
+        </Typography>
+      )}
     </View>
   );
 }
@@ -37,9 +42,10 @@ function EventDots({ occurrences, members }) {
 /** `month` is `YYYY-MM`. selectedDate is null unless it is in this week, so that other rows do not render again. */
 function MonthWeekRow({ days, month, today, selectedDate, members, onSelectDate }) {
   const { t } = useTranslation();
+  const palette = usePalette();
   const { bars, laneCount, shownOccurrences } = layOutBars(days, BAR_OPTIONS);
   return (
-    <View style={[styles.row, { height: BARS_TOP + laneCount * BAR_LANE_HEIGHT + 3 }]}>
+    <View style={[styles.row, { height: BARS_TOP + laneCount * BAR_LANE_HEIGHT + 2, borderColor: palette.divider }]}>
       {days.map(({ date, occurrences }, index) => (
         <PressableArea
           key={index}
@@ -69,9 +75,10 @@ function MonthWeekRow({ days, month, today, selectedDate, members, onSelectDate 
 export default memo(MonthWeekRow);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  cell: { flex: 1, alignItems: 'center' },
+  row: { flexDirection: 'row', borderBottomWidth: StyleSheet.hairlineWidth },
+  cell: { flex: 1, alignItems: 'center', paddingTop: CELL_TOP_PADDING },
   dots: { height: DOT_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 2 },
   dot: { width: 6, height: 6, borderRadius: 3, flexDirection: 'row' },
+  overflowMark: { lineHeight: DOT_ROW_HEIGHT, fontWeight: '500' },
   wideDot: { width: 10 },
 });

@@ -8,7 +8,7 @@ import { usePalette } from '../../hooks/useAppearance.js';
 import { useCurrentMinute } from '../../hooks/useClock.js';
 import { formatDate } from '../../i18n/formatDates.js';
 import { SIZES } from '../../theme/index.js';
-import { describeOccurrenceTime } from './describeEvents.js';
+import { describeOccurrenceTime, formatOverflowCount } from './describeEvents.js';
 import EventBlock, { BLOCK_LINE_HEIGHT } from './EventBlock.js';
 import { useOpenOccurrence } from './useOpenOccurrence.js';
 import { isHeaderOccurrence } from './WeekHeader.js';
@@ -51,12 +51,11 @@ const TimedBlock = memo(function TimedBlock({ event, members, top, left, width, 
 
 /** It is drawn at the end of its first event, where it covers the least of the titles. */
 function OverflowCount({ blocks, groupTop }) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const frame = { top: blocks[0].to - groupTop - BLOCK_LINE_HEIGHT, backgroundColor: palette.card };
   return (
     <Typography variant="badge" maxScale={1} style={[styles.overflowCount, frame]}>
-      {t('calendar.overflowCount', { count: blocks.length })}
+      {formatOverflowCount(blocks.length)}
     </Typography>
   );
 }
@@ -105,7 +104,7 @@ export default function WeekDayColumn({ day, width, isToday, timeZone, members, 
       .map(({ occurrence }) => `${occurrence.title}, ${describeOccurrenceTime(occurrence, timeZone)}`)
       .join('; ');
     const count = blocks.length - drawnBlocks.length;
-    return count > 0 ? `${events}; ${t('calendar.overflowCount', { count })}` : events;
+    return count > 0 ? `${events}; ${formatOverflowCount(count)}` : events;
   }
 
   function renderBlock({ occurrence, from, to, laneIndex, laneCount }, index, groupTop) {

@@ -6,6 +6,7 @@ import PressableArea from '../../components/PressableArea.js';
 import Typography from '../../components/Typography.js';
 import { formatDate } from '../../i18n/formatDates.js';
 import DayNumber, { DAY_NUMBER_HEIGHT } from './DayNumber.js';
+import { formatOverflowCount } from './describeEvents.js';
 import EventBars, { BAR_LANE_HEIGHT } from './EventBars.js';
 
 const WEEKDAY_HEIGHT = 18;
@@ -44,7 +45,7 @@ export default function WeekHeader({ days, today, members, onOpenDay }) {
             <View style={{ height: laneCount * BAR_LANE_HEIGHT + 6 }} />
             {hiddenCount > 0 && (
               <Typography variant="badge" tone="muted">
-                {t('calendar.overflowCount', { count: hiddenCount })}
+                {formatOverflowCount(hiddenCount)}
               </Typography>
             )}
           </PressableArea>

@@ -21,6 +21,8 @@ function formatTimeRange(start, end) {
   return formatRange(isPeriodShared ? clockText : startText, endText);
 }
 
+export const formatOverflowCount = (count) => `+${count}`;
+
 export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
@@ -32,7 +34,7 @@ export function describeAssignees(assignees, maxNameCount = Infinity) {
     .map(({ displayName }) => displayName)
     .join(', ');
   const count = assignees.length - maxNameCount;
-  return count > 0 ? `${names} ${i18n.t('calendar.overflowCount', { count })}` : names;
+  return count > 0 ? `${names} ${formatOverflowCount(count)}` : names;
 }
 
 export function describeReminder(minutes, allDay) {

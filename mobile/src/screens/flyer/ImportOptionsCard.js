@@ -8,7 +8,8 @@ import RowGroup from '../../components/RowGroup.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useSpace } from '../../hooks/useSpace.js';
 import { SPACING } from '../../theme/index.js';
-import { describeReminder } from '../calendar/describeEvents.js';
+import { listAssignees } from '../calendar/assignees.js';
+import { describeAssignees, describeReminder } from '../calendar/describeEvents.js';
 import ReminderField from '../calendar/ReminderField.js';
 
 /** Edits `options`, the `{ assigneeIds, reminderMinutes }` of every imported event. */
@@ -16,9 +17,8 @@ export default function ImportOptionsCard({ options, allDay, onChange }) {
   const { t } = useTranslation();
   const { members } = useMembers(useSpace().spaceId);
   const [isExpanded, setIsExpanded] = useState(false);
-  const assignees = members.filter(({ userId }) => options.assigneeIds.includes(userId));
   const summary = t('flyer.optionsSummary', {
-    assignees: assignees.map(({ displayName }) => displayName).join(', ') || t('member.everyone'),
+    assignees: describeAssignees(listAssignees(options, members)),
     reminder:
       options.reminderMinutes === null ? t('flyer.noReminder') : describeReminder(options.reminderMinutes, allDay),
   });
