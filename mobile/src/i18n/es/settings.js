@@ -44,7 +44,7 @@ export default {
   'spaceSettings.timeZone': 'Zona horaria',
   'spaceSettings.timeZoneExplanation':
     'Define cuándo termina el día para tareas, rutinas y comidas. Los eventos conservan su hora.',
-  'spaceSettings.timeZoneSearch': 'Ciudad o país, en inglés',
+  'spaceSettings.timeZoneSearch': 'Ciudad o país',
   'spaceSettings.localTime': 'Hora actual: {{time}}',
   'spaceSettings.noTimeZone': 'Sin resultados. Prueba con el país o con su ciudad más grande.',
   'spaceSettings.transferHint': 'Elige a un adulto en Miembros. Después podrás salir.',

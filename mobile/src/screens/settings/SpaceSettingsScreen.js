@@ -22,7 +22,7 @@ import NameSheet from './NameSheet.js';
 import TimeZoneSheet from './TimeZoneSheet.js';
 
 function OwnerRows() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const session = useSession();
   const { space } = useSpace();
   const { openSheet } = useOverlays();
@@ -51,7 +51,7 @@ function OwnerRows() {
         iconName="globe"
         iconTone="blue"
         title={t('spaceSettings.timeZone')}
-        subtitle={describeTimeZone(space.timeZone)}
+        subtitle={describeTimeZone(space.timeZone, i18n.language)}
         hasChevron
         onPress={() => openSheet(TimeZoneSheet)}
       />
@@ -68,7 +68,7 @@ function OwnerRows() {
 }
 
 function MemberRows() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const session = useSession();
   const { space, membership } = useSpace();
   const [handleLeave, isLeaving] = useConfirmedAction(
@@ -88,7 +88,7 @@ function MemberRows() {
           iconName="globe"
           iconTone="blue"
           title={t('spaceSettings.timeZone')}
-          subtitle={describeTimeZone(space.timeZone)}
+          subtitle={describeTimeZone(space.timeZone, i18n.language)}
         />
       </RowGroup>
       <RowGroup>

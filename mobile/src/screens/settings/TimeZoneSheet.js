@@ -19,7 +19,7 @@ import { updateSpace } from '../../store/spaces.js';
 const RESULTS_HEIGHT_RATIO = 0.6;
 
 export default function TimeZoneSheet() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const session = useSession();
   const { space } = useSpace();
   const closeSheet = useCloseSheet();
@@ -30,7 +30,7 @@ export default function TimeZoneSheet() {
   const timeZones = query.trim() ? searchTimeZones(query) : [...new Set([space.timeZone, deviceTimeZone])];
   const options = timeZones.map((timeZone) => ({
     value: timeZone,
-    label: describeTimeZone(timeZone),
+    label: describeTimeZone(timeZone, i18n.language),
     description: t('spaceSettings.localTime', { time: formatTime(getLocalTime(now, timeZone)) }),
   }));
 
