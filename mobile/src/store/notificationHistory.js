@@ -1,9 +1,10 @@
-import { notificationDefinition } from '@porchlight/common/collections';
+import { membershipDefinition, notificationDefinition } from '@porchlight/common/collections';
 import { LIMITS } from '@porchlight/common/limits';
 import { isModuleAvailable, MODULE_IDS } from '@porchlight/common/modules';
 import { NOTIFICATION_RETENTION_MS } from '@porchlight/common/notifications';
+import { DELETED_USER_ID } from '@porchlight/common/privacy';
 import { selectOwnMembership, selectSpaceAccess } from './spaces.js';
-import { loadView } from './views.js';
+import { loadView, selectView } from './views.js';
 
 /**
  * The notifications that have been read. Only the Inbox screen listens to this source, and each time the server's
@@ -40,7 +41,15 @@ function hasLostAccess(state, { spaceId, moduleId }) {
   return MODULE_IDS.includes(moduleId) && !isModuleAvailable(moduleId, access);
 }
 
-/** Erases the notifications that have expired, exceed LIMITS.inboxSize, or that the user may no longer read. */
+function hasFormerActor(state, { spaceId, actorId }) {
+  const { isSynced, documentsById } = selectView(state, { spaceId, definition: membershipDefinition });
+  return Boolean(actorId) && actorId !== DELETED_USER_ID && isSynced && !documentsById.has(actorId);
+}
+
+/**
+ * Erases the notifications that have expired, exceed LIMITS.inboxSize, or that the user may no longer read. It also
+ * replaces the actorId of a former member, since no listener reports the purge of their account.
+ */
 export async function pruneNotificationHistory(session) {
   const { documents } = await loadView(session, NOTIFICATION_HISTORY_SOURCE);
   const state = session.documentStore.getState();
@@ -48,8 +57,11 @@ export async function pruneNotificationHistory(session) {
   const isObsolete = (notification, index) =>
     index >= LIMITS.inboxSize || notification.createdAt < oldestCreatedAt || hasLostAccess(state, notification);
   const obsoleteNotifications = [...documents].sort(compareNewestFirst).filter(isObsolete);
-  await session.sync.updateCache(
-    NOTIFICATION_HISTORY_SOURCE,
-    new Map(obsoleteNotifications.map(({ id }) => [id, null])),
-  );
+  const changesById = new Map([
+    ...documents
+      .filter((notification) => hasFormerActor(state, notification))
+      .map((notification) => [notification.id, { ...notification, actorId: DELETED_USER_ID }]),
+    ...obsoleteNotifications.map(({ id }) => [id, null]),
+  ]);
+  await session.sync.updateCache(NOTIFICATION_HISTORY_SOURCE, changesById);
 }

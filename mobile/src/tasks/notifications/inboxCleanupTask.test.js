@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
   choreDefinition,
+  membershipDefinition,
   notificationDefinition,
   redemptionDefinition,
   threadDefinition,
@@ -66,6 +67,16 @@ test('erases the read notifications that have expired or that the user may no lo
     buildNotification('formerSpace', { spaceId: 'team' }),
   ]);
   assert.deepEqual(retainedIds, ['recent', 'disabledModule', 'noModule']);
+});
+
+test('replaces the actorId of a former member in the read notifications', async (context) => {
+  const device = createFakeDevice(context, inboxCleanupTask);
+  device.setView('home', membershipDefinition, [{ id: 'current' }]);
+  const notifications = ['current', 'former', null].map((actorId) => buildNotification(String(actorId), { actorId }));
+  await archiveNotifications(device.session, notifications);
+  await device.refreshTask();
+  const actorIds = getView(device.session, NOTIFICATION_HISTORY_SOURCE).documents.map(({ actorId }) => actorId);
+  assert.deepEqual(new Set(actorIds), new Set(['current', 'deleted-user', null]));
 });
 
 test('retains only the newest LIMITS.inboxSize read notifications', async (context) => {
