@@ -6,7 +6,7 @@ import * as notifications from './notifications/sessionTasks.js';
 import { prefetchTask } from './prefetchTask.js';
 import * as profile from './profile/sessionTasks.js';
 import * as reminders from './reminders/sessionTasks.js';
-import * as widget from './widget/sessionTasks.js';
+import { widgetTask } from './widget/widgetTask.js';
 
 const exportCleanupTask = { erase: ({ services }) => services.files.eraseExports() };
 
@@ -22,5 +22,6 @@ export const SESSION_TASKS = [
   connectivityTask,
   exportCleanupTask,
   prefetchTask,
-  ...[attachments, chat, location, notifications, profile, reminders, widget].flatMap(Object.values),
+  ...[attachments, chat, location, notifications, profile, reminders].flatMap(Object.values),
+  widgetTask,
 ];

@@ -25,7 +25,7 @@ function IosTodayWidget(props, environment) {
   const lineCount = environment.widgetFamily === 'systemLarge' ? 6 : 2;
   const openRows = rows.filter((row) => !row.isDone);
   const columnCount = rows.length > lineCount ? 2 : 1;
-  // A widget cannot scroll, so done rows give way when there is no room for all.
+  // A widget cannot scroll, so done rows are omitted when the rows exceed its capacity.
   const shownRows = (rows.length > lineCount * columnCount ? openRows : rows).slice(0, lineCount * columnCount);
   const lines = Array.from({ length: Math.ceil(shownRows.length / columnCount) }, (_value, index) =>
     shownRows.slice(index * columnCount, (index + 1) * columnCount),

@@ -2,6 +2,7 @@ export default {
   'routines.create': 'New routine',
   'routines.createFirst': 'Build a routine',
   'routines.edit': 'Edit routine',
+  'routines.editableBy': 'To change it, ask {{name}}',
   'routines.child': 'Child',
   'routines.name': 'Name',
   'routines.kind': 'Time of day',
@@ -39,7 +40,7 @@ export default {
   'routines.notToday': 'Not on today. The streak is safe.',
   'routines.pausedUntil': 'Paused until the end of {{date}}. The streak is safe.',
   'routines.pause': 'Pause',
-  'routines.pauseTitle': 'Pause routine',
+  'routines.pauseTitle': 'Pause “{{name}}”',
   'routines.pauseExplanation':
     'For a holiday or a week at the other home. Paused days don’t break the streak, even if you add them afterwards.',
   'routines.pauseSubmit': 'Pause these days',

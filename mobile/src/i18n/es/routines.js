@@ -2,6 +2,7 @@ export default {
   'routines.create': 'Nueva rutina',
   'routines.createFirst': 'Crear una rutina',
   'routines.edit': 'Editar rutina',
+  'routines.editableBy': 'Para cambiarla, habla con {{name}}',
   'routines.child': 'Niño o niña',
   'routines.name': 'Nombre',
   'routines.kind': 'Momento del día',
@@ -39,7 +40,7 @@ export default {
   'routines.notToday': 'Hoy no toca. La racha se mantiene.',
   'routines.pausedUntil': 'En pausa hasta el {{date}} incluido. La racha se mantiene.',
   'routines.pause': 'Pausar',
-  'routines.pauseTitle': 'Pausar rutina',
+  'routines.pauseTitle': 'Pausar «{{name}}»',
   'routines.pauseExplanation':
     'Para unas vacaciones o una semana en la otra casa. Los días en pausa no rompen la racha, aunque los añadas después.',
   'routines.pauseSubmit': 'Pausar estos días',

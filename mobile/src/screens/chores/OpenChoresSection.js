@@ -13,7 +13,7 @@ import { useChores } from './useChores.js';
 
 const MAX_ROW_COUNT = 6;
 
-/** Chores done today keep their rows, so that a tick can be undone, unless open ones need the room. */
+/** Chores done today keep their rows, so that a tick can be undone, unless the list exceeds MAX_ROW_COUNT. */
 function selectShownChores(chores, { userId, isTodayOnly }, dayContext) {
   const isUpcoming = (chore) =>
     getChoreSectionId(chore, dayContext) === 'upcoming' && isChoreAvailable(chore, dayContext.today);

@@ -8,6 +8,7 @@ import Card from '../../components/Card.js';
 import CheckMark from '../../components/CheckMark.js';
 import ListRow from '../../components/ListRow.js';
 import Notice from '../../components/Notice.js';
+import Typography from '../../components/Typography.js';
 import { useOverlays } from '../../hooks/useOverlays.js';
 import { useSpace } from '../../hooks/useSpace.js';
 import { formatDate } from '../../i18n/formatDates.js';
@@ -48,16 +49,19 @@ function TodaySteps({ routine, today }) {
   );
 }
 
-export default function RoutineCard({ routine, childName, today }) {
+export default function RoutineCard({ routine, childName, creatorName, today }) {
   const { t } = useTranslation();
   const { membership } = useSpace();
   const { openSheet } = useOverlays();
   const { iconName, tone } = ROUTINE_KINDS[routine.kind];
+  const label = [routine.name, childName].filter(Boolean).join(', ');
   const pause = findPause(routine, today);
-  const restMessage = pause ? t('routines.pausedUntil', { date: formatDate(pause.endDate) }) : t('routines.notToday');
+  const unscheduledMessage = pause
+    ? t('routines.pausedUntil', { date: formatDate(pause.endDate) })
+    : t('routines.notToday');
 
   return (
-    <Card role="group" aria-label={[routine.name, childName].filter(Boolean).join(', ')} style={styles.card}>
+    <Card role="group" aria-label={label} style={styles.card}>
       <ListRow
         title={routine.name}
         subtitle={[childName, describeWeekdays(routine.days)].filter(Boolean).join(' · ')}
@@ -67,7 +71,7 @@ export default function RoutineCard({ routine, childName, today }) {
         style={styles.header}
       />
       <RoutineWeek routine={routine} today={today} />
-      {routine.todayRecord ? <TodaySteps routine={routine} today={today} /> : <Notice message={restMessage} />}
+      {routine.todayRecord ? <TodaySteps routine={routine} today={today} /> : <Notice message={unscheduledMessage} />}
       {isAdultRole(membership.role) && (
         <View style={styles.actions}>
           <Button
@@ -75,10 +79,10 @@ export default function RoutineCard({ routine, childName, today }) {
             isCompact
             iconName="pause"
             label={t('routines.pause')}
-            onPress={() => openSheet(RoutinePauseSheet, { routineId: routine.id })}
+            onPress={() => openSheet(RoutinePauseSheet, { routineId: routine.id, routineName: routine.name })}
             style={styles.action}
           />
-          {canWriteDocument(routineDefinition, membership, routine) && (
+          {canWriteDocument(routineDefinition, membership, routine) ? (
             <Button
               variant="secondary"
               isCompact
@@ -87,6 +91,10 @@ export default function RoutineCard({ routine, childName, today }) {
               onPress={() => openSheet(RoutineFormSheet, { routine })}
               style={styles.action}
             />
+          ) : (
+            <Typography variant="metadata" tone="muted" align="center" numberOfLines={3} style={styles.editHint}>
+              {creatorName && t('routines.editableBy', { name: creatorName })}
+            </Typography>
           )}
         </View>
       )}
@@ -100,4 +108,5 @@ const styles = StyleSheet.create({
   step: { minHeight: 48, paddingVertical: SPACING.xs },
   actions: { flexDirection: 'row', gap: SPACING.sm },
   action: { flex: 1 },
+  editHint: { flex: 1, alignSelf: 'center' },
 });

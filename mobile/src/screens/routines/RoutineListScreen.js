@@ -55,7 +55,12 @@ export default function RoutineListScreen() {
         data={childId ? routines.filter((routine) => routine.childId === childId) : routines}
         keyExtractor={(routine) => routine.id}
         renderItem={({ item }) => (
-          <RoutineCard routine={item} childName={isAdult && membersById.get(item.childId)?.displayName} today={today} />
+          <RoutineCard
+            routine={item}
+            childName={isAdult && membersById.get(item.childId)?.displayName}
+            creatorName={membersById.get(item.createdBy)?.displayName}
+            today={today}
+          />
         )}
         ListHeaderComponent={
           isAdult && childMembers.length > 1 ? (

@@ -38,7 +38,7 @@ function describeDateRange({ startDate, endDate }) {
   return [...new Set([startDate, endDate])].map((date) => formatDate(date, 'dayAndMonth')).join(' – ');
 }
 
-export default function RoutinePauseSheet({ routineId }) {
+export default function RoutinePauseSheet({ routineId, routineName }) {
   const { t } = useTranslation();
   const session = useSession();
   const { spaceId, space } = useSpace();
@@ -59,7 +59,11 @@ export default function RoutinePauseSheet({ routineId }) {
   });
 
   return (
-    <FormSheet title={t('routines.pauseTitle')} form={form} submitLabel={t('routines.pauseSubmit')}>
+    <FormSheet
+      title={t('routines.pauseTitle', { name: routineName })}
+      form={form}
+      submitLabel={t('routines.pauseSubmit')}
+    >
       <Typography tone="muted">{t('routines.pauseExplanation')}</Typography>
       {currentPauses.length > 0 && (
         <RowGroup>

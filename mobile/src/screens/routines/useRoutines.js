@@ -7,7 +7,7 @@ import { useServices } from '../../hooks/useRuntime.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSpace } from '../../hooks/useSpace.js';
 import { setRoutineStep } from '../../store/routines.js';
-import { useDayContext } from '../chores/useChores.js';
+import { useDayContext } from '../chores/useDayContext.js';
 
 /** Returns the current space's projected routines that the user may see. */
 export function useRoutines() {

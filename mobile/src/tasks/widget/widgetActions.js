@@ -37,13 +37,13 @@ export async function applyWidgetAction(session, action) {
     if (kind === 'chore') return await setChoreDone(session, action, tick);
     return await setRoutineStep(session, action, { ...tick, date: getLocalDate(tappedAt, space.timeZone) });
   } catch (error) {
-    // The chore was deleted after the widget was drawn; the next drawing drops its row.
+    // The chore was deleted after the widget was rendered; the next render omits its row.
     if (error instanceof AppError && error.errorCode === 'document-deleted') return true;
     throw error;
   }
 }
 
-/** Handles a tap, or without `action` a request to draw, with no UI mounted: queue, draw, sync, then draw again. */
+/** Handles a tap, or without `action` a render request, with no UI mounted: enqueue, render, sync, render again. */
 export async function handleWidgetEvent(runtime, { action, renderModel }) {
   async function renderCurrentModel() {
     const session = await runtime.waitForSession();

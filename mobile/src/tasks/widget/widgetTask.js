@@ -67,7 +67,7 @@ function startWidgetUpdates(session) {
     refreshWidget(session).catch(services.crashReporter.reportError);
   }
 
-  function followSources(sources) {
+  function subscribeToSources(sources) {
     const newKeys = sources.map(({ spaceId, definition }) => `${spaceId}/${definition.collection}`);
     if (shallow(newKeys, sourceKeys)) return;
     sourceKeys = newKeys;
@@ -78,22 +78,22 @@ function startWidgetUpdates(session) {
 
   function handleDocumentChange(state) {
     const sources = selectWidgetSources(state);
-    followSources(sources);
+    subscribeToSources(sources);
     const newInputs = [session, ...selectSpaces(state), ...sources.map((source) => selectView(state, source))];
     if (!shallow(newInputs, inputs)) timer ??= setTimeout(runUpdate, UPDATE_DELAY_MS);
     inputs = newInputs;
   }
 
-  function followDocuments() {
+  function subscribeToDocuments() {
     handleDocumentChange(documentStore.getState());
     unsubscribers.push(documentStore.subscribe(handleDocumentChange));
   }
 
   i18n.on('languageChanged', runUpdate);
   const unsubscribers = [services.lifecycle.onActiveChange(runUpdate)];
-  const startTimer = services.lifecycle.isActive() ? setTimeout(followDocuments, START_DELAY_MS) : null;
+  const startTimer = services.lifecycle.isActive() ? setTimeout(subscribeToDocuments, START_DELAY_MS) : null;
   // A headless run waits only for the listeners that are already open.
-  if (startTimer === null) followDocuments();
+  if (startTimer === null) subscribeToDocuments();
   return () => {
     clearTimeout(startTimer);
     clearTimeout(timer);

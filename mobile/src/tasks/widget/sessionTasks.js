@@ -1,1 +1,0 @@
-export { widgetTask } from './widgetTask.js';
