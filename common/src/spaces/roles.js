@@ -9,3 +9,12 @@ export function isAdultRole(role) {
 export function hasMapAccess(membership) {
   return membership.role !== 'guest' || membership.canViewMap;
 }
+
+/** Returns a copy of `memberships` in the order of ALL_ROLES, then of displayName. */
+export function sortMembersByRole(memberships) {
+  const { compare: compareNames } = new Intl.Collator();
+  return [...memberships].sort(
+    (left, right) =>
+      ALL_ROLES.indexOf(left.role) - ALL_ROLES.indexOf(right.role) || compareNames(left.displayName, right.displayName),
+  );
+}

@@ -1,5 +1,6 @@
+import { sortMembersByRole } from '@porchlight/common/spaces';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Divider from '../../components/Divider.js';
 import ScreenLayout from '../../components/layout/ScreenLayout.js';
@@ -22,6 +23,7 @@ export default function MemberListScreen() {
   const { t } = useTranslation();
   const { spaceId, membership } = useSpace();
   const { members, loadState } = useMembers(spaceId);
+  const sortedMembers = useMemo(() => sortMembersByRole(members), [members]);
   const { openSheet } = useOverlays();
   const contentPadding = useContentPadding();
   const drawDistance = useDeferredDrawDistance();
@@ -35,7 +37,7 @@ export default function MemberListScreen() {
       loadState={loadState}
     >
       <FlashList
-        data={members}
+        data={sortedMembers}
         keyExtractor={(member) => member.userId}
         maintainVisibleContentPosition={SCROLL_POSITION_OPTIONS}
         {...(!isOwner && READ_ONLY_LIST_PROPS)}
