@@ -17,4 +17,7 @@ export default function Typography({ variant = 'body', tone = 'text', align, max
   );
 }
 
-const alignmentStyles = StyleSheet.create({ center: { textAlign: 'center' }, right: { textAlign: 'right' } });
+const alignmentStyles = StyleSheet.create({
+  center: { maxWidth: '100%', textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

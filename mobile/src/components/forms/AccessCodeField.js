@@ -1,10 +1,13 @@
 import { StyleSheet } from 'react-native';
+import { TEXT_VARIANTS } from '../../theme/index.js';
 import TextField from './TextField.js';
 
+/** Ignores the text size setting, since six larger characters would not fit. */
 export default function AccessCodeField(fieldProps) {
   return (
     <TextField
       variant="code"
+      maxFontSizeMultiplier={1.1}
       autoCapitalize="characters"
       autoCorrect={false}
       autoComplete="off"
@@ -14,4 +17,6 @@ export default function AccessCodeField(fieldProps) {
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 68, textAlign: 'center' } });
+const styles = StyleSheet.create({
+  input: { minHeight: 68, fontSize: TEXT_VARIANTS.code.fontSize, textAlign: 'center' },
+});

@@ -5,8 +5,6 @@ import { i18n, initializeTranslations } from '../../i18n/index.js';
 import { PALETTES } from '../../theme/index.js';
 import MemberField from './MemberField.js';
 
-jest.mock('expo-font', () => ({ isLoaded: () => true }));
-
 test('collapses 30 members to the first five and the selected one until it is expanded', () => {
   initializeTranslations({ languageTag: 'en-GB' });
   const members = Array.from({ length: 30 }, (_, index) => ({ userId: `user${index}`, displayName: `Name ${index}` }));

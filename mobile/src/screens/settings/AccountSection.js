@@ -35,7 +35,7 @@ export default function AccountSection({ user }) {
     <>
       <View>
         <AvatarButton member={{ ...user, userId: session.userId, color: 'purple' }} />
-        <Typography variant="sheetTitle" align="center" style={styles.name}>
+        <Typography variant="sheetTitle" maxScale={1.15} align="center" style={styles.name}>
           {user.displayName}
         </Typography>
         <Typography variant="secondary" tone="muted" align="center">

@@ -37,6 +37,7 @@ export default function ChangePasswordSheet({ linkCode }) {
         <FormField
           form={form}
           name="currentPassword"
+          nextName="newPassword"
           as={PasswordField}
           label={t('settings.currentPassword')}
           autoComplete="current-password"

@@ -20,7 +20,7 @@ export default function NameSheet({ title, explanation, submitLabel, nameSchema,
   });
 
   return (
-    <FormSheet title={title} form={form} submitLabel={submitLabel}>
+    <FormSheet title={title} form={form} autoFocusName="name" submitLabel={submitLabel}>
       <Typography tone="muted">{explanation}</Typography>
       <FormField
         form={form}

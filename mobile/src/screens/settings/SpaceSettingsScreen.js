@@ -113,7 +113,7 @@ export default function SpaceSettingsScreen() {
       <ScreenScrollView>
         <View style={styles.summary}>
           <SpaceAvatar space={space} size={72} />
-          <Typography variant="sheetTitle" align="center">
+          <Typography variant="sheetTitle" maxScale={1.15} align="center">
             {space.name}
           </Typography>
           <Pill label={t(`spaceType.${space.type}`)} />
