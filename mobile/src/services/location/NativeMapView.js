@@ -2,6 +2,7 @@ import { getLongitudeScale, METERS_PER_DEGREE } from '@porchlight/common/locatio
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 import { usePalette } from '../../hooks/useAppearance.js';
 
 const CAMERA_DURATION_MS = 300;
@@ -27,10 +28,11 @@ export default function NativeMapView({ label, camera, markers, circles, onPress
   const palette = usePalette();
   const mapRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
+  const durationMs = useReducedMotion() ? 0 : CAMERA_DURATION_MS;
 
   useEffect(() => {
-    if (isReady) mapRef.current.animateToRegion(convertCamera(camera), CAMERA_DURATION_MS);
-  }, [camera, isReady]);
+    if (isReady) mapRef.current.animateToRegion(convertCamera(camera), durationMs);
+  }, [camera, isReady, durationMs]);
 
   function handlePress({ nativeEvent: { coordinate } }) {
     onPressPosition?.({ lat: coordinate.latitude, lng: coordinate.longitude });
