@@ -13,7 +13,7 @@ import { SIZES, SPACING } from '../../theme/index.js';
 import DraggedRow from './DraggedRow.js';
 import ListItemComposer from './ListItemComposer.js';
 import ListItemRow from './ListItemRow.js';
-import ReorderableCell, { DragContext } from './ReorderableCell.js';
+import ReorderableRow, { DragContext } from './ReorderableRow.js';
 import { useDragReorder } from './useDragReorder.js';
 import { useItemHighlight } from './useItemHighlight.js';
 import { useListRows } from './useListRows.js';
@@ -60,14 +60,16 @@ export default function ItemList({ list, checkedActionLabel, onCheckedAction, is
       type === 'header' ? (
         <CheckedHeader count={count} actionLabel={checkedActionLabel} onAction={canEdit && onCheckedAction} />
       ) : (
-        <ListItemRow
-          list={list}
-          itemId={id}
-          isDraggable={type === 'unchecked'}
-          canEdit={canEdit}
-          highlightStore={highlightStore}
-          actions={actions}
-        />
+        <ReorderableRow itemId={id}>
+          <ListItemRow
+            list={list}
+            itemId={id}
+            isDraggable={type === 'unchecked'}
+            canEdit={canEdit}
+            highlightStore={highlightStore}
+            actions={actions}
+          />
+        </ReorderableRow>
       ),
     [list, canEdit, checkedActionLabel, onCheckedAction, highlightStore, actions],
   );
@@ -82,7 +84,6 @@ export default function ItemList({ list, checkedActionLabel, onCheckedAction, is
             keyExtractor={getRowKey}
             getItemType={getRowType}
             renderItem={renderRow}
-            CellRendererComponent={ReorderableCell}
             ListEmptyComponent={emptyState}
             drawDistance={drawDistance}
             overrideProps={INITIAL_DRAW}

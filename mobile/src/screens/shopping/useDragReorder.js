@@ -31,7 +31,7 @@ function findRowIndex(flashList, contentY, startIndex, itemCount) {
 /**
  * Reorders the unchecked `rows` of the FlashList in listRef by drag. It reads FlashList's layouts rather than
  * mounted rows, so the list stays virtualized. Returns:
- * - drag: `{ item, fromIndex, toIndex, rowHeight }`, or null;
+ * - drag: `{ itemId, item, rowHeight, shiftedIds, shiftDistance }`, or null;
  * - draggedRowTop: a shared value with the dragged row's offset in the list's window;
  * - dragHandlers: stable callbacks for DragHandle.
  */
@@ -119,7 +119,18 @@ export function useDragReorder(listRef, list, rows) {
   const drag = useMemo(() => {
     const fromIndex = target ? draggableRows.findIndex(({ id }) => id === target.itemId) : -1;
     if (fromIndex < 0) return null;
-    return { ...target, item: getListContent(session, list).itemsById.get(target.itemId), fromIndex };
+    const { itemId, toIndex, rowHeight } = target;
+    const isDownward = toIndex > fromIndex;
+    const shiftedRows = isDownward
+      ? draggableRows.slice(fromIndex + 1, toIndex + 1)
+      : draggableRows.slice(toIndex, fromIndex);
+    return {
+      itemId,
+      item: getListContent(session, list).itemsById.get(itemId),
+      rowHeight,
+      shiftedIds: new Set(shiftedRows.map(({ id }) => id)),
+      shiftDistance: isDownward ? -rowHeight : rowHeight,
+    };
   }, [session, list, target, draggableRows]);
 
   return { drag, draggedRowTop, dragHandlers };
