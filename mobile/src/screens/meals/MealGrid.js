@@ -108,7 +108,7 @@ export default function MealGrid({ days, today, canEdit, onPressSlot }) {
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: SPACING.lg },
+  stack: { gap: SPACING.lg, paddingTop: SPACING.sm },
   grid: { gap: 6 },
   row: { flexDirection: 'row', gap: 6 },
   dayLabel: { width: 42, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.md },
