@@ -9,6 +9,14 @@ const OPAQUE_SIGNATURE_PATTERN = /^(?:II\+\0|MM\0\+|\0{3}\fJXL )/;
 
 const TIFF_HEADERS = ['II*\0', 'MM\0*'];
 const GPS_DIRECTORY_TAG = 0x8825;
+/** GPSLatitude, GPSLongitude, GPSDestLatitude and GPSDestLongitude. */
+const COORDINATE_TAGS = [2, 4, 20, 22];
+/** One to three rationals: degrees, minutes and seconds. */
+const COORDINATE_LENGTHS = [8, 16, 24];
+/** EXIF defines 32 GPS tags, each with a short value. */
+const MAX_GPS_ENTRY_COUNT = 64;
+const MAX_GPS_VALUE_LENGTH = 512;
+const TIFF_HEADER_LENGTH = 8;
 const TIFF_ENTRY_LENGTH = 12;
 /** The length in bytes of one value, indexed by TIFF field type. */
 const TIFF_VALUE_LENGTHS = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8, 4];
@@ -38,6 +46,12 @@ export function hasOpaqueMetadata(bytes) {
   return OPAQUE_SIGNATURE_PATTERN.test(readText(bytes, 0, 8));
 }
 
+/** An editor can copy the GPS pointer without its directory, so that the pointer refers to image data. */
+function isGpsDirectory(entries) {
+  const isCoordinate = ({ tag, length }) => COORDINATE_TAGS.includes(tag) && COORDINATE_LENGTHS.includes(length);
+  return entries.length <= MAX_GPS_ENTRY_COUNT && entries.some(isCoordinate);
+}
+
 /** `tiff` starts at a TIFF header, to which its offsets are relative. */
 function eraseGpsDirectory(tiff) {
   const view = createDataView(tiff);
@@ -54,9 +68,12 @@ function eraseGpsDirectory(tiff) {
 
   const pointer = readEntries(readUint32(4)).find(({ tag, length }) => tag === GPS_DIRECTORY_TAG && length === 4);
   const entries = readEntries(pointer?.valueOffset);
-  if (entries.length === 0) return;
-  // A value of up to 4 bytes is stored in its entry.
-  for (const { length, valueOffset } of entries) if (length > 4) tiff.fill(0, valueOffset, valueOffset + length);
+  if (!isGpsDirectory(entries)) return;
+  for (const { length, valueOffset } of entries) {
+    // A value of up to 4 bytes is stored in its entry.
+    if (length > 4 && length <= MAX_GPS_VALUE_LENGTH && valueOffset >= TIFF_HEADER_LENGTH)
+      tiff.fill(0, valueOffset, valueOffset + length);
+  }
   tiff.fill(0, pointer.valueOffset, pointer.valueOffset + 2 + entries.length * TIFF_ENTRY_LENGTH);
 }
 

@@ -7,6 +7,7 @@ import { eraseLocationTags, hasMediaSignature } from './locationTags.js';
 
 const POSITION = '+51.5007-000.1246+0012.0';
 const ERASED_POSITION = '\0'.repeat(POSITION.length);
+const GPS_DIRECTORY_OFFSET = 26;
 
 function encodeInteger(value, length = 4, byteOrder = 'MM') {
   const buffer = Buffer.alloc(length);
@@ -19,7 +20,7 @@ function buildTiff(header, { hasPosition }) {
   const buildDirectory = (tag, type, count, valueOffset) =>
     [encode(1, 2), encode(tag, 2), encode(type, 2), encode(count), encode(valueOffset), encode(0)].join('');
   const gpsData = buildDirectory(2, 5, 3, 44) + POSITION;
-  return `${header}${encode(8)}${buildDirectory(0x8825, 4, 1, 26)}${hasPosition ? gpsData : '\0'.repeat(gpsData.length)}pixels`;
+  return `${header}${encode(8)}${buildDirectory(0x8825, 4, 1, GPS_DIRECTORY_OFFSET)}${hasPosition ? gpsData : '\0'.repeat(gpsData.length)}pixels`;
 }
 
 const buildBox = (type, ...parts) => encodeInteger(8 + parts.join('').length) + type + parts.join('');
@@ -49,6 +50,26 @@ test('erases only the GPS directory of a TIFF or raw file and of its embedded pr
   for (const header of ['II*\0', 'MM\0*', 'IIU\0', 'IIRO']) {
     const buildFile = (options) => `${buildTiff(header, options)}\xff\xd8Exif\0\0${buildTiff('MM\0*', options)}`;
     assert.equal(eraseTags(buildFile({ hasPosition: true })), buildFile({ hasPosition: false }));
+  }
+});
+
+test('keeps every byte when the GPS pointer refers to image data', () => {
+  const header = buildTiff('II*\0', { hasPosition: true }).slice(0, GPS_DIRECTORY_OFFSET);
+  const property = fc.property(fc.uint8Array({ minLength: 200, maxLength: 400 }), (pixels) => {
+    const file = header + Buffer.from(pixels).toString('latin1');
+    assert.equal(eraseTags(file), file);
+  });
+  fc.assert(property, { seed: 6, numRuns: 100, endOnFailure: true });
+});
+
+test('keeps the image data when a GPS entry has an invalid length or offset', () => {
+  const buildEntry = (tag, type, count, valueOffset) =>
+    encodeInteger(tag, 2) + encodeInteger(type, 2) + encodeInteger(count) + encodeInteger(valueOffset);
+  const header = buildTiff('MM\0*', { hasPosition: true }).slice(0, GPS_DIRECTORY_OFFSET);
+  const pixels = 'pixels'.repeat(200);
+  for (const invalidEntry of [buildEntry(27, 7, 1000, 80), buildEntry(27, 7, 16, 0)]) {
+    const gpsData = encodeInteger(2, 2) + buildEntry(2, 5, 3, 56) + invalidEntry + encodeInteger(0) + POSITION;
+    assert.equal(eraseTags(header + gpsData + pixels), header + '\0'.repeat(gpsData.length) + pixels);
   }
 });
 
