@@ -23,7 +23,7 @@ export default {
   'notifications.notNow': 'Not now',
   'notifications.preferences': 'Notification preferences',
   'notifications.preferencesTitle': 'Preferences',
-  'notifications.preferencesSubtitle': 'Notifications from all your spaces',
+  'notifications.preferencesSubtitle': 'Notifications, all spaces',
   'notifications.childProfileMessage': 'There’s nothing to set up here',
   'notifications.moduleSection': 'Notify me about',
   'notifications.module.calendar': 'New, moved and cancelled events. Reminders always ring.',

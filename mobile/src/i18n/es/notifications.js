@@ -24,7 +24,7 @@ export default {
   'notifications.notNow': 'Ahora no',
   'notifications.preferences': 'Preferencias de notificaciones',
   'notifications.preferencesTitle': 'Preferencias',
-  'notifications.preferencesSubtitle': 'Avisos de todos tus espacios',
+  'notifications.preferencesSubtitle': 'Para todos tus espacios',
   'notifications.childProfileMessage': 'Aquí no hay nada que configurar',
   'notifications.moduleSection': 'Avisarme de',
   'notifications.module.calendar': 'Eventos nuevos, movidos y cancelados. Los recordatorios suenan siempre.',

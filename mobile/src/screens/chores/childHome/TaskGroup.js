@@ -21,7 +21,8 @@ export default function TaskGroup({ title, iconName, tone, streak, tasks, onTogg
   const { width, fontScale } = useWindowDimensions();
   const [celebratedTaskId, setCelebratedTaskId] = useState(null);
   const tileWidth = MIN_TILE_WIDTH * Math.max(1, useTextScale() * fontScale);
-  const columnCount = Math.max(2, Math.floor((Math.min(width, SIZES.contentWidth) - 2 * SPACING.lg) / tileWidth));
+  const maxColumnCount = Math.floor((Math.min(width, SIZES.contentWidth) - 2 * SPACING.lg) / tileWidth);
+  const columnCount = Math.max(2, Math.min(maxColumnCount, tasks.length));
   const openCount = tasks.filter(({ isDone }) => !isDone).length;
 
   function handlePress(task) {
