@@ -4,6 +4,7 @@ import {
   getCoveringQuantity,
   getItemKey,
   groupByItemKey,
+  isIngredient,
   mergeEqualEntries,
   parseItemLine,
   sumQuantities,
@@ -16,7 +17,9 @@ const getDistinctValues = (values) => [...new Set(values)];
 function planWrites({ key, entries, equalItems, usedIds }) {
   const getIncludingItem = ({ slotId }) => equalItems.find(({ mealSlotIds }) => mealSlotIds.includes(slotId));
   const newEntries = entries.filter((entry) => !getIncludingItem(entry));
-  const uncheckedItem = equalItems.find(({ checked }) => !checked);
+  const uncheckedItems = equalItems.filter(({ checked }) => !checked);
+  // A typed item that received mealSlotIds would no longer be combined with an equal ingredient.
+  const uncheckedItem = uncheckedItems.find(isIngredient) ?? uncheckedItems[0];
 
   // An edit can have raised an amount since its meal was added to uncheckedItem.
   const includedQty = sumQuantities(
@@ -29,7 +32,7 @@ function planWrites({ key, entries, equalItems, usedIds }) {
   if (newEntries.length === 0 && currentEntries[0]?.qty === uncheckedItem?.qty) return [];
 
   // A checked item that came from a meal records that purchase, so it is not reused.
-  const reusedItem = uncheckedItem ?? equalItems.find(({ mealSlotIds }) => mealSlotIds.length === 0) ?? null;
+  const reusedItem = uncheckedItem ?? equalItems.find((item) => !isIngredient(item)) ?? null;
   const mealSlotIds = getDistinctValues([
     ...(reusedItem?.mealSlotIds ?? []),
     ...newEntries.map(({ slotId }) => slotId),

@@ -2,7 +2,7 @@ import { LIMITS } from '../limits/index.js';
 import { groupByItemKey } from './getItemKey.js';
 import { sumQuantities } from './quantities.js';
 
-const isIngredient = ({ mealSlotIds }) => mealSlotIds.length > 0;
+export const isIngredient = ({ mealSlotIds }) => mealSlotIds.length > 0;
 
 /**
  * A typed item and an equal ingredient have different ids if neither author saw the other's. Returns `items` with each

@@ -65,12 +65,16 @@ export function getListContent({ documentStore }, list) {
 
 const getCheckedItems = (session, list) => getListContent(session, list).items.filter(({ checked }) => checked);
 
-/** A new quantity of a combined item goes to its first document, and clears that of the second. */
+/** A combined item's new `qty` goes to its ingredient, which planIngredientAdditions compares with the meals. */
 function buildItemUpdateEdits(item, newFields) {
   const edit = buildUpdateEdit(listItemDefinition, item, newFields);
   if (!edit || !item.parts) return [edit];
-  const fields = { ...edit.fields, ...('qty' in edit.fields && { qty: null }) };
-  return [edit, buildUpdateEdit(listItemDefinition, item.parts[1], fields)];
+  const [, ingredient] = item.parts;
+  const typedItemFields = { ...edit.fields, ...('qty' in edit.fields && { qty: null }) };
+  return [
+    { ...edit, documentId: ingredient.id },
+    { ...edit, fields: typedItemFields },
+  ];
 }
 
 function buildExistingItemEdits(item, qty) {
