@@ -9,7 +9,7 @@ export default {
   'chat.createThread': 'Crear conversación',
   'chat.renameThread': 'Cambiar el nombre',
   'chat.archiveThread': 'Archivar',
-  'chat.unarchiveThread': 'Sacar del archivo',
+  'chat.unarchiveThread': 'Desarchivar',
   'chat.threadName': 'Nombre de la conversación',
   'chat.threadNamePlaceholder': 'Vacaciones de verano',
   'chat.threadAudience': 'Todos los miembros del espacio pueden leer y escribir en ella.',

@@ -10,7 +10,7 @@ export default {
   'checklists.unchecked_one': 'Se desmarcó {{count}} artículo',
   'checklists.unchecked_other': 'Se desmarcaron {{count}} artículos',
   'checklists.emptyTitle': 'Aún no hay listas',
-  'checklists.emptyMessage': 'Escriban una lista una vez, complétenla juntos y vuelvan a usarla.',
+  'checklists.emptyMessage': 'Escribe una lista una vez, complétala con los demás y vuelve a usarla.',
   'checklists.emptyAction': 'Empezar una lista',
   'checklists.missingTitle': 'Esta lista no está aquí',
   'checklists.missingMessage': 'Puede que quien la creó la haya eliminado.',

@@ -17,7 +17,7 @@ export default {
   'polls.awaitingVote': 'Falta tu voto',
   'polls.closes': 'Cierra: {{time}}',
   'polls.notVoted': 'El voto es privado. Los totales aparecen al cierre.',
-  'polls.voted': 'Ya votaste. Puedes cambiarlo hasta el cierre.',
+  'polls.voted': 'Ya has votado. Puedes cambiar tu voto hasta el cierre.',
   'polls.votePending': 'Aún sin enviar. Debe llegar antes del cierre.',
   'polls.counting': 'Contando los votos…',
   'polls.awaitingConnection': 'La votación cerró. Conéctate para ver los totales.',

@@ -1,5 +1,5 @@
 export default {
-  'shopping.title': 'Lista de compras',
+  'shopping.title': 'Lista de la compra',
   'shopping.quickAdd': 'Artículo de compra',
   'shopping.newItem': 'Añadir un artículo',
   'shopping.emptyTitle': 'Nada que comprar',
@@ -25,5 +25,6 @@ export default {
   'list.backOnList': 'Vuelve a la lista: {{text}}',
   'list.quantityChanged': 'Ya está en la lista: {{text}}. La cantidad ahora es {{qty}}.',
   'error.too-many-lines': 'Son {{lineCount}} líneas, y el límite es {{limit}}.',
-  'error.line-too-long': 'La línea que empieza por «{{prefix}}…» es muy larga. Usa como máximo {{limit}} caracteres.',
+  'error.line-too-long':
+    'La línea que empieza por «{{prefix}}…» es demasiado larga. Usa como máximo {{limit}} caracteres.',
 };
