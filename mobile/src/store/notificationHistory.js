@@ -46,6 +46,11 @@ function hasFormerActor(state, { spaceId, actorId }) {
   return Boolean(actorId) && actorId !== DELETED_USER_ID && isSynced && !documentsById.has(actorId);
 }
 
+/** The id of a safe-zone alert contains its actorId. */
+function replaceActorId({ id, actorId, ...fields }) {
+  return { ...fields, id: id.replace(actorId, DELETED_USER_ID), actorId: DELETED_USER_ID };
+}
+
 /**
  * Erases the notifications that have expired, exceed LIMITS.inboxSize, or that the user may no longer read. It also
  * replaces the actorId of a former member, since no listener reports the purge of their account.
@@ -56,12 +61,15 @@ export async function pruneNotificationHistory(session) {
   const oldestCreatedAt = session.sync.estimateServerTime() - NOTIFICATION_RETENTION_MS;
   const isObsolete = (notification, index) =>
     index >= LIMITS.inboxSize || notification.createdAt < oldestCreatedAt || hasLostAccess(state, notification);
-  const obsoleteNotifications = [...documents].sort(compareNewestFirst).filter(isObsolete);
-  const changesById = new Map([
-    ...documents
-      .filter((notification) => hasFormerActor(state, notification))
-      .map((notification) => [notification.id, { ...notification, actorId: DELETED_USER_ID }]),
-    ...obsoleteNotifications.map(({ id }) => [id, null]),
-  ]);
+  // The inbox matches the two copies of a notification by id until its read mark has reached the server.
+  const unreadView = selectView(state, { spaceId: null, definition: notificationDefinition });
+  const changesById = new Map();
+  for (const [index, notification] of [...documents].sort(compareNewestFirst).entries()) {
+    if (isObsolete(notification, index)) changesById.set(notification.id, null);
+    else if (!unreadView.documentsById.has(notification.id) && hasFormerActor(state, notification)) {
+      const anonymousNotification = replaceActorId(notification);
+      changesById.set(notification.id, null).set(anonymousNotification.id, anonymousNotification);
+    }
+  }
   await session.sync.updateCache(NOTIFICATION_HISTORY_SOURCE, changesById);
 }

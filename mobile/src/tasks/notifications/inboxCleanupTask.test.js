@@ -79,6 +79,16 @@ test('replaces the actorId of a former member in the read notifications', async 
   assert.deepEqual(new Set(actorIds), new Set(['current', 'deleted-user', null]));
 });
 
+test("replaces a former member's userId in the id of a safe-zone alert once its read mark is sent", async (context) => {
+  const device = createFakeDevice(context, inboxCleanupTask);
+  device.setView('home', membershipDefinition, [{ id: 'current' }]);
+  const alerts = ['current', 'former'].map((actorId) => buildNotification(`zone_school_${actorId}_1`, { actorId }));
+  device.setView(null, notificationDefinition, alerts);
+  assert.deepEqual(await getRetainedIds(device, alerts), getIds(alerts));
+  device.setView(null, notificationDefinition, []);
+  assert.deepEqual(await getRetainedIds(device, []), ['zone_school_current_1', 'zone_school_deleted-user_1']);
+});
+
 test('retains only the newest LIMITS.inboxSize read notifications', async (context) => {
   const notifications = Array.from({ length: LIMITS.inboxSize + 2 }, (_value, index) =>
     buildNotification(`id${index}`, { createdAt: START_TIME + index }),
