@@ -93,6 +93,12 @@ test('expo prebuild generates both native projects', async (context) => {
     ]);
   });
 
+  await context.test('translates the text of each iOS permission into Spanish', () => {
+    const strings = readText('ios/Porchlight/Supporting/es.lproj/InfoPlist.strings');
+    for (const key of IOS_USAGE_KEYS) assert.match(strings, new RegExp(`${key}"? = "Porchlight `));
+    assert.ok(xcodeProject.includes('InfoPlist.strings'));
+  });
+
   await context.test('declares the background modes, the widgets and the link scheme', () => {
     assert.deepEqual(infoPlist.UIBackgroundModes.sort(), ['fetch', 'location', 'processing']);
     assert.ok(xcodeProject.includes('TodayWidget.swift'));
