@@ -22,19 +22,29 @@ async function inspectView(page, name) {
     await page.screenshot({ path: join(process.env.SCREENSHOT_DIRECTORY, `${name}.png`) });
 }
 
-async function inspectSheet(page, name, buttonNames) {
-  for (const buttonName of buttonNames) await getButton(page, buttonName).first().click();
+async function inspectSheet(page, name, [screenButtonName, ...sheetButtonNames]) {
+  // A click in the middle of a message can hit its link or attachment.
+  await getButton(page, screenButtonName).first().press('Enter');
+  for (const buttonName of sheetButtonNames) await getButton(page, buttonName).first().click();
   const closeButton = getButton(page.getByRole('dialog'), 'Close');
   await expect(closeButton).toBeInViewport();
   await inspectView(page, name);
   while (await closeButton.isVisible()) await closeButton.click();
 }
 
+/** A linked screen is a root, or its Back button leads to one: Welcome, Space list or a space's tabs. */
+async function returnToRoot(page, { path, user }) {
+  const rootButtonName = path.startsWith('spaces/') ? 'Quick add' : /^New space/;
+  const backButton = getButton(page, 'Back');
+  if (await backButton.isVisible()) await backButton.click();
+  await expect(getButton(page, user ? rootButtonName : 'Set up a child’s device')).toBeVisible();
+}
+
 for (const { themeMode, viewport } of VARIANTS) {
   for (const userKey of new Set(SCREEN_CASES.map(({ user }) => user))) {
     const variantName = `${themeMode}-${viewport.width}-${userKey ?? 'signedOut'}`;
 
-    test(`opens each screen by link with no serious accessibility violation or small target: ${variantName}`, async ({
+    test(`opens each screen by link, finds no accessibility violation or small target, and goes back: ${variantName}`, async ({
       openDevice,
     }) => {
       test.slow();
@@ -47,6 +57,7 @@ for (const { themeMode, viewport } of VARIANTS) {
         await inspectView(page, name);
         for (const [index, buttonNames] of screenCase.sheets.entries())
           await inspectSheet(page, `${name}-${index + 1}`, buttonNames);
+        await returnToRoot(page, screenCase);
       }
     });
   }
