@@ -88,6 +88,7 @@ export default [
       'import-x/named': 'error',
       'import-x/default': 'error',
       'import-x/no-duplicates': 'error',
+      'import-x/no-extraneous-dependencies': ['error', { whitelist: ['expo-modules-core'] }],
       'import-x/no-unresolved': ['error', { ignore: ['^[^.]'] }],
     },
   },
