@@ -1,4 +1,4 @@
-import { isAdultRole } from '@porchlight/common/spaces';
+import { ADULT_ROLES } from '@porchlight/common/spaces';
 import { addUpdatedAt } from '../firestore/documents.js';
 import { readPages } from '../firestore/readPages.js';
 
@@ -24,10 +24,17 @@ async function reassignCollection(spaceRef, collection, userId) {
   }
 }
 
-/** Gives the space owner the documents of userId that nobody could edit under `membership` (null after a removal). */
-export async function reassignDocuments({ firestore }, { spaceId, userId, membership }) {
-  if (membership?.role === 'owner') return;
+/**
+ * Gives the space owner the documents of userId that nobody could edit under `membership` (null after a removal).
+ * Without previousRole, the member can have had any role.
+ */
+export async function reassignDocuments({ firestore }, { spaceId, userId, membership, previousRole }) {
   const spaceRef = firestore.doc(`spaces/${spaceId}`);
-  const collections = [...OWNER_COLLECTIONS, ...(isAdultRole(membership?.role) ? [] : ADULT_COLLECTIONS)];
-  await Promise.all(collections.map((collection) => reassignCollection(spaceRef, collection, userId)));
+  const hasLostRole = (roles) => roles.includes(previousRole ?? 'owner') && !roles.includes(membership?.role);
+  const reassignCollections = (collections) =>
+    Promise.all(collections.map((collection) => reassignCollection(spaceRef, collection, userId)));
+  await Promise.all([
+    hasLostRole(['owner']) && reassignCollections(OWNER_COLLECTIONS),
+    hasLostRole(ADULT_ROLES) && reassignCollections(ADULT_COLLECTIONS),
+  ]);
 }

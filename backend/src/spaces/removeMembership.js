@@ -24,5 +24,6 @@ export function removeMembership(context, { spaceId, userId }, addWrites) {
     transaction.delete(membershipSnapshot.ref);
     const userFields = { spaceIds: FieldValue.arrayRemove(spaceId), formerSpaceIds: FieldValue.arrayUnion(spaceId) };
     if (userSnapshot.exists) transaction.update(userSnapshot.ref, addUpdatedAt(userFields));
+    return membershipSnapshot.get('role');
   });
 }

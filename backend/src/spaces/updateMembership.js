@@ -26,7 +26,7 @@ function validateRoleChange({ userId, role, isChildProfile }, newRole) {
 /** Changes the supplied fields. displayName is accepted only for a child profile, and canViewMap kept only for a guest. */
 export const updateMembership = defineCallable(
   { argumentSchema, callerRoles: ['owner'] },
-  ({ spaceId, userId, ...fields }, context) => {
+  async ({ spaceId, userId, ...fields }, context) => {
     const { firestore } = context;
 
     async function writeFields(transaction) {
@@ -39,11 +39,12 @@ export const updateMembership = defineCallable(
         transaction.update(firestore.doc(`users/${userId}`), addUpdatedAt({ displayName: fields.displayName }));
       }
       transaction.update(membershipRef, addUpdatedAt({ ...fields, canViewMap: role === 'guest' && canViewMap }));
+      return membership.role;
     }
 
     const changesAccess = 'role' in fields || 'canViewMap' in fields;
-    return changesAccess
+    await (changesAccess
       ? commitAccessChange(context, { spaceId, userIds: [userId] }, writeFields)
-      : firestore.runTransaction(writeFields);
+      : firestore.runTransaction(writeFields));
   },
 );
