@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { parseAppLink } from '@porchlight/common/accounts';
-import { HOUR_MS, MINUTE_MS } from '@porchlight/common/limits';
+import { HOUR_MS, LIMITS, MINUTE_MS } from '@porchlight/common/limits';
 import { fetchCodeMail } from '../support/emailCodes.js';
 import { createIsolatedBackend, fetchMails, matchRejection } from '../support/emulators.js';
 
@@ -86,11 +86,15 @@ test('sends 5 mails an hour to one address, in any letter case', async () => {
   assert.equal((await fetchMails(email)).length, 6);
 });
 
-test('rejects a new address after 100 requests in an hour from one IP address', async () => {
+test('accepts two requests for each member of a full space from one IP address, and rejects the next', async () => {
   const { backend, email } = createCodeFixture();
   const requestMail = (address) =>
     backend.callAs(null, 'requestEmailCode', { email: address, purpose: 'signIn' }, { ipAddress: 'shared' });
-  for (let index = 0; index < 99; index += 1) await requestMail(email).catch(matchRejection('too-many-attempts'));
+  await requestMail(email);
+  for (const { id, attempts } of await backend.getDocuments('rateLimits')) {
+    const earlierAttempts = Array(2 * LIMITS.membersPerSpace - 1).fill(attempts[0]);
+    await backend.firestore.doc(`rateLimits/${id}`).update({ attempts: earlierAttempts });
+  }
   await requestMail(`second-${email}`);
   await assert.rejects(requestMail(`third-${email}`), matchRejection('too-many-attempts'));
 });

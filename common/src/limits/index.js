@@ -49,6 +49,7 @@ export const LIMITS = Object.freeze({
   emailCodeLifetimeMs: 15 * MINUTE_MS,
   failedAttemptsPerEmailCode: 5,
   emailCodesPerAddressHour: 5,
-  publicCallsPerIpAddressHour: 100,
+  /** Twice membersPerSpace, since a whole class can sign in from a school's one address. */
+  publicCallsPerIpAddressHour: 400,
   mutedThreadsPerUser: 1000,
 });
