@@ -28,7 +28,7 @@ test('awards points once for a concurrent, repeated and replayed completion', as
   assert.equal(await getPoints(), 0);
 });
 
-test('keeps a chore done across delete and restore, and refunds the original award after an edit', async () => {
+test('keeps a chore done across delete and restore, and reverses the original award after an edit', async () => {
   const { owner, sibling, createChore, tickChore, getPoints } = await createChoreFixture();
   await createChore();
   await tickChore('completeChore');
@@ -99,7 +99,7 @@ test('counts a tap that the iOS widget held for up to 30 days', async () => {
   assert.deepEqual([await fixture.getPoints(), (await fixture.getDocument('routines/routine')).streak], [10, 1]);
 });
 
-test('counts offline ticks of derived instances that an undo withdrew or the rollover never created', async () => {
+test('counts offline ticks of derived instances that an undo deleted or the rollover never created', async () => {
   const fixture = await createChoreFixture();
   await fixture.createChore(DAILY);
   await fixture.tickChore('completeChore');
@@ -178,7 +178,7 @@ test('drops a removed member from rotations and stops their repeating chores', a
   );
 });
 
-test('misses nothing and keeps the streak while Chores and Routines are off', async () => {
+test('marks no chore missed and keeps the streak while Chores and Routines are disabled', async () => {
   const fixture = await createChoreFixture();
   await Promise.all([fixture.createChore(DAILY), fixture.createRoutine()]);
   await fixture.completeRoutine();

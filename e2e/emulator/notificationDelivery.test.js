@@ -10,12 +10,12 @@ import { createIsolatedBackend, fetchMails } from '../support/emulators.js';
 
 async function createDeliveryFixture(preferences, { emailVerified = true } = {}) {
   const backend = createIsolatedBackend();
-  const [actor, reader] = await Promise.all([
+  const [actor, recipient] = await Promise.all([
     backend.createUser('Maya'),
     backend.createUser('Daniel', { emailVerified }),
   ]);
-  const { userId } = reader;
-  const spaceId = await backend.createSpace(actor, { timeZone: 'Europe/London', members: { adult: reader } });
+  const { userId } = recipient;
+  const spaceId = await backend.createSpace(actor, { timeZone: 'Europe/London', members: { adult: recipient } });
   const inboxPath = `users/${userId}/notifications`;
 
   function setPreferences(fields) {
@@ -28,7 +28,7 @@ async function createDeliveryFixture(preferences, { emailVerified = true } = {})
 
   return {
     backend,
-    reader,
+    recipient,
     spaceId,
     setPreferences,
     sendNotification(id, fields = {}, send = notifyUsers) {
@@ -43,11 +43,11 @@ async function createDeliveryFixture(preferences, { emailVerified = true } = {})
     },
     markRead: (id) => backend.firestore.doc(`${inboxPath}/${spaceId}_${id}`).update({ readAt: backend.clock.now() }),
     getInboxIds: async () => (await backend.getDocuments(inboxPath)).map(({ id }) => id.split('_')[1]).sort(),
-    /** Resolves to all mails that the reader has received. */
+    /** Resolves to all mails that the recipient has received. */
     async runMailJobAfter(durationMs) {
       backend.advanceTime(durationMs);
       await backend.runJob('mailUnreadNotifications');
-      return fetchMails(reader.email);
+      return fetchMails(recipient.email);
     },
   };
 }
@@ -102,7 +102,7 @@ test('mails the unread notifications of the chosen modules once, in one batch', 
   assert.deepEqual(mails[0].text.match(/\S+:\/\/\S+/g), [`${process.env.PORCHLIGHT_APP_URL}#notifications`]);
 });
 
-test('mails nothing when the module is turned off while a notification waits', async () => {
+test('mails nothing when the module is turned off while a notification is pending', async () => {
   const { backend, spaceId, sendNotification, runMailJobAfter } = await createDeliveryFixture({
     emailModuleIds: ['chat'],
   });
@@ -121,7 +121,7 @@ test('mails nothing to an unverified address', async () => {
   assert.deepEqual(await runMailJobAfter(DAY_MS), []);
 });
 
-test('mails nothing when the user opts out while a notification waits', async () => {
+test('mails nothing when the user opts out while a notification is pending', async () => {
   const { sendNotification, setPreferences, runMailJobAfter } = await createDeliveryFixture({
     emailModuleIds: ['chat'],
   });
@@ -130,7 +130,7 @@ test('mails nothing when the user opts out while a notification waits', async ()
   assert.deepEqual(await runMailJobAfter(DAY_MS), []);
 });
 
-test("mails an alert at once in the user's language, and keeps it out of the batch", async () => {
+test("mails an alert immediately in the user's language, and keeps it out of the batch", async () => {
   const { sendNotification, runMailJobAfter } = await createDeliveryFixture({
     emailModuleIds: ['chat', 'map'],
     language: 'es',
@@ -163,13 +163,13 @@ test('retries a failed mail after its lease, up to MAX_MAIL_ATTEMPTS times', asy
   );
 });
 
-test('deletes the notifications of a lost module, then of a lost space, and the rest after 30 days', async () => {
-  const { backend, reader, spaceId, sendNotification, getInboxIds } = await createDeliveryFixture();
+test('deletes the notifications of a revoked module, then of a revoked space, and the rest after 30 days', async () => {
+  const { backend, recipient, spaceId, sendNotification, getInboxIds } = await createDeliveryFixture();
   const changeAccess = (membership) =>
-    handleNotificationAccessChange(backend.context, { spaceId, userId: reader.userId, membership });
+    handleNotificationAccessChange(backend.context, { spaceId, userId: recipient.userId, membership });
   await sendNotification('message');
   await sendNotification('alert', { moduleId: 'map' });
-  await sendNotification('otherSpace', { spaceId: await backend.createSpace(reader) });
+  await sendNotification('otherSpace', { spaceId: await backend.createSpace(recipient) });
   await changeAccess({ role: 'guest', canViewMap: false });
   assert.deepEqual(await getInboxIds(), ['message', 'otherSpace']);
   await changeAccess(null);

@@ -44,18 +44,18 @@ test('charges an approval once, and rejects an undo of the spent points with poi
 
 test("notifies the owner of an adult's request for a child, and the child of the decision", async () => {
   const { backend, owner, adult, child, spaceId, spacePath, ...fixture } = await createRewardFixture();
-  const requestFor = (caller, { userId: childId }) =>
+  const requestForChild = (caller, { userId: childId }) =>
     backend.callAs(caller.userId, 'requestRewardForChild', {
       spaceId,
       redemptionId: 'request',
       rewardId: 'reward',
       childId,
     });
-  await assert.rejects(requestFor(fixture.sibling, child), matchRejection('role-not-permitted'));
-  await assert.rejects(requestFor(adult, adult), matchRejection('invalid-argument'));
+  await assert.rejects(requestForChild(fixture.sibling, child), matchRejection('role-not-permitted'));
+  await assert.rejects(requestForChild(adult, adult), matchRejection('invalid-argument'));
 
   const path = `${spacePath}/redemptions/request`;
-  await fixture.runWithTrigger('handleRedemptionWrite', path, () => requestFor(adult, child));
+  await fixture.runWithTrigger('handleRedemptionWrite', path, () => requestForChild(adult, child));
   await fixture.runWithTrigger('handleRedemptionWrite', path, () => fixture.decideRequest('request', 'declined'));
   assert.deepEqual(
     backend.pushGateway.sends.map(({ userId, payload }) => [userId, payload.type, payload.actorId]),

@@ -40,7 +40,7 @@ test('repairs the streak with ticks from before midnight that arrive after later
   assert.equal(await getStreak(), 3);
 });
 
-test('judges past days by the earlier steps and days when an edit precedes the rollover', async () => {
+test('evaluates past days by the earlier steps and days when an edit precedes the rollover', async () => {
   const { backend, getTime, updateRoutine, runRolloverAt, getStreak } = await createStreakFixture({ days: [1] });
   backend.setTime(getTime('2027-03-03T00:05'));
   await updateRoutine({ days: [1, 2, 3], steps: [{ id: 'newStep', text: 'Shoes on' }] });

@@ -53,7 +53,7 @@ async function startDevice(testContext, user, services) {
   return { session, killDevice };
 }
 
-/** tapsDuringRead reach the widget directly after its next read. */
+/** tapsDuringRead are appended to pendingActions immediately after the next readPendingActions. */
 function createFakeIosHost() {
   const widget = { pendingActions: [], tapsDuringRead: [] };
   const widgetHost = {

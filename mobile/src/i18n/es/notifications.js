@@ -30,7 +30,7 @@ export default {
   'notifications.module.calendar': 'Eventos nuevos, movidos y cancelados. Los recordatorios suenan siempre.',
   'notifications.module.chat': 'Mensajes nuevos, salvo en las conversaciones silenciadas',
   'notifications.module.chores': 'Tareas que te asignan',
-  'notifications.module.rewards': 'Solicitudes y decisiones',
+  'notifications.module.rewards': 'Peticiones y respuestas',
   'notifications.module.map': 'Llegadas y salidas de zonas seguras',
   'notifications.module.polls': 'Encuestas nuevas',
   'notifications.delayExplanation':

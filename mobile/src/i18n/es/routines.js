@@ -9,7 +9,7 @@ export default {
   'routines.startFrom': 'Empezar con',
   'routines.kind.morning': 'Mañana',
   'routines.kind.bedtime': 'Noche',
-  'routines.kind.other': 'Otra',
+  'routines.kind.other': 'Otro',
   'routines.template.morning': 'Por la mañana',
   'routines.template.bedtime': 'Antes de dormir',
   'routines.template.other': 'Después del cole',
