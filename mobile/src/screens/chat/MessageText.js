@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import Typography from '../../components/Typography.js';
 import { useAction } from '../../hooks/useAction.js';
+import { isEmojiMessage } from './isEmojiMessage.js';
 import { splitLinks } from './splitLinks.js';
 
 function TextLink({ text, url, ...textProps }) {
@@ -21,7 +22,7 @@ export default function MessageText({ text, isOnFill, onLongPress }) {
     <View style={[styles.container, !hasLink && styles.passive]}>
       <Typography
         accessibilityRole="text"
-        variant="message"
+        variant={isEmojiMessage(text) ? 'hero' : 'message'}
         tone={isOnFill ? 'onFill' : 'text'}
         suppressHighlighting
         onLongPress={hasLink ? onLongPress : undefined}
