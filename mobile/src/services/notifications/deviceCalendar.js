@@ -72,7 +72,7 @@ export const deviceCalendar = {
   /** Android reuses the id of a deleted calendar, so there the list has only the calendars of the app's account. */
   listCalendars: async () =>
     (await getCalendars(EntityTypes.EVENT))
-      .filter(({ source }) => Platform.OS === 'ios' || source.name === ANDROID_ACCOUNT_NAME)
+      .filter(({ source }) => Platform.OS === 'ios' || source?.name === ANDROID_ACCOUNT_NAME)
       .map(convertCalendar),
 
   async createCalendar(title) {

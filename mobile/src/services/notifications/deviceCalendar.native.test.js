@@ -28,7 +28,7 @@ const { deviceCalendar } = jest.requireActual('./deviceCalendar.js');
 const nativeCalendar = nativeModule.ExpoCalendar.prototype;
 const EVENT = { title: 'Swim', location: null, notes: 'Notes', timeZone: 'Europe/London' };
 
-test('requests full access, and maps a final refusal to blocked', async () => {
+test('requests full access, and maps a permanent denial to blocked', async () => {
   expect(await deviceCalendar.requestPermission()).toBe('blocked');
   expect(nativeModule.requestCalendarPermissions).toHaveBeenCalledWith();
 });
@@ -37,6 +37,11 @@ test("lists event calendars only, and on Android only those of the app's account
   const calendarIds = (await deviceCalendar.listCalendars()).map(({ id }) => id);
   expect(calendarIds).toEqual(Platform.select({ ios: ['work', 'family', 'mirror'], android: ['mirror'] }));
   expect(nativeModule.getCalendars).toHaveBeenLastCalledWith('event');
+});
+
+test('omits an Android calendar whose source is null', async () => {
+  nativeModule.getCalendars.mockResolvedValueOnce([{ id: 'noAccount', title: 'Phone', source: null }]);
+  expect(await deviceCalendar.listCalendars()).toHaveLength(Platform.select({ ios: 1, android: 0 }));
 });
 
 test('reports a calendar as hidden only if the system says that it is not visible', async () => {
