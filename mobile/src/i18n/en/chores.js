@@ -36,7 +36,7 @@ export default {
   'chores.section.past': 'Past week',
   'chores.emptyTitle': 'No chores',
   'chores.emptyMessage': 'Share out the jobs, set them to repeat and give each one some points.',
-  'chores.emptyAssigneeMessage': 'When someone gives you a chore, it shows up here.',
+  'chores.emptyAssigneeMessage': 'Chores you’re given show up here.',
   'chores.yours': 'Your chores',
   'chores.inSpace': 'Chores · {{spaceName}}',
   'chores.noneOpen': 'You’re all caught up',

@@ -30,7 +30,7 @@ export default {
   'rewards.historyEmptyTitle': 'No points yet',
   'rewards.historyEmptyMessage': 'Finish a chore to earn the first ones.',
   'rewards.emptyTitle': 'No rewards',
-  'rewards.emptyOwnerMessage': 'Add a treat for your children to save their points for.',
+  'rewards.emptyOwnerMessage': 'Add a treat for your children to save up for.',
   'rewards.emptyMessage': 'Treats to save up for appear here when the space’s owner adds them.',
   'notification.rewardRequested.title': '{{actorName}} would like a reward',
   'notification.rewardRequested.body': '{{title}} · ★ {{cost}}',
