@@ -161,7 +161,7 @@ test('shares with one space from Settings, and stops after an offline sign-out o
     () => (globalThis.porchlightLocationPermission = { isBackgroundAllowed: false, isPrecise: false }),
   );
   await getButton(page, 'Settings').click();
-  const homeSwitch = getSharingSwitch(page).filter({ hasText: 'Home' });
+  const homeSwitch = page.getByRole('switch', { name: 'Share my location in Home' });
   await homeSwitch.click();
   await getButton(page, 'Not now').click();
   await expect(page.getByText(/only while Porchlight is open.+safe-zone alerts won’t work/s)).toBeVisible();

@@ -20,6 +20,9 @@ export default {
   'location.share': 'Share my location',
   'location.viewers': 'Only with {{names}} in {{spaceName}}',
   'location.unnamedViewers': 'Only with members of {{spaceName}} who can see its map',
+  'location.share_settings': 'Share my location in {{spaceName}}',
+  'location.viewers_settings': 'Only with {{names}}',
+  'location.unnamedViewers_settings': 'Only with members who can see its map',
   'location.otherDevice':
     'Another of your devices is sharing your location here. Turn on the switch to use this one instead.',
   'location.stopSharing': 'Stop sharing',

@@ -1,7 +1,7 @@
 export default {
   'location.mapLabel': 'Mapa de personas y zonas seguras',
   'location.showAll': 'Mostrar a todos y todas las zonas',
-  'location.emptyMap': 'Aquí aparece quien comparte',
+  'location.emptyMap': 'Aquí verás a quien comparta su ubicación',
   'location.hiddenCount': '+{{hiddenCount}}',
   'location.people': 'Personas',
   'location.ownName': '{{name}} (tú)',
@@ -20,6 +20,9 @@ export default {
   'location.share': 'Compartir mi ubicación',
   'location.viewers': 'Solo con {{names}} en {{spaceName}}',
   'location.unnamedViewers': 'Solo con los miembros de {{spaceName}} que pueden ver su mapa',
+  'location.share_settings': 'Compartir mi ubicación en {{spaceName}}',
+  'location.viewers_settings': 'Solo con {{names}}',
+  'location.unnamedViewers_settings': 'Solo con los miembros que pueden ver su mapa',
   'location.otherDevice':
     'Otro de tus dispositivos comparte aquí tu ubicación. Activa el interruptor para usar este en su lugar.',
   'location.stopSharing': 'Dejar de compartir',
@@ -57,7 +60,7 @@ export default {
   'location.center': 'Lugar',
   'location.centerHint': 'Toca el mapa para fijar el centro',
   'location.centerChosen': 'El centro está fijado.',
-  'location.whereIAm': 'Usar donde estoy',
+  'location.whereIAm': 'Usar mi ubicación actual',
   'location.radius': 'Radio en metros',
   'location.radiusHint':
     'De {{minimumRadiusM}} a {{maximumRadiusM}}. Deja unos 50 m alrededor del edificio, porque la posición varía en interiores.',

@@ -34,7 +34,7 @@ export default {
   'invites.share': 'Compartir invitación',
   'invites.copyLink': 'Copiar enlace',
   'invites.message':
-    'Únete a «{{spaceName}}» en Porchlight:\n{{link}}\n\nO escribe el código {{code}} en la aplicación. Sirve una sola vez, hasta el {{date}}.',
+    'Únete a «{{spaceName}}» en Porchlight:\n{{link}}\n\nO elige «Unirse con un código» en la aplicación y escribe {{code}}. Sirve una sola vez, hasta el {{date}}.',
   'invites.openCount_zero': 'Ninguna pendiente',
   'invites.openCount_one': '{{count}} pendiente',
   'invites.openCount_other': '{{count}} pendientes',

@@ -20,7 +20,7 @@ export default function SharingSettings() {
     <Section title={t('location.settingsTitle')}>
       <RowGroup>
         {spaces.map((space) => (
-          <SharingSwitch key={space.id} space={space} />
+          <SharingSwitch key={space.id} space={space} textContext="settings" />
         ))}
       </RowGroup>
       <PermissionNotices isSharing={isSharing} />

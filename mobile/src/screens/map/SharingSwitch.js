@@ -10,7 +10,8 @@ import { formatNames } from './describeLocations.js';
 import SharingStatusNotice from './SharingStatusNotice.js';
 import { useBackgroundPermissionRequest } from './useBackgroundPermissionRequest.js';
 
-export default function SharingSwitch({ space }) {
+/** With textContext='settings' the label names the space, since Settings lists one switch for each. */
+export default function SharingSwitch({ space, textContext }) {
   const { t } = useTranslation();
   const session = useSession();
   const { members } = useMembers(space.id);
@@ -19,6 +20,7 @@ export default function SharingSwitch({ space }) {
   const viewerNames = members
     .filter((member) => member.userId !== session.userId && hasMapAccess(member))
     .map(({ displayName }) => displayName);
+  const textOptions = { context: textContext, spaceName: space.name };
 
   const [handleChange] = useAction(async (shouldShare) => {
     const permission = shouldShare ? await requireForegroundPermission(session) : null;
@@ -29,11 +31,11 @@ export default function SharingSwitch({ space }) {
   return (
     <>
       <SwitchRow
-        label={t('location.share')}
+        label={t('location.share', textOptions)}
         subtitle={
           viewerNames.length > 0
-            ? t('location.viewers', { spaceName: space.name, names: formatNames(viewerNames) })
-            : t('location.unnamedViewers', { spaceName: space.name })
+            ? t('location.viewers', { ...textOptions, names: formatNames(viewerNames) })
+            : t('location.unnamedViewers', textOptions)
         }
         value={sharingSwitch?.isOn ?? false}
         onChange={handleChange}
