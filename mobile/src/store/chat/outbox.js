@@ -1,4 +1,4 @@
-import { getDeviceValue, setDeviceValue } from '../deviceValues.js';
+import { getDeviceValue, selectDeviceValue, setDeviceValue } from '../deviceValues.js';
 import { getDraft, updateDraft } from './drafts.js';
 
 // The outbox of a space holds the messages whose files are not uploaded yet, and the later messages of their threads.
@@ -8,6 +8,12 @@ export const getOutboxKey = (spaceId) => ({ spaceId, name: 'chatOutbox' });
 
 export function getOutbox(session, spaceId) {
   return getDeviceValue(session, getOutboxKey(spaceId)) ?? [];
+}
+
+/** Counts across all spaces. deviceState is the state of the session's deviceStore. */
+export function countOutboxEntries(deviceState) {
+  const getEntries = (spaceId) => selectDeviceValue(deviceState, getOutboxKey(spaceId)) ?? [];
+  return Object.keys(deviceState).flatMap(getEntries).length;
 }
 
 function updateOutbox(session, spaceId, transformEntries) {
