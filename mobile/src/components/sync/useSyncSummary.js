@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useRuntime.js';
 import { useSyncStatus } from '../../hooks/useSession.js';
+import { useUnsentCount } from '../../hooks/useUnsentCount.js';
 import { describeErrorCode } from '../../i18n/describeErrors.js';
 import { formatInstant } from '../../i18n/formatDates.js';
 
@@ -8,8 +9,9 @@ import { formatInstant } from '../../i18n/formatDates.js';
 export function useSyncDetails() {
   const { t } = useTranslation();
   const { clock, getLocaleSettings } = useServices();
-  const { connectionStatus, pendingCount, lastOnlineAt } = useSyncStatus((status) => status);
-  const details = pendingCount > 0 ? [t('sync.unsentCount', { count: pendingCount })] : [];
+  const { connectionStatus, lastOnlineAt } = useSyncStatus((status) => status);
+  const unsentCount = useUnsentCount();
+  const details = unsentCount > 0 ? [t('sync.unsentCount', { count: unsentCount })] : [];
   if (connectionStatus !== 'online' && lastOnlineAt) {
     details.push(
       t('sync.lastSynced', {

@@ -7,7 +7,8 @@ import RowGroup from '../../components/RowGroup.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useOverlays } from '../../hooks/useOverlays.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
-import { useDocumentState, useSyncStatus } from '../../hooks/useSession.js';
+import { useDocumentState } from '../../hooks/useSession.js';
+import { useUnsentCount } from '../../hooks/useUnsentCount.js';
 import { selectUser } from '../../store/users.js';
 import AccountSection from './AccountSection.js';
 import AppearanceSection from './AppearanceSection.js';
@@ -16,16 +17,16 @@ function SignOutRow() {
   const { t } = useTranslation();
   const { signOut } = useRuntime();
   const { requestConfirmation } = useOverlays();
-  const pendingCount = useSyncStatus((status) => status.pendingCount);
+  const unsentCount = useUnsentCount();
 
   const [handleSignOut] = useAction(async () => {
     const warning = {
       title: t('settings.unsentTitle'),
-      message: t('settings.unsentMessage', { count: pendingCount }),
+      message: t('settings.unsentMessage', { count: unsentCount }),
       confirmLabel: t('settings.signOut'),
       isDestructive: true,
     };
-    if (pendingCount === 0 || (await requestConfirmation(warning))) await signOut();
+    if (unsentCount === 0 || (await requestConfirmation(warning))) await signOut();
   });
 
   return (
