@@ -90,7 +90,7 @@ for (const { title, editFirst, editSecond, expected } of CONCURRENT_CASES) {
   });
 }
 
-test('stores each event and deletion of a file under one importId, and finds nothing to change twice', async (testContext) => {
+test('stores each event and deletion of a file under one importId, and plans no change for a second import', async (testContext) => {
   const owner = await backend.createUser('Owner');
   const spaceId = await backend.createSpace(owner);
   const vevents = Array.from(

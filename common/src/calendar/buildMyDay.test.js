@@ -8,7 +8,7 @@ const memberships = ROLES.map((role) => ({ userId: role, role }));
 const buildHourEvent = (title, time, fields) =>
   buildEvent({ id: title, title, start: `2027-03-08T${time}`, ...fields });
 
-test('addresses the assignees, the adults too for a child, and everyone when no member is assigned', () => {
+test('getEventRecipientIds returns the assignees, the adults too for a child, and everyone when no member is assigned', () => {
   const getRecipients = (assigneeIds) => getEventRecipientIds({ assigneeIds }, memberships);
   assert.deepEqual(getRecipients(['guest', 'adult']), ['adult', 'guest']);
   assert.deepEqual(getRecipients(['child']), ['owner', 'adult', 'child']);
@@ -16,7 +16,7 @@ test('addresses the assignees, the adults too for a child, and everyone when no 
   assert.deepEqual(getRecipients(['formerMember']), ROLES);
 });
 
-test("merges a user's events from all spaces and marks only real clashes", () => {
+test("merges a user's events from all spaces and sets hasClash only for distinct timed events that overlap", () => {
   const homeEvents = [
     buildEvent({ title: 'Holiday', start: '2027-03-08' }),
     buildHourEvent('Piano', '16:00', { assigneeIds: ['child'] }),
@@ -40,7 +40,7 @@ test('finds an assignee busy in a later week, but not during a holiday or the ed
     buildEvent({ title: 'Holiday', start: '2027-03-08' }),
     buildHourEvent('Piano', '16:00', { assigneeIds: ['child'] }),
   ];
-  const findBusy = (time, editedEventId) => {
+  const listBusyAssignees = (time, editedEventId) => {
     const draftEvent = buildEvent({
       start: `2027-03-01T${time}`,
       rrule: 'FREQ=WEEKLY',
@@ -51,7 +51,7 @@ test('finds an assignee busy in a later week, but not during a holiday or the ed
       occurrence.title,
     ]);
   };
-  assert.deepEqual(findBusy('16:30'), [['child', 'Piano']]);
-  assert.deepEqual(findBusy('17:00'), []);
-  assert.deepEqual(findBusy('16:30', 'Piano'), []);
+  assert.deepEqual(listBusyAssignees('16:30'), [['child', 'Piano']]);
+  assert.deepEqual(listBusyAssignees('17:00'), []);
+  assert.deepEqual(listBusyAssignees('16:30', 'Piano'), []);
 });

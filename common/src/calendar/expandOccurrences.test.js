@@ -50,7 +50,7 @@ testInEachTimeZone('keeps the exact duration of an occurrence that spans a dayli
   assert.equal(listRanges(event)[1], '2027-03-12T23:00:00.000Z/2027-03-14T23:00:00.000Z');
 });
 
-testInEachTimeZone('includes an occurrence that overlaps the range, but not one that only touches it', () => {
+testInEachTimeZone('includes an occurrence that overlaps the range, but not one that is adjacent to it', () => {
   const events = [
     buildEvent({ id: 'a', start: '2027-01-25', end: '2027-01-29', rrule: 'FREQ=MONTHLY;COUNT=2' }),
     buildEvent({ id: 'b', start: '2027-02-28T23:00', end: '2027-03-01T00:00' }),
@@ -62,10 +62,10 @@ testInEachTimeZone('includes an occurrence that overlaps the range, but not one 
 });
 
 test('counts a start that the rule omits as the first occurrence', () => {
-  const listForCount = (count) =>
+  const listStartsForCount = (count) =>
     listStarts([buildEvent({ start: '2027-03-02', rrule: `FREQ=WEEKLY;BYDAY=FR;COUNT=${count}` })]);
-  assert.deepEqual(listForCount(1), ['2027-03-02']);
-  assert.deepEqual(listForCount(2), ['2027-03-02', '2027-03-05']);
+  assert.deepEqual(listStartsForCount(1), ['2027-03-02']);
+  assert.deepEqual(listStartsForCount(2), ['2027-03-02', '2027-03-05']);
 });
 
 test('yields only the start when a rule never matches, is finer than daily or is invalid', () => {
@@ -110,10 +110,10 @@ test("applies no exception to another space's series with the same id", () => {
 });
 
 test('keeps the key of an edited occurrence and the identity of an unchanged one', () => {
-  const before = expandOccurrences([series], MARCH);
-  const after = expandOccurrences([series, buildException('2027-03-08', { title: 'Gala' })], MARCH);
-  assert.equal(after[0], before[0]);
-  assert.equal(after[1].key, before[1].key);
+  const originalOccurrences = expandOccurrences([series], MARCH);
+  const editedOccurrences = expandOccurrences([series, buildException('2027-03-08', { title: 'Gala' })], MARCH);
+  assert.equal(editedOccurrences[0], originalOccurrences[0]);
+  assert.equal(editedOccurrences[1].key, originalOccurrences[1].key);
 });
 
 test('resolves a link to its occurrence, to the exception that replaced it, or to null', () => {

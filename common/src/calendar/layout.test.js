@@ -59,15 +59,12 @@ testInEachTimeZone('puts overlapping events side by side at their clock times on
 });
 
 test('counts the events that need too many lanes at their own times', () => {
-  const events = ['08:00/17:00', '10:00/11:00', '10:15/11:00', '10:30/11:30', '15:00/16:00', '15:30/16:00'].map(
-    (times, index) => {
-      const [start, end] = times.split('/').map((time) => `2027-03-01T${time}`);
-      return buildEvent({ id: `event${index}`, start, end });
-    },
+  const ranges = ['08:00/17:00', '10:00/11:00', '10:15/11:00', '10:30/11:30', '15:00/16:00', '15:30/16:00'].map(
+    (times) => times.split('/').map((time) => `2027-03-01T${time}`),
   );
-  const occurrences = expandOccurrences(events, { startDate: '2027-03-01', endDate: '2027-03-02', timeZone: NEW_YORK });
+  const [day] = buildDays(ranges, '2027-03-01', '2027-03-02');
   const options = { timeZone: NEW_YORK, minimumBlockMinutes: 15, minimumGroupMinutes: 44, maxLaneCount: 2 };
-  const [group] = layOutDayColumn({ date: '2027-03-01', occurrences }, options);
+  const [group] = layOutDayColumn(day, options);
   assert.equal(group.blocks[0].laneCount, 2);
   assert.deepEqual(
     group.overflows.map(({ from, to, blocks }) => `${from}-${to} +${blocks.length}`),

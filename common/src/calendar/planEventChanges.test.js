@@ -148,7 +148,7 @@ test('starts a single event on the first date of a repeat that is added to it', 
   );
 });
 
-test('treats the parts of a split series as one', () => {
+test('applies an edit or deletion to each part of a split series that is in its scope', () => {
   const events = editOccurrence(createSeries(), '03-15', 'following', { start: '03-16T17:00' });
   assert.equal(
     summarizeEvents(editOccurrence(events, '03-23', 'all', { title: 'Dive', start: '03-23T08:00' })),
@@ -163,7 +163,7 @@ const summarizeDays = (events) => summarizeEvents(events).replaceAll('T17:00', '
 const splitSeries = (rrule, edit = { title: 'Dive' }) =>
   editOccurrence(createSeries(rrule), '03-15', 'following', edit);
 
-test('reaches the later part from a part that was split off before it afterwards', () => {
+test('applies the scope "following" to the last part after a second split at an earlier date', () => {
   const events = editOccurrence(splitSeries(), '03-08', 'following', { title: 'Gala' });
   assert.equal(summarizeDays(deleteOccurrence(events, '03-08', 'following')), '03-01 Swim');
   assert.equal(
@@ -275,7 +275,7 @@ test('copies a series with its exceptions and without assignees from outside the
 
 test('matches a plain list of occurrences after any renames and deletions, and exports the same', () => {
   const stepArbitrary = fc.record({
-    position: fc.nat(20),
+    rowIndex: fc.nat(20),
     scope: fc.constantFrom('this', 'this', 'following'),
     isDeletion: fc.boolean(),
   });
@@ -290,8 +290,8 @@ test('matches a plain list of occurrences after any renames and deletions, and e
       start: description.slice(5, 16),
       title: 'Swim',
     }));
-    for (const [stepIndex, { position, scope, isDeletion }] of steps.entries()) {
-      const target = expectedRows[position % expectedRows.length];
+    for (const [stepIndex, { rowIndex, scope, isDeletion }] of steps.entries()) {
+      const target = expectedRows[rowIndex % expectedRows.length];
       if (!target) break;
       const [day, title] = [target.start.slice(0, 5), `Title${stepIndex}`];
       const isInScope = (row) => row === target || (scope === 'following' && row.start > target.start);

@@ -19,8 +19,8 @@ const LABEL_WORD_PATTERN = new RegExp(`\\b${LABEL_WORD_SOURCE}(?![\\w'])`, 'g');
 const FIELD_LABEL_PATTERN = new RegExp(compileTerms(vocabulary.FIELD_LABELS), 'g');
 const COUNTER_PATTERN =
   /^(?:(?:round|rd|r|week|wk|game|match|session|day|part|term|jornada)\.? ?#?\d+ ?){1,2}$|^(?:years?|grades?|class) [\dk][\d &,/-]*$|^(?:boys|girls|juniors|seniors|beginners|advanced)$/;
-const PLACE_PATTERN = new RegExp(
-  `\\b${joinTerms(vocabulary.PLACE_NOUNS)}(?: #?\\d{1,3}[a-z]?| [a-z])?$|^${joinTerms(vocabulary.LEADING_PLACE_NOUNS)}\\b`,
+const LOCATION_PATTERN = new RegExp(
+  `\\b${joinTerms(vocabulary.LOCATION_NOUNS)}(?: #?\\d{1,3}[a-z]?| [a-z])?$|^${joinTerms(vocabulary.LEADING_LOCATION_NOUNS)}\\b`,
 );
 const ADDRESS_PATTERN = /^\d{1,5} (?:\S+ ){1,3}(?:drive|way|close|place|terrace|parade|walk|grove|circle)\b/;
 const ORGANIZER_PATTERN = new RegExp(
@@ -68,7 +68,7 @@ export function classifyPhrase(text, { hasOpponents }) {
   if (MILESTONE_PATTERN.test(foldedText)) return { kind: 'name', score: 2.5 - lengthPenalty };
   if (DETAIL_PATTERN.test(foldedText)) return { kind: 'detail', score: -2 };
   if (LIST_HEADING_PATTERN.test(foldedText)) return { kind: 'heading', score: -0.5 };
-  if (PLACE_PATTERN.test(foldedText)) return { kind: 'location', score: -1 };
+  if (LOCATION_PATTERN.test(foldedText)) return { kind: 'location', score: -1 };
   if (ORGANIZER_PATTERN.test(foldedText) || PERSON_PATTERN.test(foldedText)) return { kind: 'organizer', score: 0.1 };
   return { kind: 'name', score: (EVENT_PATTERN.test(foldedText) ? 3 : 1.25) - lengthPenalty };
 }

@@ -1,11 +1,17 @@
 import { compileTerms } from './text.js';
-import { DEADLINE_TERMS, ERRAND_NOUNS, OPENING_HOURS_TERMS, PAST_TERMS, PUBLICATION_TERMS } from './vocabulary.js';
+import {
+  DEADLINE_TERMS,
+  PREREQUISITE_NOUNS,
+  OPENING_HOURS_TERMS,
+  PAST_TERMS,
+  PUBLICATION_TERMS,
+} from './vocabulary.js';
 
 const MASTHEAD_LINE_COUNT = 6;
 const DEADLINE_PATTERN = compileTerms(DEADLINE_TERMS);
 const DEADLINE_PREPOSITION_PATTERN =
   /\b(by|before|since|dated|(?<!postponed )(through|thru|until)|except|excluding|not on|last|(moved|postponed|rescheduled) from):? (the |our )?$/;
-const ERRAND_PATTERN = compileTerms(ERRAND_NOUNS);
+const PREREQUISITE_PATTERN = compileTerms(PREREQUISITE_NOUNS);
 const MOVE_PATTERN = /\b(moved|postponed|rescheduled|changed) from $/;
 const PAST_PATTERN = compileTerms(PAST_TERMS);
 const FUTURE_PATTERN = compileTerms('will next is are join now');
@@ -30,7 +36,7 @@ function isNonEventLine({ dateToken, timeTokens, foldedText, isSentence, phrases
   if (DEADLINE_PREPOSITION_PATTERN.test(introduction.slice(-40).replace(/ +(on )?$/, ' '))) return true;
   if (isSentence && /\b(return|pay|order|register|book|sign up)\b.{0,80}\b(by|before)\b/.test(introduction))
     return true;
-  if (isSentence && ERRAND_PATTERN.test(introduction) && phrases.every(({ score }) => score < 2)) return true;
+  if (isSentence && PREREQUISITE_PATTERN.test(introduction) && phrases.every(({ score }) => score < 2)) return true;
   if (PAST_PATTERN.test(foldedText) && !FUTURE_PATTERN.test(foldedText)) return true;
   const isWeekRow = /^(w\/c|week)\b/.test(introduction) && /[a-z]{3}/.test(textAfter);
   if (!isSentence && !isWeekRow && PUBLICATION_PATTERN.test(introduction)) return true;

@@ -13,7 +13,7 @@ const EDGE_WORD_PATTERN = new RegExp(
   `^(?:[-&/.,:@+=>]*|${joinTerms('on at from is are and by for between until starts? starting this el del de desde las')})$`,
 );
 const VENUE_SUFFIX_PATTERN = / (?=(?:home|away|[ha])$|(?:home|away) |(?:field|court|pitch|room|diamond|oval) #?\d)/i;
-const PLACE_PREPOSITION_PATTERN = /(?:^| )(?:at|in|on|@|en) (?:the |el |la )?/i;
+const LOCATION_PREPOSITION_PATTERN = /(?:^| )(?:at|in|on|@|en) (?:the |el |la )?/i;
 const NAME_LINK_PATTERN = /^(?:of|of the|the|and|with|in the|de|del|de la)$/;
 const DESTINATION_LINK_PATTERN = /\b(?:trip|visit|visiting|excursion|outing|visita|back) (?:to|to the|the|al|a|a la)$/;
 const SCHEDULING_PATTERN =
@@ -51,14 +51,14 @@ function createPhrase(text, options) {
 /** Splits `Quiz night in the main hall` into its name and its location. */
 function readCell(text, options) {
   const phrase = createPhrase(text, options);
-  const match = PLACE_PREPOSITION_PATTERN.exec(text);
+  const match = LOCATION_PREPOSITION_PATTERN.exec(text);
   const isWholeName =
     match?.index === 0 ? phrase.kind === 'opponent' : /^\w+ (in|on) the \w+$/i.test(text) && phrase.kind === 'name';
   if (match && !isWholeName) {
-    const place = createPhrase(text.slice(match.index + match[0].length), options);
+    const location = createPhrase(text.slice(match.index + match[0].length), options);
     const isVenue = /^ ?(at|@) /i.test(match[0]) && (match.index === 0 || phrase.kind === 'opponent');
-    if (place.kind === 'location' || (isVenue && place.kind !== 'label')) {
-      return [createPhrase(text.slice(0, match.index), options), { ...place, kind: 'location', score: -1 }];
+    if (location.kind === 'location' || (isVenue && location.kind !== 'label')) {
+      return [createPhrase(text.slice(0, match.index), options), { ...location, kind: 'location', score: -1 }];
     }
   }
   const [name, ...venueWords] = text.split(VENUE_SUFFIX_PATTERN);
@@ -108,9 +108,9 @@ function readSentence(text, { followsToken }) {
       return { ...phrase, kind: 'name', score: 1.5 };
     if (phrase.score <= 0) return phrase;
     if (GENERIC_NOUN_PATTERN.test(phrase.text)) return { ...phrase, kind: 'label', score: 0 };
-    const isPlace =
+    const isLocation =
       capitalCount > 0 && /\b(at|in|en)( the| el| la)?$/.test(link) && !/part$/.test(chunks[index - 1]?.words.at(-1));
-    if (isPlace && (followsToken ? index === 0 || phrase.score <= 2 : phrase.score <= 2))
+    if (isLocation && (followsToken ? index === 0 || phrase.score <= 2 : phrase.score <= 2))
       return { ...phrase, kind: 'location', score: -1 };
     const isSubject = index === chunks.length - 1 && SCHEDULING_PATTERN.test(text.slice(-40));
     const subjectBonus = isSubject && (words.length > 1 || (isFirst && !followsToken)) ? 1.5 : 0;

@@ -1,6 +1,6 @@
 import { MONTH_INDEX_BY_NAME, MONTH_SOURCE, WEEKDAY_INDEX_BY_NAME } from './calendarNames.js';
 import { foldText, isUpperCase, splitWords, startsInLowerCase } from './text.js';
-import { EVENT_NOUNS, ORGANIZER_NOUNS, PLACE_NOUNS } from './vocabulary.js';
+import { EVENT_NOUNS, ORGANIZER_NOUNS, LOCATION_NOUNS } from './vocabulary.js';
 
 const DIGIT_BY_LETTER = { O: '0', o: '0', I: '1', l: '1', Z: '2', S: '5', B: '8' };
 const LETTER_BY_DIGIT = { 0: 'o', 1: 'l', 3: 'e', 4: 'a', 5: 's', 8: 'b' };
@@ -38,7 +38,9 @@ function getGlyphKey(word) {
 }
 
 const CALENDAR_NAMES = [...MONTH_INDEX_BY_NAME.keys(), ...WEEKDAY_INDEX_BY_NAME.keys()];
-const NOUNS = splitWords(`${EVENT_NOUNS} ${PLACE_NOUNS} ${ORGANIZER_NOUNS}`).filter((term) => /^[a-z]{3,}$/.test(term));
+const NOUNS = splitWords(`${EVENT_NOUNS} ${LOCATION_NOUNS} ${ORGANIZER_NOUNS}`).filter((term) =>
+  /^[a-z]{3,}$/.test(term),
+);
 const WORD_BY_GLYPH_KEY = new Map([
   ...CALENDAR_NAMES.filter((name) => name.length >= MINIMUM_FUZZY_NAME_LENGTH).flatMap((name) =>
     [...name].map((_, index) => [getGlyphKey(name.slice(0, index) + name.slice(index + 1)), name]),

@@ -16,7 +16,7 @@ export const EVENT_NOUNS = `
   entrenamiento examen feria fiesta funcion graduacion jornada mercadillo merienda partido taller torneo vacaciones
   venta visita`;
 
-export const PLACE_NOUNS = `
+export const LOCATION_NOUNS = `
   arena auditorium ave avenue beach blacktop blvd boulevard building cafe cafeteria campus canteen cathedral center
   centre chapel church clubhouse commons? complex courts? courtyard crescent diamond dr fields?
   foyer gardens? green grounds? gym gymnasium hall hotel inn lane lawn library ln lobby lot mpr office oval park
@@ -24,7 +24,7 @@ export const PLACE_NOUNS = `
   theatre zoom`;
 
 /** Spanish names a place with its noun first. */
-export const LEADING_PLACE_NOUNS = `
+export const LEADING_LOCATION_NOUNS = `
   auditorio aula avenida biblioteca calle campo comedor gimnasio iglesia pabellon parque patio plaza polideportivo sala
   salon`;
 
@@ -96,7 +96,7 @@ export const DEADLINE_TERMS = `
   plazo fecha_limite confirmar? antes_del?`;
 
 /** What a reader hands in or buys ahead of an event. */
-export const ERRAND_NOUNS = `
+export const PREREQUISITE_NOUNS = `
   applications? balance deposits? donations? entries fees? forms? money orders? payments? slips? tickets?`;
 
 export const PAST_TERMS = `

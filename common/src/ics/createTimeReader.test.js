@@ -47,7 +47,7 @@ testInEachTimeZone('resolves a zone by its name when the file does not define it
   assert.equal(readNoons('tzone://Microsoft/Utc'), '12:00 12:00');
 });
 
-test("uses the device's zone for an unknown name, and says so", () => {
+test("uses the device's zone for an unknown name, with a warning", () => {
   assert.equal(readNoons('Mars/Olympus'), '17:00 16:00 unknown-time-zone');
 });
 

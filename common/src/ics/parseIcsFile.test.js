@@ -91,7 +91,7 @@ test('imports the valid events and lists each other item with its title, line an
   );
 });
 
-test('keeps an event that has one unusable property, and says which', () => {
+test('keeps an event that has one invalid property, with a warning code for that property', () => {
   const cases = [
     ['DTEND:20270301T160000Z', 'invalid-end'],
     ['DURATION:soon', 'invalid-end'],
@@ -105,7 +105,7 @@ test('keeps an event that has one unusable property, and says which', () => {
   }
 });
 
-test('keeps an over-long title in the note, and cuts no emoji in half', () => {
+test('keeps an over-long title in the note, and splits no surrogate pair', () => {
   const title = '🏊'.repeat(100);
   const { events, codes } = readVevents(
     `DTSTART:20270301|SUMMARY:${title}|DESCRIPTION:Note`,
@@ -152,7 +152,7 @@ test('reads several calendars in one file, and an event without its END line', (
   );
 });
 
-test('reports a truncated file and omits the event that was cut', () => {
+test('reports a truncated file and omits the incomplete event', () => {
   const text = buildCalendar(buildVevent(SWIM), buildVevent('SUMMARY:Gala|DTSTART:20270302|RRULE:FREQ=DAILY;COUNT=2'));
   const { occurrences, codes } = readCalendar(text.slice(0, text.indexOf(';COUNT')));
   assert.deepEqual([occurrences, codes], [['03-01T17:00 Swim'], ['incomplete-event', 'file-truncated']]);
@@ -171,7 +171,7 @@ test('rejects a file that is not a calendar or exceeds a limit', () => {
   });
 });
 
-test('gives only valid documents when any part of an event or a time zone is damaged', () => {
+test('gives only valid documents when any part of an event or a time zone is corrupted', () => {
   const body = [
     buildComponent(
       'VTIMEZONE',

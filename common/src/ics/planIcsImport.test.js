@@ -37,7 +37,7 @@ test('changes nothing when the same file is imported again, also without UIDs', 
   });
 });
 
-test('updates a changed event, keeps its assignees and drops the exceptions that the file has lost', () => {
+test('updates a changed event, keeps its assignees and deletes the exceptions that the file no longer has', () => {
   let events = importVevents([], `${SERIES}|EXDATE:20270301`, 'UID:other|SUMMARY:C|DTSTART:20270320');
   events = editSecondOccurrence(events, 'all', { assigneeIds: ['zoe'] });
   events = importVevents(events, SERIES.replace('SUMMARY:A', 'SUMMARY:Z'), OVERRIDE);
