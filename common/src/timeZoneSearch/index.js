@@ -32,7 +32,8 @@ function buildSearchIndex() {
   );
   return IANA_ALIAS_MAP.map(({ description, alias }) => ({
     timeZone: alias[0],
-    words: normalizeWords(`${description} ${translateToSpanish(description)} ${alias}`),
+    descriptionWords: normalizeWords(`${description} ${translateToSpanish(description)}`),
+    aliasWords: normalizeWords(alias.join()),
   })).sort((left, right) => principalZones.has(right.timeZone) - principalZones.has(left.timeZone));
 }
 
@@ -43,12 +44,17 @@ export function describeTimeZone(timeZone, language) {
   return language === 'es' ? translateToSpanish(description) : description;
 }
 
-/** Returns the time zones in whose English, Spanish or IANA names every word of `query` starts a word. */
+/**
+ * Returns the time zones in whose English, Spanish or IANA names every word of `query` starts a word. A zone that
+ * matches only through an IANA name, which the user does not see, follows the others.
+ */
 export function searchTimeZones(query) {
   searchIndex ??= buildSearchIndex();
   const queryWords = normalizeWords(query).trim().split(' ');
+  const matchesQuery = (words) => queryWords.every((word) => words.includes(` ${word}`));
   return searchIndex
-    .filter(({ words }) => queryWords.every((word) => words.includes(` ${word}`)))
+    .filter(({ descriptionWords, aliasWords }) => matchesQuery(descriptionWords + aliasWords))
+    .sort((left, right) => matchesQuery(right.descriptionWords) - matchesQuery(left.descriptionWords))
     .slice(0, MAX_RESULT_COUNT)
     .map(({ timeZone }) => timeZone)
     .filter(isValidTimeZone);

@@ -31,3 +31,8 @@ test('describeTimeZone names the city for any alias, and falls back to the IANA 
   assert.equal(describeTimeZone('US/Eastern', 'es'), 'Nueva York, Estados Unidos');
   assert.equal(describeTimeZone('America/Ciudad_Juarez'), 'America/Ciudad Juarez');
 });
+
+test('searchTimeZones lists a match in the description before a match in an IANA alias', () => {
+  const timeZones = searchTimeZones('south').filter((timeZone) => /Adelaide|Johannesburg/.test(timeZone));
+  assert.deepEqual(timeZones, ['Africa/Johannesburg', 'Australia/Adelaide']);
+});
