@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useTextScale } from '../../hooks/useAppearance.js';
 import { useCloseSheet, useOverlays } from '../../hooks/useOverlays.js';
-import { useDocumentList, useSession } from '../../hooks/useSession.js';
-import { deleteOccurrence, selectCopyTargetSpaces } from '../../store/calendar.js';
+import { useSession } from '../../hooks/useSession.js';
+import { deleteOccurrence } from '../../store/calendar.js';
 import { SPACING } from '../../theme/index.js';
 import ChangeScopeSheet from './ChangeScopeSheet.js';
-import CopyEventSheet from './CopyEventSheet.js';
 import EditOccurrenceSheet from './EditOccurrenceSheet.js';
 
 export default function OccurrenceActions({ occurrence, series }) {
@@ -16,7 +16,7 @@ export default function OccurrenceActions({ occurrence, series }) {
   const session = useSession();
   const closeSheet = useCloseSheet();
   const { openSheet, showUndoToast } = useOverlays();
-  const spaces = useDocumentList((state) => selectCopyTargetSpaces(state, occurrence.event.spaceId));
+  const textScale = useTextScale();
   const [deleteInScope] = useAction((scope) => {
     closeSheet();
     showUndoToast(t('state.deleted', { label: occurrence.title }), deleteOccurrence(session, { occurrence, scope }));
@@ -37,20 +37,22 @@ export default function OccurrenceActions({ occurrence, series }) {
       });
   }
 
+  const buttonStyle = [styles.button, { flexBasis: 96 * textScale }];
   return (
-    <View style={styles.actions}>
-      <Button iconName="create-outline" label={t('action.edit')} onPress={handleEdit} />
-      {spaces.length > 0 && (
-        <Button
-          variant="secondary"
-          iconName="copy-outline"
-          label={t('calendar.copy')}
-          onPress={() => openSheet(CopyEventSheet, { occurrence, spaces })}
-        />
-      )}
-      <Button variant="dangerText" iconName="trash-outline" label={t('action.delete')} onPress={handleDelete} />
+    <View style={styles.row}>
+      <Button
+        variant="dangerText"
+        iconName="trash-outline"
+        label={t('action.delete')}
+        onPress={handleDelete}
+        style={buttonStyle}
+      />
+      <Button iconName="create-outline" label={t('action.edit')} onPress={handleEdit} style={buttonStyle} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ actions: { gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+});

@@ -9,6 +9,7 @@ import { useDeviceTimeZone } from '../../hooks/useClock.js';
 import { useCollection } from '../../hooks/useCollection.js';
 import { useIsSheetClosing } from '../../hooks/useOverlays.js';
 import { useSpace } from '../../hooks/useSpace.js';
+import CopyEventButton from './CopyEventButton.js';
 import OccurrenceActions from './OccurrenceActions.js';
 import OccurrenceDetails from './OccurrenceDetails.js';
 import { useCanEditEvents } from './useCanEditEvents.js';
@@ -36,12 +37,13 @@ export default function OccurrenceSheet({ eventId, date }) {
     return <Sheet title={t('calendar.event')}>{loadState === 'loading' ? <LoadingState /> : missingState}</Sheet>;
   }
   const series = getOccurrenceSeries(occurrence, documentsById);
+  const actions = canEdit && (
+    <OccurrenceActions occurrence={occurrence} series={series && getSeriesWithFinalEnd(series, documentsById)} />
+  );
   return (
-    <Sheet title={occurrence.title}>
+    <Sheet title={occurrence.title} footer={actions}>
       <OccurrenceDetails occurrence={occurrence} series={series} timeZone={timeZone} />
-      {canEdit && (
-        <OccurrenceActions occurrence={occurrence} series={series && getSeriesWithFinalEnd(series, documentsById)} />
-      )}
+      {canEdit && <CopyEventButton occurrence={occurrence} />}
     </Sheet>
   );
 }
