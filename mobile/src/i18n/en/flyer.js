@@ -51,5 +51,5 @@ export default {
   'error.flyer-recognition-failed':
     'Text recognition didn’t work. The first time, this device may need a moment online to set it up.',
   'error.flyer-photo-unreadable': 'That file couldn’t be opened as a photo. Try another one.',
-  'error.flyer-too-long': 'There’s too much text: the limit is {{limit}} characters. Scan one page at a time.',
+  'error.flyer-too-long': 'There’s too much text: the limit is {{limit, number}} characters. Scan one page at a time.',
 };

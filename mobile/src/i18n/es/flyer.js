@@ -23,7 +23,7 @@ export default {
   'flyer.found_other': '{{count}} eventos',
   'flyer.selectAll': 'Todos',
   'flyer.selectNone': 'Ninguno',
-  'flyer.options': 'Personas y aviso para todos',
+  'flyer.options': 'Personas y recordatorio para todos',
   'flyer.optionsSummary': '{{assignees}} · {{reminder}}',
   'flyer.noReminder': 'Sin recordatorio',
   'flyer.editNamed': 'Editar {{title}}',
@@ -52,5 +52,5 @@ export default {
     'El reconocimiento de texto ha fallado. La primera vez, puede que el dispositivo necesite conexión un momento para prepararlo.',
   'error.flyer-photo-unreadable': 'No se ha podido abrir ese archivo como foto. Prueba con otro.',
   'error.flyer-too-long':
-    'Hay demasiado texto: el límite es de {{limit}} caracteres. Escanea las páginas de una en una.',
+    'Hay demasiado texto: el límite es de {{limit, number}} caracteres. Escanea las páginas de una en una.',
 };

@@ -56,9 +56,9 @@ export function describeTimeOnDate(occurrence, date, timeZone) {
   if (allDay || (date > startDate && date < endDate)) return i18n.t('calendar.allDay');
   const { start, end } = getEventTiming(occurrence, timeZone);
   if (startDate === endDate) return formatTimeRange(start, end);
-  return date === startDate
-    ? i18n.t('calendar.fromTime', { time: formatTime(start) })
-    : i18n.t('calendar.untilTime', { time: formatTime(end) });
+  const time = formatTime(date === startDate ? start : end);
+  // `count` is the displayed hour, which selects the Spanish article: "la 1:30", but "las 2:30".
+  return i18n.t(date === startDate ? 'calendar.fromTime' : 'calendar.untilTime', { time, count: parseInt(time, 10) });
 }
 
 /** Describes a whole occurrence with its dates, such as "Mon 4 Jan, 17:00 – 18:00". */
