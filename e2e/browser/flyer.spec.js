@@ -3,7 +3,7 @@ import { choosePhoto, openFlyerScan, pasteFlyerText, renderFlyer } from '../supp
 import { getButton, getField, openSpace, setOffline } from '../support/steps.js';
 
 const YEAR = new Date().getUTCFullYear();
-const RECOGNITION = { timeout: 60_000 };
+const RECOGNITION_WAIT_OPTIONS = { timeout: 60_000 };
 const OPPONENTS = [
   'Oakfield',
   'Hillcrest',
@@ -38,7 +38,7 @@ async function openScanScreen({ backend, openDevice }, partnerEvents = []) {
 test('acceptance 3: flyer scan', async ({ backend, openDevice, browser }) => {
   const { page, owner, listEvents } = await openScanScreen({ backend, openDevice });
   await choosePhoto(page, await renderFlyer(browser, '<h1>Bake sale Oct 4 3pm</h1>'));
-  await expect(getDraft(page, 'Bake sale')).toBeChecked(RECOGNITION);
+  await expect(getDraft(page, 'Bake sale')).toBeChecked(RECOGNITION_WAIT_OPTIONS);
   await expect(getDraft(page, 'Bake sale')).toContainText('Oct 4, 3:00 PM');
   await expect(getButton(page, 'Photo of the flyer')).toBeVisible();
   await getButton(page, 'Import 1 event').click();
@@ -66,10 +66,10 @@ test('imports a rendered ten-row fixture list while offline, after a retry of a 
   const workerPattern = '**/tesseract/worker.min.js';
   await page.context().route(workerPattern, (route) => route.abort());
   await choosePhoto(page, await renderFlyer(browser, html));
-  await expect(page.getByText('Text recognition didn’t work')).toBeVisible(RECOGNITION);
+  await expect(page.getByText('Text recognition didn’t work')).toBeVisible(RECOGNITION_WAIT_OPTIONS);
   await page.context().unroute(workerPattern);
   await getButton(page, 'Try again').click();
-  await expect(page.getByRole('heading', { name: '10 events found' })).toBeVisible(RECOGNITION);
+  await expect(page.getByRole('heading', { name: '10 events found' })).toBeVisible(RECOGNITION_WAIT_OPTIONS);
 
   await setOffline(page, true);
   await page.getByRole('button', { name: 'People and reminder for all' }).click();
