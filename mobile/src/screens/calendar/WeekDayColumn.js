@@ -43,6 +43,7 @@ const TimedBlock = memo(function TimedBlock({ event, members, top, left, width, 
       event={event}
       members={members}
       lineCount={Math.max(1, Math.floor(height / BLOCK_LINE_HEIGHT))}
+      width={width}
       verticalLength={width < Math.min(MIN_WRAPPED_TEXT_WIDTH, height) ? height : undefined}
       style={{ top, left, width, height }}
     />
