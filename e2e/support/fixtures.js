@@ -7,13 +7,19 @@ import { signIn } from './steps.js';
 /** The Firestore SDK's connectivity probe, which the Content-Security-Policy in dev/public/index.html blocks. */
 const BLOCKED_PROBE_URL = 'https://www.google.com/images/cleardot.gif';
 
+const CORS_MESSAGE_PATTERN = /^Access to \w+ at '([^']+)' .*blocked by CORS policy/;
+
+function isEmulatorUrl(url = '') {
+  return Object.values(getEmulators()).some(({ port }) => url.startsWith(`http://${LOOPBACK_HOST}:${port}/`));
+}
+
 /** Chromium itself logs each refused or offline request to an emulator, and the SDK logs a lost connection. */
 function isExpectedNetworkMessage(message) {
-  const isEmulatorUrl = Object.values(getEmulators()).some(({ port }) =>
-    message.location().url.startsWith(`http://${LOOPBACK_HOST}:${port}/`),
-  );
   return (
-    (isEmulatorUrl && message.text().startsWith('Failed to load resource')) ||
+    (isEmulatorUrl(message.location().url) && message.text().startsWith('Failed to load resource')) ||
+    // The Functions emulator answers 500 without CORS headers when its connection to a worker fails. The location of
+    // Chromium's message for that is the page, and the request's URL is in its text.
+    isEmulatorUrl(message.text().match(CORS_MESSAGE_PATTERN)?.[1]) ||
     // Chromium requests the favicon again after each navigation, also while offline.
     (message.location().url.endsWith('/favicon.ico') && message.text().includes('ERR_INTERNET_DISCONNECTED')) ||
     (message.text().includes(BLOCKED_PROBE_URL) && message.text().includes('Content Security Policy')) ||
