@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useAction } from '../../hooks/useAction.js';
 import { usePalette } from '../../hooks/useAppearance.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
-import { hideToast } from '../../store/overlays.js';
+import { hideToast, selectTopmostSheetId } from '../../store/overlays.js';
 import { RADII, SIZES, SPACING } from '../../theme/index.js';
 import Icon from '../Icon.js';
 import IconButton from '../IconButton.js';
@@ -18,8 +18,8 @@ import Typography from '../Typography.js';
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
 
-/** Leaves the screen's header and its buttons uncovered. */
-const TOP_OFFSET = 68;
+/** Clears the floating tab bar, and a composer on a screen without one. */
+const BOTTOM_OFFSET = SPACING.lg + SIZES.tabBarHeight + SPACING.sm;
 
 function ToastCard({ toast }) {
   const { t } = useTranslation();
@@ -43,7 +43,7 @@ function ToastCard({ toast }) {
 
   return (
     <Animated.View
-      entering={FadeInUp.duration(200)}
+      entering={FadeIn.duration(200)}
       style={[styles.toast, { backgroundColor: fill, borderColor: border, boxShadow: palette.floatingShadow }]}
     >
       <Icon name={TONE_ICON_NAMES[tone]} color={icon} />
@@ -74,16 +74,33 @@ function ToastCard({ toast }) {
   );
 }
 
+/** The toast is at the bottom of the window, or at the top while a sheet occupies the bottom. */
+function ToastFrame({ children }) {
+  const hasOpenSheet = useStore(useRuntime().overlayStore, (state) => selectTopmostSheetId(state) !== undefined);
+  const { top, bottom } = useSafeAreaInsets();
+  const margins = hasOpenSheet
+    ? { marginTop: top + SPACING.sm }
+    : { marginTop: 'auto', marginBottom: bottom + BOTTOM_OFFSET };
+  return <View style={[styles.frame, margins]}>{children}</View>;
+}
+
 export default function ToastHost() {
   const toast = useStore(useRuntime().overlayStore, (state) => state.toast);
-  const { top } = useSafeAreaInsets();
+  // KeyboardAvoidingView stays mounted, because it learns the keyboard's height only from keyboard events.
   return (
-    <View style={[styles.host, { top: top + TOP_OFFSET }]}>{toast && <ToastCard key={toast.id} toast={toast} />}</View>
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.host]}>
+      {toast && (
+        <ToastFrame>
+          <ToastCard key={toast.id} toast={toast} />
+        </ToastFrame>
+      )}
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, alignItems: 'center', pointerEvents: 'box-none' },
+  host: { pointerEvents: 'box-none' },
+  frame: { marginHorizontal: SPACING.lg, alignItems: 'center', pointerEvents: 'box-none' },
   toast: {
     width: '100%',
     maxWidth: SIZES.sheetWidth,
