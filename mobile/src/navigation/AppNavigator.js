@@ -21,17 +21,17 @@ import SpaceTabs from './SpaceTabs.js';
 
 const Stack = createNativeStackNavigator();
 
-function renderScreen({ name, component }) {
-  return <Stack.Screen key={name} name={name} component={component} />;
+function renderScreen({ name, getComponent }) {
+  return <Stack.Screen key={name} name={name} getComponent={getComponent} />;
 }
 
-function renderSpaceScreen({ name, component, moduleId, isAllowed }) {
+function renderSpaceScreen({ name, getComponent, moduleId, isAllowed }) {
   const renderLayout = ({ route, children }) => (
     <SpaceGuard spaceId={route.params.spaceId} moduleId={moduleId} isAllowed={isAllowed}>
       {children}
     </SpaceGuard>
   );
-  return <Stack.Screen key={name} name={name} component={component} layout={renderLayout} />;
+  return <Stack.Screen key={name} name={name} getComponent={getComponent} layout={renderLayout} />;
 }
 
 function ScreenStack({ children }) {
@@ -46,7 +46,7 @@ function SignedInStack() {
     <>
       <ScreenStack>
         {getRoutes('user').map(renderScreen)}
-        {[{ name: 'Space', component: SpaceTabs }, ...getRoutes('space')].map(renderSpaceScreen)}
+        {[{ name: 'Space', getComponent: () => SpaceTabs }, ...getRoutes('space')].map(renderSpaceScreen)}
       </ScreenStack>
       <FeatureSlot name="navigator" />
     </>

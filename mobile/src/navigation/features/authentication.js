@@ -8,11 +8,11 @@ import { defineFeature } from './defineFeature.js';
 export const authenticationFeature = defineFeature({
   id: 'authentication',
   routes: [
-    { name: 'Welcome', path: 'welcome', component: WelcomeScreen, scope: 'signedOut' },
-    { name: 'SignIn', path: 'sign-in', component: SignInScreen, scope: 'signedOut' },
-    { name: 'SignUp', path: 'sign-up', component: SignUpScreen, scope: 'signedOut' },
-    { name: 'EmailSignIn', path: 'email-sign-in', component: EmailCodeScreen, scope: 'signedOut' },
-    { name: 'ResetPassword', path: 'reset-password', component: EmailCodeScreen, scope: 'signedOut' },
-    { name: 'PairDevice', path: 'pair', component: PairDeviceScreen, scope: 'signedOut' },
+    { name: 'Welcome', path: 'welcome', getComponent: () => WelcomeScreen, scope: 'signedOut' },
+    { name: 'SignIn', path: 'sign-in', getComponent: () => SignInScreen, scope: 'signedOut' },
+    { name: 'SignUp', path: 'sign-up', getComponent: () => SignUpScreen, scope: 'signedOut' },
+    { name: 'EmailSignIn', path: 'email-sign-in', getComponent: () => EmailCodeScreen, scope: 'signedOut' },
+    { name: 'ResetPassword', path: 'reset-password', getComponent: () => EmailCodeScreen, scope: 'signedOut' },
+    { name: 'PairDevice', path: 'pair', getComponent: () => PairDeviceScreen, scope: 'signedOut' },
   ],
 });

@@ -14,7 +14,7 @@ export const calendarFeature = defineFeature({
     {
       name: 'Calendar',
       path: 'calendar',
-      component: CalendarScreen,
+      getComponent: () => CalendarScreen,
       scope: 'tab',
       labelKey: 'calendar.title',
       iconName: 'calendar',

@@ -13,13 +13,13 @@ export const chatFeature = defineFeature({
     {
       name: 'ThreadList',
       path: 'chat',
-      component: ThreadListScreen,
+      getComponent: () => ThreadListScreen,
       scope: 'tab',
       labelKey: 'module.chat',
       iconName: 'chatbubbles',
     },
-    { name: 'Thread', path: 'threads/:threadId', component: ThreadScreen, scope: 'space' },
-    { name: 'PhotoViewer', path: 'photos/:messageId/:photoId', component: PhotoViewerScreen, scope: 'space' },
+    { name: 'Thread', path: 'threads/:threadId', getComponent: () => ThreadScreen, scope: 'space' },
+    { name: 'PhotoViewer', path: 'photos/:messageId/:photoId', getComponent: () => PhotoViewerScreen, scope: 'space' },
   ],
   quickAddActions: [
     {

@@ -9,8 +9,8 @@ export const checklistsFeature = defineFeature({
   iconName: 'list',
   tone: 'accent',
   routes: [
-    { name: 'ChecklistList', path: 'checklists', component: ChecklistListScreen, scope: 'space' },
-    { name: 'Checklist', path: 'checklists/:checklistId', component: ChecklistScreen, scope: 'space' },
+    { name: 'ChecklistList', path: 'checklists', getComponent: () => ChecklistListScreen, scope: 'space' },
+    { name: 'Checklist', path: 'checklists/:checklistId', getComponent: () => ChecklistScreen, scope: 'space' },
   ],
   quickAddActions: [
     {

@@ -9,7 +9,7 @@ export const choresFeature = defineFeature({
   moduleId: 'chores',
   iconName: 'checkbox',
   tone: 'information',
-  routes: [{ name: 'ChoreList', path: 'chores', component: ChoreListScreen, scope: 'space' }],
+  routes: [{ name: 'ChoreList', path: 'chores', getComponent: () => ChoreListScreen, scope: 'space' }],
   quickAddActions: [
     {
       labelKey: 'chores.quickAdd',

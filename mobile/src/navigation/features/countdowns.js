@@ -8,7 +8,7 @@ export const countdownsFeature = defineFeature({
   moduleId: 'countdowns',
   iconName: 'hourglass',
   tone: 'error',
-  routes: [{ name: 'CountdownList', path: 'countdowns', component: CountdownListScreen, scope: 'space' }],
+  routes: [{ name: 'CountdownList', path: 'countdowns', getComponent: () => CountdownListScreen, scope: 'space' }],
   quickAddActions: [
     {
       labelKey: 'countdowns.quickAdd',

@@ -2,8 +2,9 @@
  * Describes what a feature adds to the app's navigation and shared screens.
  * - id, and for a switchable module: moduleId, iconName and tone. Its first route opens from its tile.
  *   A second feature of the same module has its own id and no tile.
- * - routes: `{ name, path, component, scope, isAllowed?(spaceContext) }`. The scope is 'space' (a stack screen under
- *   `spaces/:spaceId/`), 'tab' (the same in the tab bar, with labelKey and iconName), 'user' or 'signedOut'.
+ * - routes: `{ name, path, getComponent, scope, isAllowed?(spaceContext) }`. The scope is 'space' (a stack screen under
+ *   `spaces/:spaceId/`), 'tab' (the same in the tab bar, with labelKey and iconName), 'user' or 'signedOut'. With inline
+ *   requires, a screen's module is not evaluated until getComponent is called.
  * - quickAddActions: `{ labelKey, isAllowed?(spaceContext), onPress({ openSheet, openRoute }) }`.
  * - slots: components by FeatureSlot name. In a space: spaceHomeHeader, spaceHomeTop, spaceHome, spaceMenu,
  *   spaceSettings and calendarMenu. Outside one: spaceList, spaceListHeader, myDay, settings and settingsFooter. The

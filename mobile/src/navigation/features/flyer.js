@@ -10,6 +10,6 @@ export const flyerFeature = defineFeature({
   moduleId: 'calendar',
   iconName: 'scan',
   tone: 'accent',
-  routes: [{ name: 'FlyerScan', path: 'scan', component: FlyerScanScreen, scope: 'space', isAllowed }],
+  routes: [{ name: 'FlyerScan', path: 'scan', getComponent: () => FlyerScanScreen, scope: 'space', isAllowed }],
   quickAddActions: [{ labelKey: 'flyer.title', isAllowed, onPress: ({ openRoute }) => openRoute('FlyerScan') }],
 });

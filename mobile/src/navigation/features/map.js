@@ -6,6 +6,6 @@ export const mapFeature = defineFeature({
   moduleId: 'map',
   iconName: 'location',
   tone: 'success',
-  routes: [{ name: 'Map', path: 'map', component: MapScreen, scope: 'space' }],
+  routes: [{ name: 'Map', path: 'map', getComponent: () => MapScreen, scope: 'space' }],
   slots: { settings: SharingSettings },
 });

@@ -8,7 +8,7 @@ export const mealsFeature = defineFeature({
   moduleId: 'meals',
   iconName: 'restaurant',
   tone: 'warning',
-  routes: [{ name: 'MealPlan', path: 'meals', component: MealPlanScreen, scope: 'space' }],
+  routes: [{ name: 'MealPlan', path: 'meals', getComponent: () => MealPlanScreen, scope: 'space' }],
   quickAddActions: [
     {
       labelKey: 'meals.meal',

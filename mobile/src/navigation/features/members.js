@@ -6,11 +6,11 @@ import { defineFeature } from './defineFeature.js';
 export const membersFeature = defineFeature({
   id: 'members',
   routes: [
-    { name: 'MemberList', path: 'members', component: MemberListScreen, scope: 'space' },
+    { name: 'MemberList', path: 'members', getComponent: () => MemberListScreen, scope: 'space' },
     {
       name: 'InviteList',
       path: 'invites',
-      component: InviteListScreen,
+      getComponent: () => InviteListScreen,
       scope: 'space',
       isAllowed: ({ membership }) => membership.role === 'owner',
     },

@@ -11,11 +11,11 @@ import { defineFeature } from './defineFeature.js';
 export const notificationsFeature = defineFeature({
   id: 'notifications',
   routes: [
-    { name: 'Inbox', path: INBOX_LINK_PATH, component: InboxScreen, scope: 'user' },
+    { name: 'Inbox', path: INBOX_LINK_PATH, getComponent: () => InboxScreen, scope: 'user' },
     {
       name: 'NotificationPreferences',
       path: 'settings/notifications',
-      component: NotificationPreferencesScreen,
+      getComponent: () => NotificationPreferencesScreen,
       scope: 'user',
     },
   ],

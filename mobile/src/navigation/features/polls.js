@@ -8,7 +8,7 @@ export const pollsFeature = defineFeature({
   moduleId: 'polls',
   iconName: 'stats-chart',
   tone: 'blue',
-  routes: [{ name: 'PollList', path: 'polls', component: PollListScreen, scope: 'space' }],
+  routes: [{ name: 'PollList', path: 'polls', getComponent: () => PollListScreen, scope: 'space' }],
   quickAddActions: [
     {
       labelKey: 'polls.quickAdd',

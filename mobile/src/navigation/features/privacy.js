@@ -8,9 +8,9 @@ import { defineFeature } from './defineFeature.js';
 export const privacyFeature = defineFeature({
   id: 'privacy',
   routes: [
-    { name: 'Privacy', path: 'privacy', component: PrivacyScreen, scope: 'user' },
-    { name: 'SignedOutPrivacy', path: 'privacy', component: PrivacyScreen, scope: 'signedOut' },
-    { name: 'DeleteAccount', path: 'delete-my-data', component: DeleteAccountScreen, scope: 'user' },
+    { name: 'Privacy', path: 'privacy', getComponent: () => PrivacyScreen, scope: 'user' },
+    { name: 'SignedOutPrivacy', path: 'privacy', getComponent: () => PrivacyScreen, scope: 'signedOut' },
+    { name: 'DeleteAccount', path: 'delete-my-data', getComponent: () => DeleteAccountScreen, scope: 'user' },
   ],
   slots: { settingsFooter: UserDataSection, spaceSettings: DeleteSpaceRow, spaceHomeTop: SpaceDeletionNotice },
 });

@@ -8,8 +8,8 @@ export const rewardsFeature = defineFeature({
   iconName: 'gift',
   tone: 'error',
   routes: [
-    { name: 'RewardList', path: 'rewards', component: RewardListScreen, scope: 'space' },
-    { name: 'PointHistory', path: 'points/:userId', component: PointHistoryScreen, scope: 'space' },
+    { name: 'RewardList', path: 'rewards', getComponent: () => RewardListScreen, scope: 'space' },
+    { name: 'PointHistory', path: 'points/:userId', getComponent: () => PointHistoryScreen, scope: 'space' },
   ],
   slots: { spaceHome: RequestSection },
 });

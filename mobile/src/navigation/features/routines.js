@@ -6,6 +6,6 @@ export const routinesFeature = defineFeature({
   moduleId: 'routines',
   iconName: 'sunny',
   tone: 'warning',
-  routes: [{ name: 'RoutineList', path: 'routines', component: RoutineListScreen, scope: 'space' }],
+  routes: [{ name: 'RoutineList', path: 'routines', getComponent: () => RoutineListScreen, scope: 'space' }],
   slots: { spaceHomeTop: RoutineOnlyChildHome },
 });

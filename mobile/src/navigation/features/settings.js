@@ -6,11 +6,11 @@ import { defineFeature } from './defineFeature.js';
 export const settingsFeature = defineFeature({
   id: 'settings',
   routes: [
-    { name: 'Settings', path: 'settings', component: SettingsScreen, scope: 'user' },
+    { name: 'Settings', path: 'settings', getComponent: () => SettingsScreen, scope: 'user' },
     {
       name: 'SpaceSettings',
       path: 'settings',
-      component: SpaceSettingsScreen,
+      getComponent: () => SpaceSettingsScreen,
       scope: 'space',
       isAllowed: ({ membership }) => !membership.isChildProfile,
     },

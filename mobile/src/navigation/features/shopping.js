@@ -7,7 +7,7 @@ export const shoppingFeature = defineFeature({
   moduleId: 'shopping',
   iconName: 'cart',
   tone: 'success',
-  routes: [{ name: 'ShoppingList', path: 'shopping', component: ShoppingListScreen, scope: 'space' }],
+  routes: [{ name: 'ShoppingList', path: 'shopping', getComponent: () => ShoppingListScreen, scope: 'space' }],
   quickAddActions: [
     {
       labelKey: 'shopping.quickAdd',

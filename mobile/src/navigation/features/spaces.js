@@ -7,11 +7,11 @@ import { defineFeature } from './defineFeature.js';
 export const spacesFeature = defineFeature({
   id: 'spaces',
   routes: [
-    { name: 'SpaceList', path: 'spaces', component: SpaceListScreen, scope: 'user' },
+    { name: 'SpaceList', path: 'spaces', getComponent: () => SpaceListScreen, scope: 'user' },
     {
       name: 'SpaceHome',
       path: 'home',
-      component: SpaceHomeScreen,
+      getComponent: () => SpaceHomeScreen,
       scope: 'tab',
       labelKey: 'tab.home',
       iconName: 'home',
@@ -20,7 +20,7 @@ export const spacesFeature = defineFeature({
     {
       name: 'SpaceMenu',
       path: 'more',
-      component: SpaceMenuScreen,
+      getComponent: () => SpaceMenuScreen,
       scope: 'tab',
       labelKey: 'tab.more',
       iconName: 'grid',
@@ -29,7 +29,7 @@ export const spacesFeature = defineFeature({
     {
       name: 'ModuleLibrary',
       path: 'modules',
-      component: ModuleLibraryScreen,
+      getComponent: () => ModuleLibraryScreen,
       scope: 'space',
       isAllowed: ({ membership }) => membership.role !== 'child',
     },
