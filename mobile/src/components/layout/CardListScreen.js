@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import EmptyState from '../EmptyState.js';
 import IconButton from '../IconButton.js';
@@ -6,6 +5,7 @@ import ScreenLayout from './ScreenLayout.js';
 import { useContentPadding } from '../../hooks/useContentPadding.js';
 import { useQuickAddRequest } from '../../hooks/useQuickAddRequest.js';
 import { SPACING } from '../../theme/index.js';
+import ScreenList from './ScreenList.js';
 
 function CardSeparator() {
   return <View style={styles.separator} />;
@@ -24,7 +24,7 @@ export default function CardListScreen({ title, loadState, addLabel, onAdd, empt
       loadState={loadState}
       actions={onAdd && <IconButton iconName="add" isFilled label={addLabel} onPress={onAdd} />}
     >
-      <FlashList
+      <ScreenList
         keyExtractor={({ id }) => id}
         ItemSeparatorComponent={CardSeparator}
         ListEmptyComponent={<EmptyState {...emptyState} onAction={onAdd} />}

@@ -1,12 +1,12 @@
 import { addMonthsToDate } from '@porchlight/common/calendar';
 import { addDaysToDate } from '@porchlight/common/time';
-import { FlashList } from '@shopify/flash-list';
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button.js';
 import Divider from '../../components/Divider.js';
 import EmptyState from '../../components/EmptyState.js';
+import ScreenList from '../../components/layout/ScreenList.js';
 import Typography from '../../components/Typography.js';
 import { useContentPadding } from '../../hooks/useContentPadding.js';
 import { formatDate } from '../../i18n/formatDates.js';
@@ -94,7 +94,7 @@ export default function AgendaView({ selectedDate, memberId, onStep }) {
 
   return (
     <SwipeArea onSwipe={onStep} style={styles.container}>
-      <FlashList
+      <ScreenList
         ref={listRef}
         data={items}
         keyExtractor={({ key }) => key}

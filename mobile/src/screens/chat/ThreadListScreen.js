@@ -1,6 +1,5 @@
 import { buildThreadRows, GENERAL_THREAD_ID } from '@porchlight/common/chat';
 import { messageDefinition, threadDefinition } from '@porchlight/common/collections';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import Divider from '../../components/Divider.js';
 import EmptyState from '../../components/EmptyState.js';
 import IconButton from '../../components/IconButton.js';
 import ScreenLayout from '../../components/layout/ScreenLayout.js';
+import ScreenList from '../../components/layout/ScreenList.js';
 import Typography from '../../components/Typography.js';
 import { useCollection, useLoadState } from '../../hooks/useCollection.js';
 import { useContentPadding } from '../../hooks/useContentPadding.js';
@@ -70,7 +70,7 @@ export default function ThreadListScreen() {
         canCreate && <IconButton iconName="add" isFilled label={t('chat.newThread')} onPress={openNewThreadForm} />
       }
     >
-      <FlashList
+      <ScreenList
         data={rows}
         keyExtractor={({ thread }) => thread.id}
         renderItem={({ item, index }) => (

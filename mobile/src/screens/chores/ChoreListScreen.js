@@ -1,6 +1,5 @@
 import { getChoreSectionId } from '@porchlight/common/chores';
 import { isAdultRole } from '@porchlight/common/spaces';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Divider from '../../components/Divider.js';
@@ -8,6 +7,7 @@ import EmptyState from '../../components/EmptyState.js';
 import MemberField from '../../components/forms/MemberField.js';
 import IconButton from '../../components/IconButton.js';
 import ScreenLayout from '../../components/layout/ScreenLayout.js';
+import ScreenList from '../../components/layout/ScreenList.js';
 import { useContentPadding } from '../../hooks/useContentPadding.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useOverlays } from '../../hooks/useOverlays.js';
@@ -70,7 +70,7 @@ export default function ChoreListScreen() {
       loadState={loadState}
       actions={isAdult && <IconButton iconName="add" isFilled label={t('chores.create')} onPress={handleCreate} />}
     >
-      <FlashList
+      <ScreenList
         data={items}
         keyExtractor={(item) => item.id}
         getItemType={(item) => (item.sectionId ? 'heading' : 'chore')}

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState.js';
+import ScreenList from '../../components/layout/ScreenList.js';
 import { useContentPadding } from '../../hooks/useContentPadding.js';
-import { useDeferredDrawDistance } from '../../hooks/useDeferredDrawDistance.js';
 import ListHeading from '../chores/ListHeading.js';
 import MemberLocationRow from './MemberLocationRow.js';
 import SharingPanel from './SharingPanel.js';
@@ -15,7 +14,6 @@ const SCROLL_POSITION_OPTIONS = { disabled: true };
 function MapList({ memberRows, zoneRows, membersById, describeMemberRow, areZonesLoaded, onShow, onEditZone }) {
   const { t } = useTranslation();
   const contentPadding = useContentPadding();
-  const drawDistance = useDeferredDrawDistance();
 
   function renderRow({ item: { type, key: _key, ...rowProps } }) {
     if (type === 'heading') return <ListHeading {...rowProps} />;
@@ -24,7 +22,7 @@ function MapList({ memberRows, zoneRows, membersById, describeMemberRow, areZone
   }
 
   return (
-    <FlashList
+    <ScreenList
       data={[
         { type: 'heading', key: 'members', title: t('location.people') },
         ...memberRows,
@@ -34,7 +32,6 @@ function MapList({ memberRows, zoneRows, membersById, describeMemberRow, areZone
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={renderRow}
-      drawDistance={drawDistance}
       ListHeaderComponent={<SharingPanel />}
       ListFooterComponent={
         zoneRows.length === 0 && areZonesLoaded ? (

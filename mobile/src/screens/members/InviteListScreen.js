@@ -1,11 +1,11 @@
 import { inviteDefinition } from '@porchlight/common/collections';
 import { getInviteStatus } from '@porchlight/common/spaces';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState.js';
 import IconButton from '../../components/IconButton.js';
 import ScreenLayout from '../../components/layout/ScreenLayout.js';
+import ScreenList from '../../components/layout/ScreenList.js';
 import { useCurrentMinute } from '../../hooks/useClock.js';
 import { useCollection } from '../../hooks/useCollection.js';
 import { useContentPadding } from '../../hooks/useContentPadding.js';
@@ -43,7 +43,7 @@ export default function InviteListScreen() {
         </>
       }
     >
-      <FlashList
+      <ScreenList
         data={invites}
         keyExtractor={(invite) => invite.code}
         contentContainerStyle={contentPadding}

@@ -1,11 +1,10 @@
 import { sortMembersByRole } from '@porchlight/common/spaces';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Divider from '../../components/Divider.js';
 import ScreenLayout from '../../components/layout/ScreenLayout.js';
+import ScreenList from '../../components/layout/ScreenList.js';
 import { useContentPadding } from '../../hooks/useContentPadding.js';
-import { useDeferredDrawDistance } from '../../hooks/useDeferredDrawDistance.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useOverlays } from '../../hooks/useOverlays.js';
 import { useSpace } from '../../hooks/useSpace.js';
@@ -26,7 +25,6 @@ export default function MemberListScreen() {
   const sortedMembers = useMemo(() => sortMembersByRole(members), [members]);
   const { openSheet } = useOverlays();
   const contentPadding = useContentPadding();
-  const drawDistance = useDeferredDrawDistance();
   const isOwner = membership.role === 'owner';
   const openMember = useCallback((member) => openSheet(MemberSheet, { initialMember: member }), [openSheet]);
 
@@ -36,12 +34,11 @@ export default function MemberListScreen() {
       subtitle={members.length > 0 && t('spaces.memberCount', { count: members.length })}
       loadState={loadState}
     >
-      <FlashList
+      <ScreenList
         data={sortedMembers}
         keyExtractor={(member) => member.userId}
         maintainVisibleContentPosition={SCROLL_POSITION_OPTIONS}
         {...(!isOwner && READ_ONLY_LIST_PROPS)}
-        drawDistance={drawDistance}
         contentContainerStyle={contentPadding}
         ListHeaderComponent={isOwner ? MemberListHeader : null}
         ItemSeparatorComponent={Divider}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import EmptyState from '../../components/EmptyState.js';
 import Chip from '../../components/forms/Chip.js';
 import IconButton from '../../components/IconButton.js';
 import ScreenLayout from '../../components/layout/ScreenLayout.js';
+import ScreenList from '../../components/layout/ScreenList.js';
 import Typography from '../../components/Typography.js';
 import { useDeviceTimeZone, useToday } from '../../hooks/useClock.js';
 import { useCollection } from '../../hooks/useCollection.js';
@@ -107,7 +107,7 @@ export default function InboxScreen() {
         )
       }
     >
-      <FlashList
+      <ScreenList
         data={rows}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}

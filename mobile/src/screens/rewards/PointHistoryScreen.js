@@ -1,13 +1,13 @@
 import { pointEntryDefinition } from '@porchlight/common/collections';
 import { isAdultRole } from '@porchlight/common/spaces';
 import { getLocalDate } from '@porchlight/common/time';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Divider from '../../components/Divider.js';
 import EmptyState from '../../components/EmptyState.js';
 import ScreenLayout from '../../components/layout/ScreenLayout.js';
+import ScreenList from '../../components/layout/ScreenList.js';
 import ListRow from '../../components/ListRow.js';
 import Typography from '../../components/Typography.js';
 import { useToday } from '../../hooks/useClock.js';
@@ -58,7 +58,7 @@ export default function PointHistoryScreen({ route }) {
 
   return (
     <ScreenLayout title={t('rewards.history')} loadState={loadState}>
-      <FlashList
+      <ScreenList
         data={entries}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => <PointEntryRow entry={item} today={today} timeZone={space.timeZone} />}

@@ -1,6 +1,5 @@
 import { compareRewards, getPointBalance, selectCurrentRedemptions } from '@porchlight/common/chores';
 import { redemptionDefinition, rewardDefinition } from '@porchlight/common/collections';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import EmptyState from '../../components/EmptyState.js';
 import MemberField from '../../components/forms/MemberField.js';
 import IconButton from '../../components/IconButton.js';
 import ScreenLayout from '../../components/layout/ScreenLayout.js';
+import ScreenList from '../../components/layout/ScreenList.js';
 import { useCollection } from '../../hooks/useCollection.js';
 import { useContentPadding } from '../../hooks/useContentPadding.js';
 import { useMembers } from '../../hooks/useMembers.js';
@@ -75,7 +75,7 @@ export default function RewardListScreen() {
       loadState={loadState}
       actions={isOwner && <IconButton iconName="add" isFilled label={t('rewards.create')} onPress={handleCreate} />}
     >
-      <FlashList
+      <ScreenList
         data={rewards}
         keyExtractor={(reward) => reward.id}
         renderItem={({ item }) => (

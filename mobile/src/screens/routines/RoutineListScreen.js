@@ -1,5 +1,4 @@
 import { isAdultRole } from '@porchlight/common/spaces';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +6,7 @@ import EmptyState from '../../components/EmptyState.js';
 import MemberField from '../../components/forms/MemberField.js';
 import IconButton from '../../components/IconButton.js';
 import ScreenLayout from '../../components/layout/ScreenLayout.js';
+import ScreenList from '../../components/layout/ScreenList.js';
 import { useContentPadding } from '../../hooks/useContentPadding.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useOpenRoute } from '../../hooks/useOpenRoute.js';
@@ -51,7 +51,7 @@ export default function RoutineListScreen() {
       loadState={loadState}
       actions={canCreate && <IconButton iconName="add" isFilled label={t('routines.create')} onPress={handleCreate} />}
     >
-      <FlashList
+      <ScreenList
         data={childId ? routines.filter((routine) => routine.childId === childId) : routines}
         keyExtractor={(routine) => routine.id}
         renderItem={({ item }) => (

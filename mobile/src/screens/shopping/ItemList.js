@@ -1,12 +1,11 @@
 import { listItemDefinition } from '@porchlight/common/collections';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button.js';
+import ScreenList from '../../components/layout/ScreenList.js';
 import Typography from '../../components/Typography.js';
 import { useContentPadding } from '../../hooks/useContentPadding.js';
-import { useDeferredDrawDistance } from '../../hooks/useDeferredDrawDistance.js';
 import { useSpace } from '../../hooks/useSpace.js';
 import { canWriteDocument } from '../../store/documents.js';
 import { SIZES, SPACING } from '../../theme/index.js';
@@ -51,7 +50,6 @@ export default function ItemList({ list, checkedActionLabel, onCheckedAction, is
   const { drag, draggedRowTop, dragHandlers } = useDragReorder(listRef, list, rows);
   const { highlightStore, highlightItem } = useItemHighlight(listRef);
   const actions = useRowActions(list, { holdItem, dragHandlers });
-  const drawDistance = useDeferredDrawDistance();
   const contentStyle = useMemo(() => ({ paddingBottom }), [paddingBottom]);
 
   // FlashList renders every cell again when renderItem changes.
@@ -78,14 +76,13 @@ export default function ItemList({ list, checkedActionLabel, onCheckedAction, is
     <>
       <View style={styles.container}>
         <DragContext value={drag}>
-          <FlashList
+          <ScreenList
             ref={listRef}
             data={rows}
             keyExtractor={getRowKey}
             getItemType={getRowType}
             renderItem={renderRow}
             ListEmptyComponent={emptyState}
-            drawDistance={drawDistance}
             overrideProps={INITIAL_DRAW}
             maintainVisibleContentPosition={SCROLL_ANCHORING}
             keyboardShouldPersistTaps="handled"
