@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { buildEventTimeFields } from '@porchlight/common/calendar';
 import { getLocalDate } from '@porchlight/common/time';
+import { auditAccessibility } from '../support/auditAccessibility.js';
 import { expect, test } from '../support/fixtures.js';
 import { getButton, getField, openModule, openSpace, setOffline, waitUntilSynced } from '../support/steps.js';
 
@@ -141,6 +142,7 @@ END:VCALENDAR`;
     const sheet = await pickCalendarFile(page, fileText);
     await expect(sheet).toContainText(expectedCount);
     await expect(sheet.getByRole('group', { name: 'Can’t be imported' })).toContainText(/Bell.*once a day/);
+    await auditAccessibility(page, 'ImportCalendarSheet');
     await getButton(sheet, 'Import').click();
     await expect(sheet).toContainText('Imported 1 event.');
     await getButton(sheet, 'Done').click();
@@ -199,6 +201,7 @@ test('merges My day across spaces, opens an event read-only for a guest, and pag
   await getEvents(page.getByRole('group', { name: 'Today’s events' }), 'Piano').click();
   await getButton(page, 'Copy to another space').click();
   await expect(getSheet(page, 'Copy to another space')).not.toContainText('Team');
+  await auditAccessibility(page, 'CopyEventSheet');
   await getButton(page, 'Club').click();
   await expect
     .poll(() => backend.getDocuments(`spaces/${clubId}/events`))

@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@porchlight/common/limits';
 import { writeBackdatedMessages } from '../../dev/server/writeBackdatedMessages.js';
+import { auditAccessibility } from '../support/auditAccessibility.js';
 import {
   chooseMessageAction,
   createChatSpace,
@@ -88,6 +89,7 @@ test('replies to a message, copies it, converts it, and manages a named thread',
   await chooseMessageAction(page, message, 'Copy text');
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(text);
   await chooseMessageAction(page, message, 'Add to shopping list');
+  await auditAccessibility(page, 'ShoppingItemsSheet');
   await expect(getField(page, 'Items')).toHaveValue(text);
   await getField(page, 'Items').fill('Flour');
   await getButton(page, 'Add').click();

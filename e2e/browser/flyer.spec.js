@@ -1,3 +1,4 @@
+import { auditAccessibility } from '../support/auditAccessibility.js';
 import { expect, test } from '../support/fixtures.js';
 import { choosePhoto, openFlyerScan, pasteFlyerText, renderFlyer } from '../support/flyerSteps.js';
 import { getButton, getField, openSpace, setOffline } from '../support/steps.js';
@@ -120,6 +121,7 @@ test("skips a duplicate, moves another adult's event and undoes the import of a 
   await expect(page.getByText(/In the calendar: May 11.*2:00 PM\s+On this flyer: May 18.*9:00 AM/)).toBeVisible();
   await getButton(page, 'Use next year').click();
   await getButton(page, 'Edit Party').click();
+  await auditAccessibility(page, 'DraftFormSheet');
   await getField(page, 'Location').fill('Village hall');
   await getButton(page, 'Save').click();
   await getButton(page, 'Back').click();

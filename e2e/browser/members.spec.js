@@ -1,6 +1,7 @@
 import { buildEventTimeFields } from '@porchlight/common/calendar';
 import { GENERAL_THREAD_ID } from '@porchlight/common/chat';
 import { getLocalDate } from '@porchlight/common/time';
+import { auditAccessibility } from '../support/auditAccessibility.js';
 import { createChatSpace, getMessages, getThreadRow, openGeneralThread } from '../support/chatSteps.js';
 import { expect, test } from '../support/fixtures.js';
 import { confirmDialog, getHeading, openMenuScreen, requestCodeMail } from '../support/memberSteps.js';
@@ -13,6 +14,7 @@ async function pairDevice(ownerPage, childPage) {
   await getButton(ownerPage, 'Show pairing code').click();
   await getButton(childPage, 'Set up a child’s device').click();
   await getField(childPage, 'Pairing code').fill(await ownerPage.getByTestId('pairing-code').textContent());
+  await auditAccessibility(ownerPage, 'PairingSheet');
   await getButton(childPage, 'Pair this device').click();
   await getButton(ownerPage, 'Done').click();
   await expect(childPage.getByText('Hi, Leo!'), 'a paired device opens Space home').toBeVisible();
@@ -45,8 +47,11 @@ test('acceptance membership: invite by mailed link, pair a child profile, remove
   await expect(getHeading(scannerPage, 'Finish signing in')).toBeVisible();
   await scannerPage.close();
   await adultPage.goto(link);
+  await expect(adultPage.getByRole('dialog')).toBeInViewport();
+  await auditAccessibility(adultPage, 'EmailLinkSheet');
   await getButton(adultPage.getByRole('dialog'), 'Sign in').click();
   await getField(adultPage, 'Your name').fill('Daniel');
+  await auditAccessibility(adultPage, 'CompleteProfileScreen');
   await getButton(adultPage, 'Continue').click();
   await getButton(adultPage, 'Join space').click();
   await expect(getButton(ownerPage, 'Daniel Adult')).toBeVisible();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { purgeAccount } from '@porchlight/backend/src/privacy/purgeAccount.js';
+import { auditAccessibility } from '../support/auditAccessibility.js';
 import { expect, test } from '../support/fixtures.js';
 import { confirmDialog, getHeading, openMenuScreen } from '../support/memberSteps.js';
 import { getButton, getField, openSpace, openTab, setOffline, waitUntilSynced } from '../support/steps.js';
@@ -40,6 +41,7 @@ test('acceptance 12: data deletion', async ({ backend, openDevice }) => {
   await expect(page.getByRole('group', { name: 'Home' })).toContainText('Daniel becomes the owner');
   await expect(page.getByRole('group', { name: 'Book club' })).toContainText('deleted after 14 days');
   await getButton(page, /^Make a guest an adult/).click();
+  await auditAccessibility(page, 'GuestPickerSheet');
   await getButton(page, 'Rosa').click();
   await confirmDialog(page, 'Make adult');
   await expect(page.getByRole('group', { name: 'Book club' })).toContainText('Rosa becomes the owner');

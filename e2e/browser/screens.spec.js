@@ -1,5 +1,3 @@
-// With SCREENSHOT_DIRECTORY set, this also saves a picture of every screen and sheet.
-import { join } from 'node:path';
 import { auditAccessibility } from '../support/auditAccessibility.js';
 import { expect, test } from '../support/fixtures.js';
 import { getScreenPath, SCREEN_CASES } from '../support/screenCases.js';
@@ -16,19 +14,13 @@ test.beforeAll(async ({ backend }) => {
   seed = await seedScreenData(backend);
 });
 
-async function inspectView(page, name) {
-  expect.soft(await auditAccessibility(page), name).toEqual([]);
-  if (process.env.SCREENSHOT_DIRECTORY)
-    await page.screenshot({ path: join(process.env.SCREENSHOT_DIRECTORY, `${name}.png`) });
-}
-
 async function inspectSheet(page, name, [screenButtonName, ...sheetButtonNames]) {
   // A click in the middle of a message can hit its link or attachment.
   await getButton(page, screenButtonName).first().press('Enter');
   for (const buttonName of sheetButtonNames) await getButton(page, buttonName).first().click();
   const closeButton = getButton(page.getByRole('dialog'), 'Close');
   await expect(closeButton).toBeInViewport();
-  await inspectView(page, name);
+  await auditAccessibility(page, name);
   while (await closeButton.isVisible()) await closeButton.click();
 }
 
@@ -54,7 +46,7 @@ for (const { themeMode, viewport } of VARIANTS) {
         await page.goto(getScreenPath(screenCase, seed.ids));
         await expect(page.getByText(screenCase.text).filter({ visible: true }).first()).toBeVisible();
         if (userKey) await waitUntilSynced(page);
-        await inspectView(page, name);
+        await auditAccessibility(page, name);
         for (const [index, buttonNames] of screenCase.sheets.entries())
           await inspectSheet(page, `${name}-${index + 1}`, buttonNames);
         await returnToRoot(page, screenCase);

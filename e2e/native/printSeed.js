@@ -15,4 +15,5 @@ for (const path of spaceIds.flatMap((spaceId) =>
 )) {
   documentsByPath[path] ??= (await backend.getDocuments(path)).map(serializeDocument);
 }
-console.log(JSON.stringify({ users, ids, documentsByPath }));
+const withoutProfile = { userId: 'withoutProfile', email: 'new@porchlight.test' };
+console.log(JSON.stringify({ users: { ...users, withoutProfile }, ids, documentsByPath }));

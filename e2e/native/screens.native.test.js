@@ -5,6 +5,9 @@ import { BackHandler, KeyboardAvoidingView, Platform, TextInput } from 'react-na
 import { SCREEN_CASES } from '../support/screenCases.js';
 import { bootApp, renderScreen, WAIT_OPTIONS } from './bootApp.js';
 
+/** This screen replaces the navigator, so it has no route. */
+const PROFILE_CASE = { route: 'CompleteProfile', path: 'spaces', user: 'withoutProfile', text: /should we call you/ };
+
 beforeAll(bootApp);
 
 /** On a screen, an input avoids the keyboard inside KeyboardAvoidingView; in a sheet, as a BottomSheetTextInput. */
@@ -25,13 +28,16 @@ test('has a screen case for every route', () => {
   expect(new Set(SCREEN_CASES.map(({ route }) => route))).toEqual(new Set(routeNames));
 });
 
-test.each(SCREEN_CASES)('renders $route with data and no error for user=$user', async (screenCase) => {
-  const consoleError = jest.spyOn(console, 'error').mockClear();
-  await renderScreen(screenCase);
-  expect(await screen.findAllByText(screenCase.text, {}, WAIT_OPTIONS)).not.toHaveLength(0);
-  expect(findInputsUnderKeyboard()).toEqual([]);
-  expect(consoleError).not.toHaveBeenCalled();
-});
+test.each([...SCREEN_CASES, PROFILE_CASE])(
+  'renders $route with data and no error for user=$user',
+  async (screenCase) => {
+    const consoleError = jest.spyOn(console, 'error').mockClear();
+    await renderScreen(screenCase);
+    expect(await screen.findAllByText(screenCase.text, {}, WAIT_OPTIONS)).not.toHaveLength(0);
+    expect(findInputsUnderKeyboard()).toEqual([]);
+    expect(consoleError).not.toHaveBeenCalled();
+  },
+);
 
 test.each([
   { route: 'SpaceHome', buttonNames: ['Quick add', 'Event'], expectedTitle: 'New event' },

@@ -1,3 +1,5 @@
+import { join } from 'node:path';
+import { expect } from '@playwright/test';
 import axeCore from 'axe-core';
 
 const MIN_TARGET_SIZE = 44;
@@ -17,8 +19,11 @@ function findSmallTargets(minSize) {
   });
 }
 
-/** Resolves to a line for each serious or critical axe-core violation and each small touch target on the page. */
-export async function auditAccessibility(page) {
+/**
+ * Fails the test, without ending it, for each serious or critical axe-core violation and each small touch target.
+ * With SCREENSHOT_DIRECTORY set, it also saves a picture named viewName.
+ */
+export async function auditAccessibility(page, viewName) {
   if (await page.evaluate(() => !window.axe)) await page.evaluate(axeCore.source);
   const violations = await page.evaluate(
     async () => (await window.axe.run({ resultTypes: ['violations'] })).violations,
@@ -26,5 +31,7 @@ export async function auditAccessibility(page) {
   const axeProblems = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`));
-  return [...axeProblems, ...(await page.evaluate(findSmallTargets, MIN_TARGET_SIZE))];
+  expect.soft([...axeProblems, ...(await page.evaluate(findSmallTargets, MIN_TARGET_SIZE))], viewName).toEqual([]);
+  if (process.env.SCREENSHOT_DIRECTORY)
+    await page.screenshot({ path: join(process.env.SCREENSHOT_DIRECTORY, `${viewName}.png`) });
 }
