@@ -27,7 +27,7 @@ export default {
   'meals.remove': 'Remove meal',
   'meals.removed': 'Removed “{{dish}}”',
   'meals.move': 'Move',
-  'meals.moveTitle': 'Move meal',
+  'meals.moveTitle': 'Move “{{dish}}”',
   'meals.moved': 'Moved to {{slot}}',
   'meals.swapNotice': '“{{dish}}” is planned then. The two meals will swap places.',
   'meals.copyLastWeek': 'Copy last week',

@@ -27,7 +27,7 @@ export default {
   'meals.remove': 'Quitar comida',
   'meals.removed': 'Se quitó «{{dish}}»',
   'meals.move': 'Mover',
-  'meals.moveTitle': 'Mover comida',
+  'meals.moveTitle': 'Mover «{{dish}}»',
   'meals.moved': 'Se movió a {{slot}}',
   'meals.swapNotice': 'Ya hay algo planeado: «{{dish}}». Las dos comidas se intercambiarán.',
   'meals.copyLastWeek': 'Copiar la semana pasada',

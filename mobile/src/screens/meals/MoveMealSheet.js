@@ -30,7 +30,7 @@ export default function MoveMealSheet({ slot }) {
 
   return (
     <Sheet
-      title={t('meals.moveTitle')}
+      title={t('meals.moveTitle', { dish: slot.dish })}
       footer={<Button label={t('meals.move')} isDisabled={isSameSlot} onPress={moveMeal} />}
     >
       <SlotPicker value={targetKey} onChange={setTargetKey} />
