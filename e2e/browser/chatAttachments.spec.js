@@ -83,6 +83,7 @@ test('keeps the draft of a cancelled or failed upload, and sends photos without 
   await page.route(UPLOAD_URL_PATTERN, () => {});
   await sendMessage(page, 'At the lake');
   await expect(page.getByRole('progressbar', { name: 'Uploading' })).toBeVisible();
+  await expect(getButton(page, 'Sync: Up to date')).toBeHidden();
   await getButton(page, 'Cancel upload').click();
   await expect(getField(page, 'Message')).toHaveValue('At the lake');
 

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../../hooks/useOverlays.js';
-import { useSyncStatus } from '../../hooks/useSession.js';
-import { selectSyncPhase } from '../../store/syncStatus.js';
 import IconButton from '../IconButton.js';
 import SyncSheet, { SYNC_ICON_NAMES } from './SyncSheet.js';
+import { useSyncPhase } from './useSyncPhase.js';
 
 const SyncButton = memo(function SyncButton({ phase }) {
   const { t } = useTranslation();
@@ -24,7 +23,7 @@ const SyncButton = memo(function SyncButton({ phase }) {
 /** Every edit changes the phase, so a covered screen follows it only after the edit's own frame. */
 export default function SyncIndicator() {
   const navigation = useNavigation();
-  const phase = useSyncStatus(selectSyncPhase);
+  const phase = useSyncPhase();
   const deferredPhase = useDeferredValue(phase);
   return <SyncButton phase={navigation.isFocused() ? phase : deferredPhase} />;
 }

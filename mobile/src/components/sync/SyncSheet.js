@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useCopyText } from '../../hooks/useCopyText.js';
-import { useSession, useSyncStatus } from '../../hooks/useSession.js';
-import { dismissSyncProblems, reconnectSession, selectSyncPhase } from '../../store/syncStatus.js';
+import { useSession } from '../../hooks/useSession.js';
+import { dismissSyncProblems, reconnectSession } from '../../store/syncStatus.js';
 import Button from '../Button.js';
 import ListRow from '../ListRow.js';
 import Notice from '../Notice.js';
 import Sheet from '../overlays/Sheet.js';
 import Typography from '../Typography.js';
+import { useSyncPhase } from './useSyncPhase.js';
 import { useSyncDetails, useSyncProblems } from './useSyncSummary.js';
 
 export const SYNC_ICON_NAMES = {
@@ -21,7 +22,7 @@ export default function SyncSheet() {
   const { t } = useTranslation();
   const session = useSession();
   const copyText = useCopyText();
-  const phase = useSyncStatus(selectSyncPhase);
+  const phase = useSyncPhase();
   const details = useSyncDetails();
   const problems = useSyncProblems().slice(0, PROBLEM_PAGE_SIZE);
 
