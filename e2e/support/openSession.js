@@ -5,6 +5,7 @@ import { selectSyncPhase } from '@porchlight/mobile/src/store/syncStatus.js';
 import { getView, subscribeToSource } from '@porchlight/mobile/src/store/views.js';
 import { createMemoryStorage } from '@porchlight/mobile/src/sync/testing/createMemoryStorage.js';
 import { disableNetwork, enableNetwork, terminate } from 'firebase/firestore';
+import { PROJECT_ID } from '../../dev/project.js';
 import { createClient } from './emulators.js';
 import { preventListenerRace } from './preventListenerRace.js';
 import { waitUntil } from './waitUntil.js';
@@ -39,10 +40,21 @@ export async function openSession(user, { isOffline = false, ...serviceOverrides
   return session;
 }
 
+/**
+ * The emulator answers UNKNOWN to a commit that overlaps the end of a Listen stream. This sends commits that change
+ * nothing until one succeeds, so that the test's next write does not overlap it.
+ */
+function waitUntilStreamClosed() {
+  const documentsUrl = `http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
+  const request = { method: 'DELETE', headers: { Authorization: 'Bearer owner' } };
+  return waitUntil(async () => (await fetch(`${documentsUrl}/missing/${randomUUID()}`, request)).ok);
+}
+
 /** Stops the session as a killed app does: its storage keeps what has been written so far. */
-export function killSession({ sync, firebase }) {
+export async function killSession({ sync, firebase }) {
   sync.stop();
-  return terminate(firebase.firestore);
+  await terminate(firebase.firestore);
+  await waitUntilStreamClosed();
 }
 
 /** Fails the session's requests to Firestore and Cloud Functions until restoreConnection is called. */
@@ -52,6 +64,7 @@ export async function disconnectSession({ sync, firebase }) {
   firebase.functions = null;
   sync.markOffline();
   await disableNetwork(firebase.firestore);
+  await waitUntilStreamClosed();
 }
 
 export async function restoreConnection(session) {
