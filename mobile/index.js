@@ -1,4 +1,5 @@
-import './src/services/intlPolyfills.js';
+// Hermes lacks Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createApp } from './App.js';

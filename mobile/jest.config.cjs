@@ -3,7 +3,7 @@ const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
 const REACT_NATIVE_PACKAGES = '@gorhom|@shopify|@sentry';
-const ES_MODULE_PACKAGES = 'firebase|@firebase|@formatjs|uuid';
+const ES_MODULE_PACKAGES = 'firebase|@firebase|uuid';
 
 function createProject({ watchPlugins: _watchPlugins, ...preset }) {
   return {

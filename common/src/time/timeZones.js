@@ -1,54 +1,32 @@
-import { tzOffset } from '@date-fns/tz/tzOffset';
+import moment from 'moment-timezone';
 import { DAY_MS, MINUTE_MS } from '../limits/index.js';
 import { addDaysToDate, formatIsoInstant, getUtcDate, getUtcDayStart } from './calendarDates.js';
 
 // A local time is a `YYYY-MM-DDTHH:mm` string. An instant is a number of epoch milliseconds.
 
-const IANA_NAME_PATTERN = /^[A-Za-z][\w+/-]*$/;
-
-/** 6.2 days. No IANA time zone changes its offset twice within this span. */
-const MAX_SAMPLE_SPAN_MS = 2 ** 29;
-
-// Each offset lookup calls Intl, which is a slow polyfill on Hermes.
-const offsetReadersByTimeZone = new Map();
-const validityByTimeZone = new Map();
-
-/** Returns `(instant) => offsetMs`, which halves the span around `instant` until both its ends have the same offset. */
-function createOffsetReader(timeZone) {
-  if (!isValidTimeZone(timeZone)) throw new RangeError(`Expected an IANA time zone, got timeZone=${timeZone}`);
-  const offsetsByInstant = new Map();
-
-  function sampleOffsetMs(instant) {
-    const offsetMs = Math.round(tzOffset(timeZone, new Date(instant)) * MINUTE_MS);
-    offsetsByInstant.set(instant, offsetMs);
-    return offsetMs;
-  }
-
-  return (instant) => {
-    for (let spanMs = MAX_SAMPLE_SPAN_MS; ; spanMs /= 2) {
-      const fromMs = Math.floor(instant / spanMs) * spanMs;
-      const toMs = fromMs + spanMs;
-      const offsetMs = offsetsByInstant.get(fromMs) ?? sampleOffsetMs(fromMs);
-      if (spanMs === 1 || offsetMs === (offsetsByInstant.get(toMs) ?? sampleOffsetMs(toMs))) return offsetMs;
-    }
-  };
-}
+// The IANA database is bundled, so every device and the server accept the same names and compute the same times.
+// Hermes's Intl rejects some valid names, and a polyfill unpacks every zone at start-up; this library unpacks one.
+const LOWER_CASE_ZONE_NAMES = new Set(moment.tz.names().map((name) => name.toLowerCase()));
+const zonesByName = new Map();
 
 export function isValidTimeZone(timeZone) {
-  if (!validityByTimeZone.has(timeZone)) {
-    try {
-      new Intl.DateTimeFormat('en-US', { timeZone });
-      validityByTimeZone.set(timeZone, IANA_NAME_PATTERN.test(timeZone));
-    } catch {
-      validityByTimeZone.set(timeZone, false);
-    }
-  }
-  return validityByTimeZone.get(timeZone);
+  return LOWER_CASE_ZONE_NAMES.has(timeZone?.toLowerCase());
+}
+
+/** Returns reportedTimeZone or, if the database lacks that name, a zone with the system's offsets. */
+export function resolveSystemTimeZone(reportedTimeZone) {
+  return isValidTimeZone(reportedTimeZone) ? reportedTimeZone : (moment.tz.guess() ?? 'UTC');
+}
+
+function loadZone(timeZone) {
+  if (!isValidTimeZone(timeZone)) throw new RangeError(`Expected an IANA time zone, got timeZone=${timeZone}`);
+  zonesByName.set(timeZone, moment.tz.zone(timeZone));
+  return zonesByName.get(timeZone);
 }
 
 export function getOffsetMs(instant, timeZone) {
-  if (!offsetReadersByTimeZone.has(timeZone)) offsetReadersByTimeZone.set(timeZone, createOffsetReader(timeZone));
-  return offsetReadersByTimeZone.get(timeZone)(instant);
+  const minutesBehindUtc = (zonesByName.get(timeZone) ?? loadZone(timeZone)).utcOffset(instant);
+  return 0 - Math.round(minutesBehindUtc * MINUTE_MS);
 }
 
 export function getLocalTime(instant, timeZone) {

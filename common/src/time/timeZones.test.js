@@ -1,12 +1,21 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { getInstant, getLocalTime, getNextMidnightInstant, isValidTimeZone } from './timeZones.js';
+import {
+  getInstant,
+  getLocalTime,
+  getNextMidnightInstant,
+  isValidTimeZone,
+  resolveSystemTimeZone,
+} from './timeZones.js';
 
 const CONVERSION_CASES = [
   ['a winter time', '2027-01-15T17:00', 'America/New_York', '2027-01-15T22:00Z'],
   ['a skipped time', '2027-03-14T02:30', 'America/New_York', '2027-03-14T07:30Z'],
   ['the first time after a gap', '2027-03-14T03:00', 'America/New_York', '2027-03-14T07:00Z'],
   ['a repeated time', '2027-11-07T01:30', 'America/New_York', '2027-11-07T05:30Z'],
+  ['a summer time in a distant year', '2090-07-01T08:00', 'America/New_York', '2090-07-01T12:00Z'],
+  ['a negative 30-minute offset', '2027-01-15T08:30', 'America/St_Johns', '2027-01-15T12:00Z'],
+  ['a former name in lower case', '2027-01-15T17:30', 'asia/calcutta', '2027-01-15T12:00Z'],
   ['a 45-minute offset', '2027-06-01T00:00', 'Asia/Kathmandu', '2027-05-31T18:15Z'],
 ];
 
@@ -32,5 +41,13 @@ test('getNextMidnightInstant returns 01:00 when the time zone skips midnight', (
 });
 
 test('isValidTimeZone returns false for unknown names and bare offsets', () => {
-  assert.deepEqual(['UTC', 'Asia/Kolkata', 'Mars/Base+01', '+01:00'].map(isValidTimeZone), [true, true, false, false]);
+  const names = ['UTC', 'Asia/Kolkata', 'Mars/Base+01', '+01:00', 'Europe_London', 'constructor', '', null];
+  assert.deepEqual(names.filter(isValidTimeZone), ['UTC', 'Asia/Kolkata']);
+});
+
+test('resolveSystemTimeZone replaces only an unknown name, by a zone with the offsets of the system', () => {
+  process.env.TZ = 'Asia/Kathmandu';
+  assert.equal(resolveSystemTimeZone('Europe/Madrid'), 'Europe/Madrid');
+  for (const name of ['GMT+05:45', null])
+    assert.equal(getLocalTime(Date.parse('2027-01-15T12:00Z'), resolveSystemTimeZone(name)), '2027-01-15T17:45');
 });

@@ -1,3 +1,4 @@
+import { resolveSystemTimeZone } from '@porchlight/common/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
@@ -11,8 +12,13 @@ const LOCALE_SETTINGS_LIFETIME_MS = 1000;
 function readLocaleSettings() {
   const [{ languageTag }] = getLocales();
   const [{ timeZone, uses24hourClock, firstWeekday }] = getCalendars();
-  // expo-localization numbers Sunday as 1.
-  return { languageTag, timeZone, uses24HourClock: uses24hourClock, firstWeekdayIndex: (firstWeekday ?? 1) - 1 };
+  return {
+    languageTag,
+    timeZone: resolveSystemTimeZone(timeZone),
+    uses24HourClock: uses24hourClock,
+    // expo-localization numbers Sunday as 1.
+    firstWeekdayIndex: (firstWeekday ?? 1) - 1,
+  };
 }
 
 /** A read makes two synchronous native calls, and many components ask for the time zone in each render. */
