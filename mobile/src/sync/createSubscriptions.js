@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@porchlight/common/limits';
 import { limitBacklog } from './limitBacklog.js';
-import { getNextCursor, planQuery } from './queryPlans.js';
+import { getNextCursor, isAnyBeforeCursor, planQuery } from './queryPlans.js';
 import { getSourceKey, ownMembershipDefinition } from './sources.js';
 
 /** A listener outlives its last subscriber, so that returning to a screen costs no reads. */
@@ -55,7 +55,7 @@ export function createSubscriptions({
       return;
     }
 
-    const { query, replacesCache } = planQuery(readPlan, { cursor, serverTime });
+    const { query, replacesCache, isFullDownload } = planQuery(readPlan, { cursor, serverTime });
     let replacedDocuments = replacesCache ? getCachedDocuments() : null;
     const path = source.definition.getCollectionPath({ spaceId: source.spaceId, userId });
     subscription.stopListening = transport.listenToDocuments(
@@ -72,7 +72,10 @@ export function createSubscriptions({
               : undefined;
           cache.applyServerChanges(source, changesById, { cursor: nextCursor, replacedDocuments, isSynced: true });
           replacedDocuments = null;
-          if (subscription.stopListening) setListenerState(subscription, 'live');
+          if (!subscription.stopListening) return;
+          // The SDK holds a listener's result in memory, and Firestore bills all of it again after 30 minutes offline.
+          if (isFullDownload && isAnyBeforeCursor(changesById, nextCursor)) reopenListener(subscription);
+          else setListenerState(subscription, 'live');
         },
         onCacheSnapshot() {
           if (subscription.listenerState === 'live') connection.verifyConnection();
@@ -86,6 +89,12 @@ export function createSubscriptions({
       },
     );
     setListenerState(subscription, 'waiting');
+  }
+
+  function reopenListener(subscription) {
+    subscription.stopListening?.();
+    subscription.stopListening = null;
+    openListener(subscription);
   }
 
   function removeSubscription(subscription) {
@@ -131,10 +140,7 @@ export function createSubscriptions({
     reloadSource(source) {
       cache.resetCursor(source);
       const subscription = subscriptionsByKey.get(getSourceKey(source));
-      if (!subscription) return;
-      subscription.stopListening?.();
-      subscription.stopListening = null;
-      openListener(subscription);
+      if (subscription) reopenListener(subscription);
     },
 
     closeSpaceListeners(spaceId, keptDefinitions) {

@@ -46,6 +46,27 @@ for (const [operation, fields] of [['delete'], ['update', { checked: true }]]) {
   });
 }
 
+test('listens only after the cursor once a full download ends, and misses no edit in between', async (testContext) => {
+  const { server, device, editAsPartner, advanceTime } = await startSimulation(testContext);
+  await advanceTime(HOUR_MS);
+  for (let stepCount = 0, hasMoreSteps = true; hasMoreSteps; stepCount += 1) {
+    device.asyncStorage.rows.clear();
+    await device.launch();
+    for (let index = 0; index < stepCount; index += 1) hasMoreSteps = await device.runTask(0, []);
+    editAsPartner('eggs', 'create', createItemFields(`Eggs ${stepCount}`));
+    await device.runAllTasks();
+    assert.deepEqual(device.getTexts().sort(), [`Eggs ${stepCount}`, 'Milk']);
+    assert.equal(device.status.isCatchingUp, false);
+  }
+
+  const { mock } = testContext.mock.method(server, 'queryDocuments');
+  editAsPartner('eggs', 'update', { checked: true });
+  assert.deepEqual(
+    mock.calls.map(({ result }) => result.map(({ id }) => id)),
+    [['eggs']],
+  );
+});
+
 test('reloads a source whose cursor is older than the tombstone retention', async (testContext) => {
   const { server, device, timers } = await startSimulation(testContext);
   device.engine.stop();
