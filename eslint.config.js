@@ -107,7 +107,13 @@ export default [
   {
     files: ['mobile/**', 'common/**'],
     languageOptions: {
-      globals: { ...globals['shared-node-browser'], requestAnimationFrame: false, cancelAnimationFrame: false },
+      globals: {
+        ...globals['shared-node-browser'],
+        requestAnimationFrame: false,
+        cancelAnimationFrame: false,
+        requestIdleCallback: false,
+        cancelIdleCallback: false,
+      },
     },
   },
   {

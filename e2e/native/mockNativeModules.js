@@ -80,3 +80,7 @@ for (const suffix of [
 ]) {
   globalThis.expo.modules[`ExpoNotification${suffix}`] = notificationModule;
 }
+
+// React Native defines these in Libraries/Core/setUpTimers.js, which its Jest preset does not run.
+globalThis.requestIdleCallback = (runCallback) => setTimeout(runCallback);
+globalThis.cancelIdleCallback = (callbackId) => clearTimeout(callbackId);

@@ -7,7 +7,7 @@ export const MINUTES_PER_DAY = 24 * 60;
 const CROWDED_OVERFLOW_RATIO = 0.25;
 
 /** Returns the dates of a range whose endDate is exclusive. */
-function listRangeDates({ startDate, endDate }) {
+export function listRangeDates({ startDate, endDate }) {
   return Array.from({ length: countDaysBetween(startDate, endDate) }, (_, index) => addDaysToDate(startDate, index));
 }
 

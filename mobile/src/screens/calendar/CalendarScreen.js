@@ -23,11 +23,19 @@ import MonthView from './MonthView.js';
 import OccurrenceSheet from './OccurrenceSheet.js';
 import PeriodBar from './PeriodBar.js';
 import { useCanEditEvents } from './useCanEditEvents.js';
+import { usePreparedMonth } from './usePreparedMonth.js';
 import ViewSelector from './ViewSelector.js';
 import WeekView from './WeekView.js';
 
 const VIEW_COMPONENTS = { month: MonthView, week: WeekView, agenda: AgendaView };
 const VIEW_NAME_KEY = { name: 'calendarView' };
+
+/** Returns the date to select in the next period (direction 1) or the previous one (direction -1). */
+function getAdjacentDate({ viewName, selectedDate, today }, direction) {
+  if (viewName === 'week') return addDaysToDate(selectedDate, 7 * direction);
+  const monthStartDate = getMonthStartDate(addMonthsToDate(selectedDate, direction));
+  return monthStartDate === getMonthStartDate(today) ? today : monthStartDate;
+}
 
 /** route.params.date is the selected date, which follows today while it is unset. eventId opens an occurrence. */
 export default function CalendarScreen({ route, navigation }) {
@@ -46,6 +54,7 @@ export default function CalendarScreen({ route, navigation }) {
   const selectedDate = isNavigableDate(date) ? date : today;
   const memberId = membersById.has(filterId) ? filterId : null;
   const CalendarView = VIEW_COMPONENTS[viewName];
+  usePreparedMonth(getAdjacentDate({ viewName, selectedDate, today }, 1));
 
   useEffect(() => {
     if (!eventId) return;
@@ -58,11 +67,7 @@ export default function CalendarScreen({ route, navigation }) {
     [navigation, today],
   );
 
-  function stepPeriod(direction) {
-    const monthStartDate = getMonthStartDate(addMonthsToDate(selectedDate, direction));
-    if (viewName === 'week') selectDate(addDaysToDate(selectedDate, 7 * direction));
-    else selectDate(monthStartDate === getMonthStartDate(today) ? today : monthStartDate);
-  }
+  const stepPeriod = (direction) => selectDate(getAdjacentDate({ viewName, selectedDate, today }, direction));
 
   function addEvent(start) {
     openSheet(EventFormSheet, {

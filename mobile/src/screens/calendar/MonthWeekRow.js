@@ -22,19 +22,27 @@ const BAR_OPTIONS = {
   isBar: ({ startDate, endDate, startMs, endMs }) => startDate !== endDate && endMs - startMs >= DAY_MS,
 };
 
+// A repeating event often has the same cell and index in the next month, so paging renders few dots again.
+const EventDot = memo(function EventDot({ event, members }) {
+  const colors = getEventColors(event, members, usePalette());
+  return <ColorStripe colors={colors} style={[styles.dot, colors.length > 1 && styles.wideDot]} />;
+});
+
+const OverflowMark = memo(function OverflowMark() {
+  return (
+    <Typography variant="badge" tone="muted" maxScale={1} style={styles.overflowMark}>
+      {OVERFLOW_MARK}
+    </Typography>
+  );
+});
+
 function EventDots({ occurrences, members }) {
-  const palette = usePalette();
   return (
     <View style={styles.dots}>
-      {occurrences.slice(0, MAX_DOT_COUNT).map(({ event }, index) => {
-        const colors = getEventColors(event, members, palette);
-        return <ColorStripe key={index} colors={colors} style={[styles.dot, colors.length > 1 && styles.wideDot]} />;
-      })}
-      {occurrences.length > MAX_DOT_COUNT && (
-        <Typography variant="badge" tone="muted" maxScale={1} style={styles.overflowMark}>
-          {OVERFLOW_MARK}
-        </Typography>
-      )}
+      {occurrences.slice(0, MAX_DOT_COUNT).map(({ event }, index) => (
+        <EventDot key={index} event={event} members={members} />
+      ))}
+      {occurrences.length > MAX_DOT_COUNT && <OverflowMark />}
     </View>
   );
 }

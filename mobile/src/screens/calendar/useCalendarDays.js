@@ -14,8 +14,9 @@ export function useCalendarDays({ startDate, endDate, minOccurrenceCount }, memb
   const { members, membersById } = useMembers(spaceId);
   const { documents, loadState } = useCollection(spaceId, eventDefinition);
   const days = useMemo(() => {
-    const isIncluded = ({ event: { assigneeIds } }) =>
-      !memberId || assigneeIds.includes(memberId) || !assigneeIds.some((userId) => membersById.has(userId));
+    const isForMember = ({ event: { assigneeIds } }) =>
+      assigneeIds.includes(memberId) || !assigneeIds.some((userId) => membersById.has(userId));
+    const isIncluded = memberId ? isForMember : undefined;
     return listCalendarDays(documents, { startDate, endDate, timeZone, isIncluded, minOccurrenceCount });
   }, [documents, membersById, memberId, startDate, endDate, timeZone, minOccurrenceCount]);
   return { days, members, timeZone, today, loadState };
