@@ -16,11 +16,18 @@ function encodeInteger(value, length = 4, byteOrder = 'MM') {
 }
 
 function buildTiff(header, { hasPosition }) {
-  const encode = (value, length) => encodeInteger(value, length, header.slice(0, 2));
+  const encodeField = (value, length) => encodeInteger(value, length, header.slice(0, 2));
   const buildDirectory = (tag, type, count, valueOffset) =>
-    [encode(1, 2), encode(tag, 2), encode(type, 2), encode(count), encode(valueOffset), encode(0)].join('');
+    [
+      encodeField(1, 2),
+      encodeField(tag, 2),
+      encodeField(type, 2),
+      encodeField(count),
+      encodeField(valueOffset),
+      encodeField(0),
+    ].join('');
   const gpsData = buildDirectory(2, 5, 3, 44) + POSITION;
-  return `${header}${encode(8)}${buildDirectory(0x8825, 4, 1, GPS_DIRECTORY_OFFSET)}${hasPosition ? gpsData : '\0'.repeat(gpsData.length)}pixels`;
+  return `${header}${encodeField(8)}${buildDirectory(0x8825, 4, 1, GPS_DIRECTORY_OFFSET)}${hasPosition ? gpsData : '\0'.repeat(gpsData.length)}pixels`;
 }
 
 const buildBox = (type, ...parts) => encodeInteger(8 + parts.join('').length) + type + parts.join('');

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@porchlight/common/limits';
 
 /**
- * Returns `subscribe(onTick)`. onTick is called at each full minute and when the app returns to the foreground. All
- * subscribers share one timer and one lifecycle listener.
+ * Returns `subscribeToMinutes(onTick)`. onTick is called at each full minute and when the app returns to the
+ * foreground. All subscribers share one timer and one lifecycle listener.
  */
 export function createMinuteTicker({ clock, lifecycle }) {
   const listeners = new Set();
@@ -19,7 +19,7 @@ export function createMinuteTicker({ clock, lifecycle }) {
     notifyListeners();
   }
 
-  return function subscribe(onTick) {
+  return function subscribeToMinutes(onTick) {
     if (listeners.size === 0) {
       scheduleTick();
       stopListening = lifecycle.onActiveChange(notifyListeners);

@@ -6,9 +6,11 @@ test('notifies each subscriber at the full minute, and stops listening after the
   mock.timers.enable({ apis: ['setTimeout', 'Date'], now: 45_000 });
   const stopListening = mock.fn();
   const onActiveChange = mock.fn(() => stopListening);
-  const subscribe = createMinuteTicker({ clock: Date, lifecycle: { onActiveChange } });
+  const subscribeToMinutes = createMinuteTicker({ clock: Date, lifecycle: { onActiveChange } });
   const ticks = [];
-  const [unsubscribeFirst, unsubscribeSecond] = ['first', 'second'].map((name) => subscribe(() => ticks.push(name)));
+  const [unsubscribeFirst, unsubscribeSecond] = ['first', 'second'].map((name) =>
+    subscribeToMinutes(() => ticks.push(name)),
+  );
 
   mock.timers.tick(14_999);
   assert.deepEqual(ticks, []);

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as v from 'valibot';
 import Button from '../../components/Button.js';
-import FormField from '../../components/forms/FormField.js';
 import SubmitButton from '../../components/forms/SubmitButton.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
@@ -11,6 +10,7 @@ import { useSession } from '../../hooks/useSession.js';
 import { createProfile } from '../../store/authentication.js';
 import { useAccountDeletion } from '../privacy/useAccountDeletion.js';
 import AuthenticationLayout from './AuthenticationLayout.js';
+import NameField from './NameField.js';
 
 const profileSchema = v.object({ displayName: titleSchema });
 
@@ -36,14 +36,7 @@ export default function CompleteProfileScreen() {
         </View>
       }
     >
-      <FormField
-        form={form}
-        name="displayName"
-        label={t('auth.name')}
-        iconName="person-outline"
-        autoComplete="name"
-        onSubmitEditing={form.submitForm}
-      />
+      <NameField form={form} onSubmitEditing={form.submitForm} />
       <SubmitButton form={form} label={t('action.continue')} />
     </AuthenticationLayout>
   );

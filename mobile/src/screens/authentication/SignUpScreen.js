@@ -3,7 +3,6 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import Button from '../../components/Button.js';
-import FormField from '../../components/forms/FormField.js';
 import SubmitButton from '../../components/forms/SubmitButton.js';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
@@ -11,6 +10,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { signUpWithPassword } from '../../store/authentication.js';
 import AuthenticationLayout from './AuthenticationLayout.js';
 import EmailField from './EmailField.js';
+import NameField from './NameField.js';
 import NewPasswordField from './NewPasswordField.js';
 
 const signUpSchema = v.object({ displayName: titleSchema, email: emailSchema, password: newPasswordSchema });
@@ -36,14 +36,7 @@ export default function SignUpScreen({ navigation, route }) {
       onBack={navigation.goBack}
       footer={<Button variant="text" label={t('auth.goToSignIn')} onPress={openSignIn} />}
     >
-      <FormField
-        form={form}
-        name="displayName"
-        label={t('auth.name')}
-        iconName="person-outline"
-        autoComplete="name"
-        nextName="email"
-      />
+      <NameField form={form} nextName="email" />
       <EmailField form={form} nextName="password" />
       <NewPasswordField form={form} name="password" label={t('auth.password')} />
       <SubmitButton form={form} label={t('auth.createAccount')} />
