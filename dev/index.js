@@ -40,6 +40,9 @@ const runtime = createRuntime({
   ...createWidgetServices(baseServices),
 });
 
+// The benchmarks call this before they close a page.
+globalThis.porchlightStopListeners = () => runtime.sessionStore.getState().session?.sync.stop();
+
 registerBackgroundSyncTask(runtime);
 registerLocationTask(runtime);
 
