@@ -1,9 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-/**
- * Expo's configuration with inline requires: a module is evaluated at its first use, so start-up evaluates no screen
- * or library that Space home does not need. An import without bindings still runs in order.
- */
+/** Expo's configuration with inline requires, which defer the named imports inside libraries. See babel.config.cjs. */
 module.exports = function createMetroConfig(projectDirectory) {
   const config = getDefaultConfig(projectDirectory);
   config.transformer.getTransformOptions = async () => ({

@@ -1,0 +1,1 @@
+module.exports = { extends: '@porchlight/mobile/babel.config.cjs' };
