@@ -60,12 +60,19 @@ const NATIVE_ONLY_IMPORTS = {
 };
 const FIREBASE_IMPORTS = { group: ['firebase/*'], message: 'Every Firebase call belongs in mobile/src/api/.' };
 
-const HERMES_MESSAGE = 'Hermes lacks this API.';
+const HERMES_MESSAGE = 'Hermes lacks this API, or implements only part of it.';
 const MISSING_HERMES_APIS = [
   ...['toSorted', 'toReversed', 'toSpliced'].map((property) => ({ property })),
-  ...['RelativeTimeFormat', 'PluralRules', 'ListFormat', 'Segmenter', 'DisplayNames', 'supportedValuesOf'].map(
-    (property) => ({ object: 'Intl', property }),
-  ),
+  ...[
+    'Locale',
+    'DateTimeFormat',
+    'RelativeTimeFormat',
+    'PluralRules',
+    'ListFormat',
+    'Segmenter',
+    'DisplayNames',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },

@@ -1,19 +1,22 @@
 import { formatNotificationParams, INBOX_LINK_PATH } from '@porchlight/common/notifications';
+import { getOffsetMs, getTimeZoneAbbreviation } from '@porchlight/common/time';
 import { createMailTranslator } from '../mail/createMailTranslator.js';
 import { getMemberships } from '../spaces/getMemberships.js';
 import { MAIL_TEXTS } from './mailTexts.js';
 
 const MAX_LINES_PER_SPACE = 20;
-const DATE_OPTIONS = { weekday: 'short', day: 'numeric', month: 'short' };
+const DATE_OPTIONS = { weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC' };
 
 /** Keeps a user's text on one line, so that it cannot imitate a header or another part of the mail. */
 const collapseWhitespace = (text) => text.replace(/[\s\p{Cc}]+/gu, ' ');
 
+/** The offset comes from the app's time-zone database, because the runtime's own can be older. */
 function createFormatters(locale, timeZone) {
-  const instantOptions = { ...DATE_OPTIONS, hour: 'numeric', minute: '2-digit', timeZoneName: 'short', timeZone };
-  const dateFormat = new Intl.DateTimeFormat(locale, { ...DATE_OPTIONS, timeZone: 'UTC' });
+  const timeFormat = new Intl.DateTimeFormat(locale, { ...DATE_OPTIONS, hour: 'numeric', minute: '2-digit' });
+  const dateFormat = new Intl.DateTimeFormat(locale, DATE_OPTIONS);
   return {
-    formatInstant: new Intl.DateTimeFormat(locale, instantOptions).format,
+    formatInstant: (instant) =>
+      `${timeFormat.format(instant + getOffsetMs(instant, timeZone))} ${getTimeZoneAbbreviation(instant, timeZone)}`,
     formatDate: (date) => dateFormat.format(Date.parse(date)),
   };
 }

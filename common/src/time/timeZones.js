@@ -24,9 +24,16 @@ function loadZone(timeZone) {
   return zonesByName.get(timeZone);
 }
 
+const getZone = (timeZone) => zonesByName.get(timeZone) ?? loadZone(timeZone);
+
 export function getOffsetMs(instant, timeZone) {
-  const minutesBehindUtc = (zonesByName.get(timeZone) ?? loadZone(timeZone)).utcOffset(instant);
-  return 0 - Math.round(minutesBehindUtc * MINUTE_MS);
+  // utcOffset is in minutes behind UTC. A negation would turn 0 into -0.
+  return 0 - Math.round(getZone(timeZone).utcOffset(instant) * MINUTE_MS);
+}
+
+/** Returns a name such as `EST` or, for a zone that has only a numeric one, `UTC+0545`. */
+export function getTimeZoneAbbreviation(instant, timeZone) {
+  return getZone(timeZone).abbr(instant).replace(/^[+-]/, 'UTC$&');
 }
 
 export function getLocalTime(instant, timeZone) {
