@@ -75,12 +75,15 @@ function groupIntervals(intervals, minimumLength = 0) {
  */
 export function layOutBars(days, { isBar, maxLaneCount }) {
   const dates = days.map(({ date }) => date);
-  const intervals = [...new Set(days.flatMap(({ occurrences }) => occurrences.filter(isBar)))].map((occurrence) => {
+  // Days from separate expansions hold different objects for one occurrence.
+  const barOccurrences = days.flatMap(({ occurrences }) => occurrences.filter(isBar));
+  const occurrencesByKey = new Map(barOccurrences.map((occurrence) => [occurrence.key, occurrence]));
+  const intervals = [...occurrencesByKey.values()].map((occurrence) => {
     const { firstIndex, lastIndex } = getCoveredIndexes(occurrence, dates);
     return { occurrence, from: firstIndex, to: lastIndex + 1 };
   });
   const bars = assignLanes(intervals).filter(({ laneIndex }) => laneIndex < maxLaneCount);
-  return { bars, laneCount: countLanes(bars), shownOccurrences: new Set(bars.map(({ occurrence }) => occurrence)) };
+  return { bars, laneCount: countLanes(bars), shownKeys: new Set(bars.map(({ occurrence }) => occurrence.key)) };
 }
 
 function countLanes(intervals) {

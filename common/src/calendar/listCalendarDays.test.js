@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { layOutBars } from './layout.js';
 import { listCalendarDays } from './listCalendarDays.js';
 import { buildEvent, NEW_YORK } from './testing/calendarFixtures.js';
 
@@ -21,19 +22,35 @@ test('returns the whole range when fewer than minOccurrenceCount occurrences pas
 });
 
 test('returns the cached days for a range inside an earlier one, equal to those of a new expansion', () => {
-  const week = { ...OPTIONS, startDate: '2027-03-08', endDate: '2027-03-15' };
+  const weekOptions = { ...OPTIONS, startDate: '2027-03-08', endDate: '2027-03-15' };
   const cachedEvents = [...events];
   const allDays = listCalendarDays(cachedEvents, OPTIONS);
-  const weekDays = listCalendarDays(cachedEvents, week);
+  const weekDays = listCalendarDays(cachedEvents, weekOptions);
   assert.equal(weekDays[0], allDays[7]);
-  assert.deepEqual(weekDays, listCalendarDays([...events], week));
+  assert.deepEqual(weekDays, listCalendarDays([...events], weekOptions));
 });
 
 test('returns no cached day for another time zone, filter or list of events', () => {
-  const day = { ...OPTIONS, endDate: '2027-03-02' };
-  const countOccurrences = (list, options) => listCalendarDays(list, { ...day, ...options })[0].occurrences.length;
+  const dayOptions = { ...OPTIONS, endDate: '2027-03-02' };
+  const countOccurrences = (eventList, options) =>
+    listCalendarDays(eventList, { ...dayOptions, ...options })[0].occurrences.length;
   assert.equal(countOccurrences(events, { isIncluded: () => false }), 0);
   assert.equal(countOccurrences(events), 1);
   assert.equal(countOccurrences(events, { timeZone: 'Europe/London' }), 0);
   assert.equal(countOccurrences(events.slice(1)), 0);
+});
+
+test('yields one bar for an occurrence whose cached days come from two expansions', () => {
+  const cachedEvents = [...events];
+  const weekOptions = { ...OPTIONS, endDate: '2027-03-08' };
+  listCalendarDays(cachedEvents, weekOptions);
+  listCalendarDays(cachedEvents, { ...OPTIONS, startDate: '2027-03-05' });
+  const { bars } = layOutBars(listCalendarDays(cachedEvents, weekOptions), {
+    isBar: ({ allDay }) => allDay,
+    maxLaneCount: 3,
+  });
+  assert.deepEqual(
+    bars.map(({ from, to }) => [from, to]),
+    [[1, 7]],
+  );
 });

@@ -51,7 +51,7 @@ function EventDots({ occurrences, members }) {
 function MonthWeekRow({ days, month, today, selectedDate, members, onSelectDate }) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { bars, laneCount, shownOccurrences } = layOutBars(days, BAR_OPTIONS);
+  const { bars, laneCount, shownKeys } = layOutBars(days, BAR_OPTIONS);
   return (
     <View style={[styles.row, { height: BARS_TOP + laneCount * BAR_LANE_HEIGHT + 2, borderColor: palette.divider }]}>
       {days.map(({ date, occurrences }, index) => (
@@ -70,7 +70,7 @@ function MonthWeekRow({ days, month, today, selectedDate, members, onSelectDate 
             isMuted={!date.startsWith(month)}
           />
           <EventDots
-            occurrences={occurrences.filter((occurrence) => !shownOccurrences.has(occurrence))}
+            occurrences={bars.length > 0 ? occurrences.filter(({ key }) => !shownKeys.has(key)) : occurrences}
             members={members}
           />
         </PressableArea>

@@ -19,12 +19,12 @@ export function isHeaderOccurrence({ allDay, startMs, endMs }) {
 
 export default function WeekHeader({ days, today, members, onOpenDay }) {
   const { t } = useTranslation();
-  const { bars, laneCount, shownOccurrences } = layOutBars(days, { isBar: isHeaderOccurrence, maxLaneCount: 3 });
+  const { bars, laneCount, shownKeys } = layOutBars(days, { isBar: isHeaderOccurrence, maxLaneCount: 3 });
   return (
     <View style={styles.row}>
       {days.map(({ date, occurrences }, index) => {
         const hiddenCount = occurrences.filter(
-          (occurrence) => isHeaderOccurrence(occurrence) && !shownOccurrences.has(occurrence),
+          (occurrence) => isHeaderOccurrence(occurrence) && !shownKeys.has(occurrence.key),
         ).length;
         return (
           <PressableArea
