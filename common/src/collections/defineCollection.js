@@ -55,7 +55,7 @@ export function defineCollection(options) {
     isEphemeral: false,
     /** `(documents)`: the subset that the device stores. */
     selectStoredDocuments: (documents) => documents,
-    /** `(documents, now)`: the subset that Space home needs. A view holds it before isLoaded, if the source is large. */
+    /** `(documents, now)`: the subset that the first screens need. A large source's view holds it before isLoaded. */
     selectPreviewDocuments: null,
     ...options,
   };

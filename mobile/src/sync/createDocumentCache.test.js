@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { getMonthGridRange } from '@porchlight/common/calendar';
 import { eventDefinition } from '@porchlight/common/collections';
 import { createDocumentCache } from './createDocumentCache.js';
 import { createScopedStorage } from './createScopedStorage.js';
@@ -57,6 +58,12 @@ test('publishes the events that affect today or later before the rest of a large
   assert.deepEqual([preview.isLoaded, getIds(preview)], [false, CURRENT_EVENTS.map(({ id }) => id)]);
   assert.deepEqual([whole.isLoaded, whole.documentsById.size], [true, 305]);
   assert.equal(whole.documentsById.get('series'), preview.documentsById.get('series'));
+});
+
+test('previews the first day of the longest month grid until that month has ended in every time zone', () => {
+  const events = [createEvent('first', getMonthGridRange('2027-05-31', 0).startDate)];
+  assert.equal(events[0].start, '2027-04-25');
+  assert.deepEqual(eventDefinition.selectPreviewDocuments(events, Date.parse('2027-05-31T23:59-12:00')), events);
 });
 
 test('resolves loadPreview before a large calendar is loaded, and after a small one', async () => {

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@porchlight/common/limits';
 import { limitBacklog } from './limitBacklog.js';
-import { getNextCursor, isAnyBeforeCursor, planQuery } from './queryPlans.js';
+import { getNextCursor, hasDocumentBeforeCursor, planQuery } from './queryPlans.js';
 import { getSourceKey, ownMembershipDefinition } from './sources.js';
 
 /** A listener outlives its last subscriber, so that returning to a screen costs no reads. */
@@ -74,7 +74,7 @@ export function createSubscriptions({
           replacedDocuments = null;
           if (!subscription.stopListening) return;
           // The SDK holds a listener's result in memory, and Firestore bills all of it again after 30 minutes offline.
-          if (isFullDownload && isAnyBeforeCursor(changesById, nextCursor)) reopenListener(subscription);
+          if (isFullDownload && hasDocumentBeforeCursor(changesById, nextCursor)) reopenListener(subscription);
           else setListenerState(subscription, 'live');
         },
         onCacheSnapshot() {

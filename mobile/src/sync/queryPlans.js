@@ -11,7 +11,7 @@ export function getNextCursor(cursor, changesById, serverTime) {
   return Math.max(cursor ?? 0, Math.floor(newestTime) - CURSOR_OVERLAP_MS);
 }
 
-export function isAnyBeforeCursor(changesById, cursor) {
+export function hasDocumentBeforeCursor(changesById, cursor) {
   return [...changesById.values()].some((document) => document?.updatedAt <= cursor);
 }
 

@@ -15,6 +15,9 @@ import { getLocalDate } from '../../time/index.js';
 import { defineCollection } from '../defineCollection.js';
 
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
+
+/** A month's grid starts up to 36 days before today, and local dates differ by up to two. */
+const PREVIEW_PAST_DAY_COUNT = 38;
 const dateOrInstantSchema = v.union([isoInstantSchema, isoDateSchema]);
 
 export const eventDefinition = defineCollection({
@@ -51,9 +54,9 @@ export const eventDefinition = defineCollection({
   isConsistent: ({ start, end, allDay }) =>
     start.length === end.length && (start.length === DATE_LENGTH) === allDay && start <= end,
   canEditForOwner: () => true,
-  /** Every event that affects today or a later day, in any time zone. */
+  /** Every event that affects this month's grid or a later day, in any time zone. */
   selectPreviewDocuments(events, now) {
-    const earliestDate = getLocalDate(now - 2 * DAY_MS, 'UTC');
+    const earliestDate = getLocalDate(now - PREVIEW_PAST_DAY_COUNT * DAY_MS, 'UTC');
     return events.filter(({ rrule, seriesId, end }) => rrule || seriesId || end >= earliestDate);
   },
 });

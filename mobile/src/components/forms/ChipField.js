@@ -1,5 +1,6 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useDeferredList } from '../../hooks/useDeferredList.js';
 import { SPACING } from '../../theme/index.js';
 import Chip from './Chip.js';
 import FieldFrame from './FieldFrame.js';
@@ -24,7 +25,7 @@ export default function ChipField({
   children,
   ...frameProps
 }) {
-  const chipCount = useDeferredValue(Infinity, isScrollable ? FIRST_FRAME_CHIP_COUNT : undefined);
+  const shownOptions = useDeferredList(options, isScrollable ? FIRST_FRAME_CHIP_COUNT : Infinity);
 
   function toggleValue(optionValue) {
     onChange(
@@ -38,7 +39,7 @@ export default function ChipField({
       aria-label={frameProps.label}
       style={[styles.row, !isScrollable && styles.wrappingRow]}
     >
-      {options.slice(0, chipCount).map(({ value: optionValue, ...chipProps }) => (
+      {shownOptions.map(({ value: optionValue, ...chipProps }) => (
         <OptionChip
           key={String(optionValue)}
           role={isMultiple ? 'checkbox' : 'radio'}

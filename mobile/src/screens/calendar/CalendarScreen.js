@@ -23,7 +23,7 @@ import MonthView from './MonthView.js';
 import OccurrenceSheet from './OccurrenceSheet.js';
 import PeriodBar from './PeriodBar.js';
 import { useCanEditEvents } from './useCanEditEvents.js';
-import { usePreparedMonth } from './usePreparedMonth.js';
+import { usePrecomputedMonth } from './usePrecomputedMonth.js';
 import ViewSelector from './ViewSelector.js';
 import WeekView from './WeekView.js';
 
@@ -46,15 +46,17 @@ export default function CalendarScreen({ route, navigation }) {
   const { openSheet } = useOverlays();
   const canEdit = useCanEditEvents();
   const { members, membersById } = useMembers(spaceId);
-  const { loadState } = useCollection(spaceId, eventDefinition);
+  const { documents, loadState } = useCollection(spaceId, eventDefinition);
   const today = useToday(useDeviceTimeZone());
   const viewName = useDeviceValue(VIEW_NAME_KEY) ?? 'month';
   const [filterId, setFilterId] = useState(null);
   const { date, eventId } = route.params ?? {};
   const selectedDate = isNavigableDate(date) ? date : today;
+  // While a large calendar loads, its view holds the preview, which is complete from this month on.
+  const isInPreview = documents.length > 0 && selectedDate >= getMonthStartDate(today);
   const memberId = membersById.has(filterId) ? filterId : null;
   const CalendarView = VIEW_COMPONENTS[viewName];
-  usePreparedMonth(getAdjacentDate({ viewName, selectedDate, today }, 1));
+  usePrecomputedMonth(getAdjacentDate({ viewName, selectedDate, today }, 1));
 
   useEffect(() => {
     if (!eventId) return;
@@ -98,7 +100,7 @@ export default function CalendarScreen({ route, navigation }) {
   );
 
   return (
-    <ScreenLayout title={t('calendar.title')} actions={actions} loadState={loadState}>
+    <ScreenLayout title={t('calendar.title')} actions={actions} loadState={isInPreview ? 'ready' : loadState}>
       <ViewSelector
         viewNames={Object.keys(VIEW_COMPONENTS)}
         value={viewName}

@@ -10,7 +10,7 @@ import ExpandableRowGroup from './ExpandableRowGroup.js';
 import OccurrenceRow from './OccurrenceRow.js';
 import { useCalendarDays } from './useCalendarDays.js';
 import { useOpenOccurrence } from './useOpenOccurrence.js';
-import { usePreparedMonth } from './usePreparedMonth.js';
+import { usePrecomputedMonth } from './usePrecomputedMonth.js';
 
 const LOOKAHEAD_DAYS = 8;
 const INITIAL_ROW_COUNT = 6;
@@ -47,7 +47,7 @@ export default function TodaysEventsSection() {
   const openOccurrence = useOpenOccurrence();
   const today = useToday(useDeviceTimeZone());
   const { days, members, timeZone } = useCalendarDays({ startDate: today, endDate: addDaysToDate(today, 1) });
-  usePreparedMonth(today);
+  usePrecomputedMonth(today);
   const [{ occurrences }] = days;
   const rowProps = { date: today, timeZone, members, onPress: openOccurrence };
 

@@ -1,6 +1,6 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import SpaceProvider from '../../context/SpaceProvider.js';
+import { useDeferredList } from '../../hooks/useDeferredList.js';
 import { useDocumentList } from '../../hooks/useSession.js';
 import { selectSpaces } from '../../store/spaces.js';
 import OpenChoresSection from './OpenChoresSection.js';
@@ -10,8 +10,7 @@ const FIRST_FRAME_SPACE_COUNT = 3;
 export default function MyDayChores() {
   const { t } = useTranslation();
   const spaces = useDocumentList(selectSpaces).filter(({ enabledModules }) => enabledModules.includes('chores'));
-  const spaceCount = useDeferredValue(Infinity, FIRST_FRAME_SPACE_COUNT);
-  return spaces.slice(0, spaceCount).map(({ id, name }) => (
+  return useDeferredList(spaces, FIRST_FRAME_SPACE_COUNT).map(({ id, name }) => (
     <SpaceProvider key={id} spaceId={id}>
       <OpenChoresSection title={t('chores.inSpace', { spaceName: name })} isTodayOnly />
     </SpaceProvider>

@@ -4,6 +4,7 @@ import ScreenLayout from '../../components/layout/ScreenLayout.js';
 import ScreenScrollView from '../../components/layout/ScreenScrollView.js';
 import Notice from '../../components/Notice.js';
 import Section from '../../components/Section.js';
+import { useDeferredList } from '../../hooks/useDeferredList.js';
 import { useDocumentList, useSyncStatus } from '../../hooks/useSession.js';
 import { selectOwnMembership, selectSpaces } from '../../store/spaces.js';
 import { selectSyncPhase } from '../../store/syncStatus.js';
@@ -13,12 +14,14 @@ import OwnedSpaceCard from './OwnedSpaceCard.js';
 import TopicCard from './TopicCard.js';
 import { useAccountDeletion } from './useAccountDeletion.js';
 
+const FIRST_FRAME_CARD_COUNT = 3;
+
 const selectOwnedSpaces = (state) =>
   selectSpaces(state).filter(({ id }) => selectOwnMembership(state, id).role === 'owner');
 
 export default function DeleteAccountScreen() {
   const { t } = useTranslation();
-  const ownedSpaces = useDocumentList(selectOwnedSpaces);
+  const ownedSpaces = useDeferredList(useDocumentList(selectOwnedSpaces), FIRST_FRAME_CARD_COUNT);
   const isOffline = useSyncStatus(selectSyncPhase) === 'offline';
   const [handleDelete, isDeleting] = useAccountDeletion();
 

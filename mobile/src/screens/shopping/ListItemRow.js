@@ -42,17 +42,26 @@ const RowControls = memo(function RowControls({ itemId, text, isDraggable, actio
   );
 });
 
-/** Subscribes to the fields that it shows, so the server's acknowledgement of an edit renders nothing. */
-function ListItemRow({ list, itemId, isDraggable, canEdit, highlightStore, actions }) {
+/** Its children do not render again when the highlight changes. */
+function RowFrame({ itemId, highlightStore, children }) {
   const palette = usePalette();
-  const text = useListContent(list, ({ itemsById }) => itemsById.get(itemId)?.text);
-  const qty = useListContent(list, ({ itemsById }) => itemsById.get(itemId)?.qty);
-  const isChecked = useListContent(list, ({ itemsById }) => itemsById.get(itemId)?.checked);
   const isHighlighted = useStore(highlightStore, (highlightedId) => highlightedId === itemId);
   return (
     <View
       style={[styles.row, { borderColor: palette.divider }, isHighlighted && { backgroundColor: palette.accentTint }]}
     >
+      {children}
+    </View>
+  );
+}
+
+/** Subscribes to the fields that it shows, so the server's acknowledgement of an edit renders nothing. */
+function ListItemRow({ list, itemId, isDraggable, canEdit, highlightStore, actions }) {
+  const text = useListContent(list, ({ itemsById }) => itemsById.get(itemId)?.text);
+  const qty = useListContent(list, ({ itemsById }) => itemsById.get(itemId)?.qty);
+  const isChecked = useListContent(list, ({ itemsById }) => itemsById.get(itemId)?.checked);
+  return (
+    <RowFrame itemId={itemId} highlightStore={highlightStore}>
       <PressableArea
         role="checkbox"
         aria-label={getItemLabel({ text, qty })}
@@ -66,7 +75,7 @@ function ListItemRow({ list, itemId, isDraggable, canEdit, highlightStore, actio
         <ItemSummary text={text} qty={qty} isChecked={isChecked} isDone={isChecked} />
       </PressableArea>
       {canEdit && <RowControls itemId={itemId} text={text} isDraggable={isDraggable} actions={actions} />}
-    </View>
+    </RowFrame>
   );
 }
 

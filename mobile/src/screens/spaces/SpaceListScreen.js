@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState.js';
 import FeatureSlot from '../../components/FeatureSlot.js';
@@ -8,6 +8,7 @@ import ScreenScrollView from '../../components/layout/ScreenScrollView.js';
 import ListRow from '../../components/ListRow.js';
 import RowGroup from '../../components/RowGroup.js';
 import Section from '../../components/Section.js';
+import { useDeferredList } from '../../hooks/useDeferredList.js';
 import { useHasAppeared } from '../../hooks/useHasAppeared.js';
 import { useOpenRoute } from '../../hooks/useOpenRoute.js';
 import { useOverlays } from '../../hooks/useOverlays.js';
@@ -26,7 +27,7 @@ const SpaceList = memo(function SpaceList() {
   const openRoute = useOpenRoute();
   const { openSheet } = useOverlays();
   const spaces = useDocumentList(selectSpaces);
-  const cardCount = useDeferredValue(Infinity, FIRST_FRAME_CARD_COUNT);
+  const shownSpaces = useDeferredList(spaces, FIRST_FRAME_CARD_COUNT);
   const isLoading = useDocumentState(selectIsSpaceListLoading) && spaces.length === 0;
   const isChildProfile = useDocumentState((state) => Boolean(selectUser(state)?.childProfileSpaceId));
 
@@ -51,7 +52,7 @@ const SpaceList = memo(function SpaceList() {
           <>
             <FeatureSlot name="spaceList" />
             <Section title={t('spaces.yourSpaces')}>
-              {spaces.slice(0, cardCount).map((space) => (
+              {shownSpaces.map((space) => (
                 <SpaceCard key={space.id} space={space} />
               ))}
             </Section>

@@ -7,7 +7,7 @@ import { useSpace } from '../../hooks/useSpace.js';
 import { getDeviceSettings } from '../../i18n/index.js';
 
 /** Expands the month of `date` while the app is idle, so that useCalendarDays finds its days cached. */
-export function usePreparedMonth(date) {
+export function usePrecomputedMonth(date) {
   const timeZone = useDeviceTimeZone();
   const { documents, isLoaded } = useCollection(useSpace().spaceId, eventDefinition);
   useEffect(() => {
