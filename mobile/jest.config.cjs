@@ -1,7 +1,6 @@
 const { join } = require('node:path');
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
-const SCRIPT_PATTERN = '\\.[jt]sx?$';
 const REACT_NATIVE_PACKAGES = '@gorhom|@shopify|@sentry';
 const ES_MODULE_PACKAGES = 'firebase|@firebase|uuid';
 
@@ -17,8 +16,6 @@ function createProject({ watchPlugins: _watchPlugins, ...preset }) {
     transform: {
       [`/node_modules/(${ES_MODULE_PACKAGES})/.+\\.m?js$`]: join(__dirname, 'jest.esmTransformer.cjs'),
       ...preset.transform,
-      // Unlike the default preset, the platform presets name no Babel preset.
-      [SCRIPT_PATTERN]: ['babel-jest', { ...preset.transform[SCRIPT_PATTERN][1], presets: ['babel-preset-expo'] }],
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${REACT_NATIVE_PACKAGES}|${ES_MODULE_PACKAGES}|`),
