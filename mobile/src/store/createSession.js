@@ -5,6 +5,7 @@ import { createScopedStorage } from '../sync/createScopedStorage.js';
 import { createSyncEngine } from '../sync/createSyncEngine.js';
 import { createPersistedStore } from './createPersistedStore.js';
 import { eraseDeviceValues } from './deviceValues.js';
+import { loadLastSpaceHome } from './loadLastSpaceHome.js';
 
 /** Loads one signed-in user's state from the device. Store actions take this object as their first parameter. */
 export async function createSession({
@@ -37,9 +38,9 @@ export async function createSession({
       onUnexpectedError: services.crashReporter.reportError,
     },
   });
-  await Promise.all([deviceStore.persist.rehydrate(), sync.start()]);
+  await Promise.all([deviceStore.persist.rehydrate(), sync.loadState()]);
 
-  return {
+  const session = {
     userId,
     services,
     firebase: services.firebase,
@@ -55,4 +56,8 @@ export async function createSession({
       await (keepsUnsentEdits ? sync.eraseCache() : storage.removeRowsByPrefix(''));
     },
   };
+  // Opening the listeners of every space would delay the first screen.
+  await loadLastSpaceHome(session);
+  sync.connectToServer();
+  return session;
 }

@@ -3,7 +3,6 @@ import { getSignedInUserId, listenToSignedInUser, signOutUser } from '../api/aut
 import { createSerialRunner } from '../sync/createSerialRunner.js';
 import { createSession } from './createSession.js';
 import { eraseDeletedAccountRows, listStoredUserIds, startStoringStatusKey } from './deletedAccounts.js';
-import { loadLastSpaceHome } from './loadLastSpaceHome.js';
 import { selectSignOutReason } from './users.js';
 
 /**
@@ -32,7 +31,6 @@ export function createSessionManager({ services, appStore, sessionTasks }) {
         runTransition(() => sessionStore.getState().session === session && signOutUser(firebase));
       const session = await createSession({ userId, services, onSessionExpired });
       if (appStore.getState().userId !== userId) await appStore.setState({ userId, signOutReason: null });
-      await loadLastSpaceHome(session);
       stopFunctions = sessionTasks.map((task) => runTaskStep(() => task.start?.(session)));
       stopFunctions.push(startStoringStatusKey(session));
       sessionStore.setState({ status: 'signedIn', session });

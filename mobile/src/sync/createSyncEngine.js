@@ -151,13 +151,15 @@ export function createSyncEngine({ userId, transport, storage, clock, createId, 
   }
 
   return {
-    /** Resolves once the queue and the space list are loaded from the device. It waits for no network request. */
-    async start() {
+    /** Resolves once the queue and the space list are loaded from the device. It makes no network request. */
+    async loadState() {
       await Promise.all([connection.loadState(), queue.loadRows()]);
       await accessMonitor.loadSpaces();
       publishStatus();
-      connection.verifyConnection();
     },
+
+    /** Call it after loadState. Once the server answers, the listeners open and the queue drains. */
+    connectToServer: connection.verifyConnection,
 
     /**
      * Queues edits `{ spaceId, collection, documentId, operation, fields, expectedFields? }` and updates the views

@@ -108,7 +108,10 @@ export function createSimulatedDevice({ server, timers, userId, onItemsChange })
       tasks = tasks.filter(({ kind }) => kind === 'request');
       device.views = {};
       device.engine = createEngine();
-      const starting = device.engine.start().then(() => device.engine.subscribeToSource(ITEMS_SOURCE));
+      const starting = device.engine.loadState().then(() => {
+        device.engine.connectToServer();
+        device.engine.subscribeToSource(ITEMS_SOURCE);
+      });
       await Promise.all([starting, device.runStorageTasks()]);
     },
   };
