@@ -17,7 +17,7 @@ const PRINT_ENDPOINTS_SCRIPT =
   "JSON.stringify(Object.entries(require('./index.js')).map(([name, { __endpoint }]) => ({ name, ...__endpoint })))";
 
 /** Any other bundled library must be imported on first use. */
-const START_UP_PACKAGE_NAMES = ['content-disposition', 'date-fns', 'dequal', 'moment', 'moment-timezone', 'valibot'];
+const START_UP_PACKAGE_NAMES = ['content-disposition', 'date-fns', 'dequal', 'valibot'];
 
 const readJsonFile = (...pathSegments) => JSON.parse(readFileSync(join(...pathSegments), 'utf8'));
 

@@ -1,26 +1,27 @@
-import moment from 'moment-timezone';
 import { DAY_MS, MINUTE_MS } from '../limits/index.js';
 import { addDaysToDate, formatIsoInstant, getUtcDate, getUtcDayStart } from './calendarDates.js';
+import { loadZoneDatabase } from './loadZoneDatabase.cjs';
 
 // A local time is a `YYYY-MM-DDTHH:mm` string. An instant is a number of epoch milliseconds.
 
 // The IANA database is bundled, so every device and the server accept the same names and compute the same times.
-// Hermes's Intl rejects some valid names, and a polyfill unpacks every zone at start-up; this library unpacks one.
-const LOWER_CASE_ZONE_NAMES = new Set(moment.tz.names().map((name) => name.toLowerCase()));
+// Hermes's Intl rejects some valid names, and a polyfill unpacks every zone at start-up instead of the one in use.
 const zonesByName = new Map();
+let lowerCaseZoneNames;
 
 export function isValidTimeZone(timeZone) {
-  return LOWER_CASE_ZONE_NAMES.has(timeZone?.toLowerCase());
+  lowerCaseZoneNames ??= new Set(Array.from(loadZoneDatabase().names(), (name) => name.toLowerCase()));
+  return lowerCaseZoneNames.has(timeZone?.toLowerCase());
 }
 
 /** Returns reportedTimeZone or, if the database lacks that name, a zone with the system's offsets. */
 export function resolveSystemTimeZone(reportedTimeZone) {
-  return isValidTimeZone(reportedTimeZone) ? reportedTimeZone : (moment.tz.guess() ?? 'UTC');
+  return isValidTimeZone(reportedTimeZone) ? reportedTimeZone : (loadZoneDatabase().guess() ?? 'UTC');
 }
 
 function loadZone(timeZone) {
   if (!isValidTimeZone(timeZone)) throw new RangeError(`Expected an IANA time zone, got timeZone=${timeZone}`);
-  zonesByName.set(timeZone, moment.tz.zone(timeZone));
+  zonesByName.set(timeZone, loadZoneDatabase().zone(timeZone));
   return zonesByName.get(timeZone);
 }
 
