@@ -2,7 +2,7 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { useCallback, useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { SheetContext } from '../../context/contexts.js';
@@ -17,7 +17,8 @@ import Typography from '../Typography.js';
 import Backdrop from './Backdrop.js';
 import SheetBody from './SheetBody.js';
 
-export const SHEET_ANIMATION = { duration: 200 };
+/** The default easing barely moves in its first three frames. */
+export const SHEET_ANIMATION = { duration: 200, easing: Easing.out(Easing.cubic) };
 const MAX_HEIGHT_RATIO = 0.9;
 
 function SheetBackground({ style }) {
