@@ -9,9 +9,11 @@ export function useAction(action) {
   const [isRunning, setIsRunning] = useState(false);
 
   async function runAction(...args) {
-    setIsRunning(true);
     try {
-      await action(...args);
+      const result = action(...args);
+      // A synchronous action, such as a tick, renders nothing here.
+      setIsRunning(Boolean(result?.then));
+      await result;
     } catch (error) {
       showToast(describeError(error), 'error');
     } finally {

@@ -3,6 +3,7 @@ import { DAY_MS } from '@porchlight/common/limits';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
 import PressableArea from '../../components/PressableArea.js';
 import Typography from '../../components/Typography.js';
 import { usePalette } from '../../hooks/useAppearance.js';
@@ -80,7 +81,14 @@ function MonthWeekRow({ days, month, today, selectedDate, members, onSelectDate 
   );
 }
 
-export default memo(MonthWeekRow);
+/** An edit makes every day a new object, but the occurrences of other events keep their identity. */
+function hasEqualProps({ days, ...props }, { days: nextDays, ...nextProps }) {
+  const isUnchanged = ({ date, occurrences }, index) =>
+    date === nextDays[index].date && shallow(occurrences, nextDays[index].occurrences);
+  return shallow(props, nextProps) && days.every(isUnchanged);
+}
+
+export default memo(MonthWeekRow, hasEqualProps);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', borderBottomWidth: StyleSheet.hairlineWidth },

@@ -1,6 +1,8 @@
 import { findPause } from '@porchlight/common/chores';
 import { routineDefinition } from '@porchlight/common/collections';
 import { isAdultRole } from '@porchlight/common/spaces';
+import { dequal } from 'dequal';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button.js';
@@ -49,7 +51,7 @@ function TodaySteps({ routine, today }) {
   );
 }
 
-export default function RoutineCard({ routine, childName, creatorName, today }) {
+function RoutineCard({ routine, childName, creatorName, today }) {
   const { t } = useTranslation();
   const { membership } = useSpace();
   const { openSheet } = useOverlays();
@@ -101,6 +103,9 @@ export default function RoutineCard({ routine, childName, creatorName, today }) 
     </Card>
   );
 }
+
+// A tick projects every routine again.
+export default memo(RoutineCard, dequal);
 
 const styles = StyleSheet.create({
   card: { marginBottom: SPACING.lg },
