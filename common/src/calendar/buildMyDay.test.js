@@ -55,3 +55,10 @@ test('finds an assignee busy in a later week, but not during a holiday or the ed
   assert.deepEqual(listBusyAssignees('17:00'), []);
   assert.deepEqual(listBusyAssignees('16:30', 'Piano'), []);
 });
+
+test('finds an assignee busy on the last day of a single event, but not on the day after it', () => {
+  const events = [buildHourEvent('Piano', '16:00', { assigneeIds: ['child'] })];
+  const countBusyAssignees = (end) =>
+    findBusyAssignees(events, buildEvent({ start: '2027-03-05', end, assigneeIds: ['child'] })).length;
+  assert.deepEqual(['2027-03-07', '2027-03-08', '9999-12-31'].map(countBusyAssignees), [0, 1, 1]);
+});

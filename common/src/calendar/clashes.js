@@ -36,7 +36,10 @@ export function findBusyAssignees(events, draftEvent, editedEventId) {
   const startDate = getEventStartDate(draftEvent);
   const range = { startDate, endDate: addDaysToDate(startDate, BUSY_CHECK_DAYS), timeZone: draftEvent.timeZone };
   const draftOccurrences = expandOccurrences([draftEvent], range);
-  const overlappingOccurrences = expandOccurrences(events, range).filter(
+  if (draftOccurrences.length === 0) return [];
+  const lastDate = draftOccurrences.at(-1).endDate;
+  const endDate = lastDate < range.endDate ? addDaysToDate(lastDate, 1) : range.endDate;
+  const overlappingOccurrences = expandOccurrences(events, { ...range, endDate }).filter(
     (occurrence) =>
       (occurrence.event.seriesId ?? occurrence.event.id) !== editedEventId &&
       draftOccurrences.some((draftOccurrence) => isOverlapping(draftOccurrence, occurrence)),
