@@ -70,7 +70,11 @@ test('shows a repeating event, its edits and its deletion live to a member in an
   await getField(ownerPage, 'Number of times').fill('4');
   await expect(getSheet(ownerPage, 'New event')).toContainText('Every week on Monday, 4 times');
   await expect(getSheet(ownerPage, 'New event')).toContainText('Maya is already busy: Dentist');
+  const formElement = await getSheet(ownerPage, 'New event').elementHandle();
   await getButton(ownerPage, 'Save').click();
+  await formElement.waitForElementState('hidden');
+  // The detached element has the last rendered text, in which the saved event must not clash with itself.
+  expect(await formElement.textContent()).toContain('Maya is already busy: Dentist');
   await expect(getRadio(ownerPage, 'Monday, March 15, 1 event')).toBeVisible();
   await expect(getEvents(adultPage, 'Choir')).toContainText(['2:30', '2:30', '1:30', '1:30']);
 

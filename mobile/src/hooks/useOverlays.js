@@ -1,5 +1,5 @@
 import { NavigationRouteContext } from '@react-navigation/native';
-import { useContext, useMemo } from 'react';
+import { useContext, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { SheetContext } from '../context/contexts.js';
@@ -41,4 +41,15 @@ export function useCloseSheet() {
 export function useIsSheetClosing() {
   const { sheetId } = useContext(SheetContext);
   return useStore(useRuntime().overlayStore, (state) => selectIsSheetClosing(state, sheetId));
+}
+
+/**
+ * Follows `value`, which must be stable between renders, until the enclosing sheet starts to close. The sheet then does
+ * not react to the edit that it has just saved.
+ */
+export function useValueBeforeClosing(value) {
+  const [shownValue, setShownValue] = useState(value);
+  const isClosing = useIsSheetClosing();
+  if (!isClosing && shownValue !== value) setShownValue(value);
+  return shownValue;
 }

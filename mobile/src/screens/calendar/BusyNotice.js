@@ -1,10 +1,11 @@
 import { findBusyAssignees } from '@porchlight/common/calendar';
 import { eventDefinition } from '@porchlight/common/collections';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../components/Notice.js';
 import { useCollection } from '../../hooks/useCollection.js';
 import { useMembers } from '../../hooks/useMembers.js';
+import { useValueBeforeClosing } from '../../hooks/useOverlays.js';
 import { useSpace } from '../../hooks/useSpace.js';
 import { describeOccurrenceTime } from './describeEvents.js';
 
@@ -13,11 +14,17 @@ export default function BusyNotice({ schedule, assigneeIds, editedEventId }) {
   const { t } = useTranslation();
   const { spaceId } = useSpace();
   const { membersById } = useMembers(spaceId);
-  const { documents } = useCollection(spaceId, eventDefinition);
-  const busyAssignees = useMemo(() => {
-    const draftEvent = { ...schedule, assigneeIds: assigneeIds.filter((userId) => membersById.has(userId)) };
-    return findBusyAssignees(documents, draftEvent, editedEventId);
-  }, [documents, schedule, assigneeIds, membersById, editedEventId]);
+  const events = useValueBeforeClosing(useCollection(spaceId, eventDefinition).documents);
+  const currentDraft = useMemo(
+    () => ({ ...schedule, assigneeIds: assigneeIds.filter((userId) => membersById.has(userId)) }),
+    [schedule, assigneeIds, membersById],
+  );
+  // A repeating draft is checked against weeks of the calendar, which must not delay the tapped field.
+  const draftEvent = useDeferredValue(currentDraft);
+  const busyAssignees = useMemo(
+    () => findBusyAssignees(events, draftEvent, editedEventId),
+    [events, draftEvent, editedEventId],
+  );
   if (busyAssignees.length === 0) return null;
 
   const lines = busyAssignees.map(({ userId, occurrence }) =>

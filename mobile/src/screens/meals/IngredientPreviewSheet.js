@@ -15,7 +15,7 @@ import Section from '../../components/Section.js';
 import Typography from '../../components/Typography.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useCollection } from '../../hooks/useCollection.js';
-import { useCloseSheet, useOverlays } from '../../hooks/useOverlays.js';
+import { useCloseSheet, useIsSheetClosing, useOverlays, useValueBeforeClosing } from '../../hooks/useOverlays.js';
 import { useSession } from '../../hooks/useSession.js';
 import { addIngredientsToList, getExcludedIngredientIds, setExcludedIngredientIds } from '../../store/meals.js';
 import { SPACING } from '../../theme/index.js';
@@ -41,24 +41,24 @@ export default function IngredientPreviewSheet({ slotKeys }) {
   const { t } = useTranslation();
   const session = useSession();
   const closeSheet = useCloseSheet();
+  const isClosing = useIsSheetClosing();
   const { showToast } = useOverlays();
   const { spaceId, slotsById, today } = useMealPlan();
   const { documents, loadState } = useCollection(spaceId, listItemDefinition);
   const items = useMemo(() => documents.filter(({ listId }) => listId === SHOPPING_LIST_ID), [documents]);
   const [excludedIds, setExcludedIds] = useState(() => getExcludedIngredientIds(session, spaceId));
   const [skipsPastDays, setSkipsPastDays] = useState(false);
-  // Keeps the content still while the sheet closes.
-  const [submittedRows, setSubmittedRows] = useState(null);
   const slots = useMemo(
     () =>
       slotKeys.map((slotKey) => getMealSlot(slotsById, slotKey)).filter(({ ingredients }) => ingredients.length > 0),
     [slotKeys, slotsById],
   );
   const spansToday = slots.some(({ date }) => date < today) && slots.some(({ date }) => date >= today);
-  const rows = useMemo(() => {
+  const plannedRows = useMemo(() => {
     const includedSlots = slots.filter(({ date }) => !skipsPastDays || date >= today);
-    return submittedRows ?? planIngredientAdditions(includedSlots, items);
-  }, [submittedRows, slots, skipsPastDays, today, items]);
+    return planIngredientAdditions(includedSlots, items);
+  }, [slots, skipsPastDays, today, items]);
+  const rows = useValueBeforeClosing(plannedRows);
   const missingRows = rows.filter(({ writes }) => writes.length > 0);
   const listedRows = rows.filter(({ writes }) => writes.length === 0);
   const selectedRows = missingRows.filter(({ id }) => !excludedIds.includes(id));
@@ -70,7 +70,6 @@ export default function IngredientPreviewSheet({ slotKeys }) {
   const [addSelectedRows] = useAction(() => {
     addIngredientsToList(session, spaceId, selectedRows);
     setExcludedIngredientIds(session, spaceId, excludedIds);
-    setSubmittedRows(rows);
     showToast(t('meals.addedToList', { count: selectedRows.length }));
     closeSheet();
   });
@@ -85,7 +84,7 @@ export default function IngredientPreviewSheet({ slotKeys }) {
   const addButton = missingRows.length > 0 && (
     <Button
       label={t('meals.addCount', { count: selectedRows.length })}
-      isDisabled={selectedRows.length === 0 || submittedRows !== null}
+      isDisabled={selectedRows.length === 0 || isClosing}
       onPress={addSelectedRows}
     />
   );

@@ -10,7 +10,7 @@ import FormSheet from '../../components/forms/FormSheet.js';
 import ListRow from '../../components/ListRow.js';
 import RowGroup from '../../components/RowGroup.js';
 import SecondaryActions from '../../components/SecondaryActions.js';
-import { useCloseSheet, useOverlays } from '../../hooks/useOverlays.js';
+import { useCloseSheet, useOverlays, useValueBeforeClosing } from '../../hooks/useOverlays.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useSession } from '../../hooks/useSession.js';
 import { removeMeal, saveMeal } from '../../store/meals.js';
@@ -52,6 +52,7 @@ export default function MealFormSheet({ slot }) {
   const closeSheet = useCloseSheet();
   const { openSheet, showUndoToast } = useOverlays();
   const { spaceId, slots, canShop } = useMealPlan();
+  const earlierSlots = useValueBeforeClosing(slots);
   const afterSaveRef = useRef(null);
   const form = useSchemaForm({
     schema: mealFormSchema,
@@ -105,7 +106,9 @@ export default function MealFormSheet({ slot }) {
         placeholder={t('meals.dishPlaceholder')}
         onSubmitEditing={form.submitForm}
       />
-      {!hasIngredients && dish !== '' && <EarlierDishes slots={slots} typedDish={dish} onSelect={handleSelectDish} />}
+      {!hasIngredients && dish !== '' && (
+        <EarlierDishes slots={earlierSlots} typedDish={dish} onSelect={handleSelectDish} />
+      )}
       <FormField
         form={form}
         name="ingredientText"

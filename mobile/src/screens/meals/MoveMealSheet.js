@@ -5,7 +5,7 @@ import Button from '../../components/Button.js';
 import Notice from '../../components/Notice.js';
 import Sheet from '../../components/overlays/Sheet.js';
 import { useAction } from '../../hooks/useAction.js';
-import { useCloseSheet, useOverlays } from '../../hooks/useOverlays.js';
+import { useCloseSheet, useOverlays, useValueBeforeClosing } from '../../hooks/useOverlays.js';
 import { useSession } from '../../hooks/useSession.js';
 import { swapMeals } from '../../store/meals.js';
 import { describeSlot } from './describeSlot.js';
@@ -19,7 +19,7 @@ export default function MoveMealSheet({ slot }) {
   const { showUndoToast } = useOverlays();
   const { spaceId, slotsById } = useMealPlan();
   const [targetKey, setTargetKey] = useState({ date: slot.date, meal: slot.meal });
-  const target = getMealSlot(slotsById, targetKey);
+  const target = getMealSlot(useValueBeforeClosing(slotsById), targetKey);
   const isSameSlot = target.id === slot.id;
   const [moveMeal] = useAction(() => {
     const swapSlots = () => swapMeals(session, spaceId, slot, target);

@@ -13,7 +13,7 @@ import RowGroup from '../../components/RowGroup.js';
 import Typography from '../../components/Typography.js';
 import { useToday } from '../../hooks/useClock.js';
 import { useCollection } from '../../hooks/useCollection.js';
-import { useCloseSheet, useOverlays } from '../../hooks/useOverlays.js';
+import { useCloseSheet, useOverlays, useValueBeforeClosing } from '../../hooks/useOverlays.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSpace } from '../../hooks/useSpace.js';
@@ -45,7 +45,7 @@ export default function RoutinePauseSheet({ routineId, routineName }) {
   const today = useToday(space.timeZone);
   const closeSheet = useCloseSheet();
   const { showToast } = useOverlays();
-  const routine = useCollection(spaceId, routineDefinition).documentsById.get(routineId);
+  const routine = useValueBeforeClosing(useCollection(spaceId, routineDefinition).documentsById.get(routineId));
   const currentPauses = routine?.pauses.filter((pause) => parsePause(pause).endDate >= today) ?? [];
   const form = useSchemaForm({
     schema: createPauseSchema(today),
