@@ -9,6 +9,9 @@ import OccurrenceRow from './OccurrenceRow.js';
 import { useCalendarDays } from './useCalendarDays.js';
 import { useOpenOccurrence } from './useOpenOccurrence.js';
 
+/** More than fit in the sheet. */
+const INITIAL_ROW_COUNT = 12;
+
 export default function DaySheet({ date, memberId, onAddEvent }) {
   const { t } = useTranslation();
   const openOccurrence = useOpenOccurrence();
@@ -23,6 +26,7 @@ export default function DaySheet({ date, memberId, onAddEvent }) {
       {occurrences.length > 0 ? (
         <ExpandableRowGroup
           items={occurrences}
+          initialCount={INITIAL_ROW_COUNT}
           renderItem={(occurrence) => <OccurrenceRow key={occurrence.key} occurrence={occurrence} {...rowProps} />}
         />
       ) : (

@@ -6,7 +6,7 @@ import RowGroup from '../../components/RowGroup.js';
 const PAGE_SIZE = 30;
 
 /** A RowGroup that renders the first initialCount of `items`, and more on request. */
-export default function ExpandableRowGroup({ items, initialCount = PAGE_SIZE, renderItem, ...groupProps }) {
+export default function ExpandableRowGroup({ items, initialCount, renderItem, ...groupProps }) {
   const { t } = useTranslation();
   const [shownCount, setShownCount] = useState(initialCount);
   const nextCount = Math.min(PAGE_SIZE, items.length - shownCount);
