@@ -64,12 +64,15 @@ export function createDocumentCache({ storage, clock, onChange, onStorageError, 
 
   async function showPreview(entry) {
     const preview = await readStoredSource(entry, getPreviewKey(getSourceKey(entry.source)));
-    if (!preview) return;
+    if (!preview) return false;
     entry.previewShards = preview.shards;
     for (const document of preview.shards.flat()) entry.documentsById.set(document.id, document);
     onChange(entry.source);
-    entry.onPreviewShown?.();
+    return true;
   }
+
+  /** Resolves to whether a preview is stored. */
+  const loadEntryPreview = (entry) => (entry.previewLoading ??= showPreview(entry));
 
   async function readEntry(entry) {
     const sourceKey = getSourceKey(entry.source);
@@ -77,7 +80,7 @@ export function createDocumentCache({ storage, clock, onChange, onStorageError, 
     const isErased = watchErasure(entry);
     let stored = null;
     try {
-      if (definition.selectPreviewDocuments) await showPreview(entry);
+      if (definition.selectPreviewDocuments) await loadEntryPreview(entry);
       if (!definition.isEphemeral) stored = await readStoredSource(entry, sourceKey);
     } catch {
       if (!isErased()) {
@@ -160,9 +163,12 @@ export function createDocumentCache({ storage, clock, onChange, onStorageError, 
     getEraseCount,
     loadSource,
 
-    /** Like loadSource, but resolves as soon as a preview is shown. */
-    loadPreview: (source) =>
-      Promise.race([new Promise((resolve) => (getEntry(source).onPreviewShown = resolve)), loadSource(source)]),
+    /** Loads only the preview of a source that has one. loadSource handles a corrupt preview. */
+    async loadPreview(source) {
+      const isShown =
+        source.definition.selectPreviewDocuments && (await loadEntryPreview(getEntry(source)).catch(() => false));
+      if (!isShown) await loadSource(source);
+    },
 
     /**
      * Merges changesById (id to document or null) into a loaded source. If the changes are a listener's whole

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setImmediate as waitForNextTask } from 'node:timers/promises';
 import { getMonthGridRange } from '@porchlight/common/calendar';
 import { eventDefinition } from '@porchlight/common/collections';
 import { createDocumentCache } from './createDocumentCache.js';
@@ -66,13 +67,14 @@ test('previews the first day of the longest month grid until that month has ende
   assert.deepEqual(eventDefinition.selectPreviewDocuments(events, Date.parse('2027-05-31T23:59-12:00')), events);
 });
 
-test('resolves loadPreview before a large calendar is loaded, and after a small one', async () => {
+test('loadPreview loads only the preview of a large calendar, and all of a small one', async () => {
   for (const [pastEvents, expectedIsLoaded] of [
     [PAST_EVENTS, false],
     [[], true],
   ]) {
     const { cache } = openCache(await storeEvents([...pastEvents, ...CURRENT_EVENTS]));
     await cache.loadPreview(SOURCE);
+    await waitForNextTask();
     assert.deepEqual(
       [cache.getEntry(SOURCE).isLoaded, cache.getEntry(SOURCE).documentsById.size],
       [expectedIsLoaded, 5],
@@ -105,6 +107,14 @@ test('reports cache-corrupt and keeps no document or row when a shard is corrupt
   const { cache, changes, errorCodes } = openCache(asyncStorage);
   await cache.loadSource(SOURCE);
   assert.deepEqual([errorCodes, getIds(changes.at(-1)), asyncStorage.rows.size], [['cache-corrupt'], [], 0]);
+});
+
+test('loadPreview reports cache-corrupt and resolves when the preview is corrupt', async () => {
+  const asyncStorage = await storeEvents([...PAST_EVENTS, ...CURRENT_EVENTS]);
+  asyncStorage.rows.set('cache/space1/events/preview/1-0', '[{');
+  const { cache, errorCodes } = openCache(asyncStorage);
+  await cache.loadPreview(SOURCE);
+  assert.deepEqual([errorCodes, cache.getEntry(SOURCE).isLoaded, asyncStorage.rows.size], [['cache-corrupt'], true, 0]);
 });
 
 test('removes the preview and reports no error when the space is erased during a load', async () => {
